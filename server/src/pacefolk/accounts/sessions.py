@@ -1,0 +1,78 @@
+"""Session tokens: a signed JWT that names a revocable AccountSession row."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.accounts.models import Account, AccountSession
+from pacefolk.accounts.schemas import SessionGrant
+from pacefolk.core.clock import get_current_time
+from pacefolk.core.error_codes import ErrorCode
+from pacefolk.core.errors import ForbiddenError, UnauthenticatedError
+from pacefolk.core.settings import Settings
+from pacefolk.users.models import User
+
+SESSION_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated caller. user is None until onboarding creates the profile."""
+
+    session_id: UUID
+    account: Account
+    user: User | None
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+async def create_session(
+    session: AsyncSession, settings: Settings, account_id: UUID
+) -> SessionGrant:
+    user = await session.get(User, account_id)
+    if user is not None and user.suspended_at is not None:
+        raise ForbiddenError(f"account_id={account_id} is suspended", ErrorCode.ACCOUNT_SUSPENDED)
+    account_session = AccountSession(
+        account_id=account_id, expires_at=get_current_time() + SESSION_LIFETIME
+    )
+    session.add(account_session)
+    await session.flush()
+    claims = {"sid": str(account_session.id), "exp": account_session.expires_at}
+    token = jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return SessionGrant(token=token, user_id=account_id, has_profile=user is not None)
+
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(settings),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is invalid or expired") from error
+
+    session_id = UUID(claims["sid"])
+    result = await session.execute(
+        select(Account, User)
+        .join(AccountSession, AccountSession.account_id == Account.id)
+        .outerjoin(User, User.id == Account.id)
+        .where(AccountSession.id == session_id, User.suspended_at.is_(None))
+    )
+    row = result.first()
+    if row is None:
+        raise UnauthenticatedError("session is revoked")
+    account, user = row
+    return Principal(session_id, account, user)
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(AccountSession).where(AccountSession.id == session_id))

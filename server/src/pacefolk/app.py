@@ -1,0 +1,42 @@
+"""The ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from pacefolk.core.access_log import AccessLogMiddleware
+from pacefolk.core.database import open_session_factory
+from pacefolk.core.errors import ErrorResponse, register_error_handlers
+from pacefolk.core.settings import Settings
+from pacefolk.routers import ROUTERS
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with open_session_factory(app.state.settings) as session_factory:
+        app.state.session_factory = session_factory
+        yield
+
+
+def create_api() -> FastAPI:
+    """Return the routes and error handlers without settings: enough to export the OpenAPI file."""
+    app = FastAPI(
+        title="Pacefolk",
+        version=version("pacefolk"),
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse, "description": "Refused request"}},
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.add_middleware(AccessLogMiddleware)
+    return app

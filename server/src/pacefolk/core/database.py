@@ -1,0 +1,63 @@
+"""Engine creation and the transaction that wraps each request."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from pacefolk.core.settings import DatabaseSettings
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Parameters hold positions and users' text, which must stay out of logged exceptions.
+        hide_parameters=True,
+        # JIT compilation takes longer than any of our queries runs.
+        connect_args={"server_settings": {"jit": "off"}},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_session_factory(settings: DatabaseSettings) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory on a new engine, and dispose of the engine on exit."""
+    engine = create_database_engine(settings)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def open_request_transaction(
+    session_factory: AppSessionFactory,
+) -> AsyncIterator[AsyncSession]:
+    async with session_factory.begin() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]

@@ -1,0 +1,3 @@
+from pacefolk.core.tasks import PeriodicTask
+
+PERIODIC_TASKS: list[PeriodicTask] = []

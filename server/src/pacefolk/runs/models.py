@@ -1,0 +1,106 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, DateTime, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pacefolk.core.clock import get_current_time
+from pacefolk.core.models import Base, IdentityMixin, LocationMixin, ModerationMixin
+from pacefolk.core.schemas import Activity
+
+PAST_AFTER = timedelta(hours=6)
+
+
+class RunType(StrEnum):
+    GROUP_RUN = auto()
+    RACE = auto()
+    EVENT = auto()
+
+
+class RunStatus(StrEnum):
+    SCHEDULED = auto()
+    FULL = auto()
+    CANCELLED = auto()
+    PAST = auto()
+
+
+class Run(IdentityMixin, LocationMixin, ModerationMixin, Base):
+    """A group run, race or event. lat and lng are the meeting point."""
+
+    __tablename__ = "runs"
+    __table_args__ = (
+        CheckConstraint("level BETWEEN 1 AND 5", name="level_range"),
+        CheckConstraint("participant_count >= 0", name="participant_count_not_negative"),
+        CheckConstraint("participant_count <= capacity", name="not_overbooked"),
+        Index(None, "organiser_id", "starts_at"),
+        Index(None, "group_id", "starts_at"),
+        Index(None, "organisation_id", "starts_at"),
+    )
+
+    type: Mapped[RunType] = mapped_column(default=RunType.GROUP_RUN)
+    status: Mapped[RunStatus] = mapped_column(default=RunStatus.SCHEDULED)
+    title: Mapped[str]
+    search_name: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(title)", persisted=True)
+    )
+    description: Mapped[str] = mapped_column(default="")
+    activity: Mapped[Activity]
+    level: Mapped[int]
+
+    organiser_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    group_id: Mapped[UUID | None] = mapped_column(ForeignKey("groups.id", ondelete="SET NULL"))
+    organisation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("organisations.id", ondelete="SET NULL")
+    )
+    # Independent of group_id, so a run whose group is deleted stays hidden.
+    is_members_only: Mapped[bool] = mapped_column(default=False)
+    promoted_until: Mapped[datetime | None]
+
+    meeting_label: Mapped[str]
+    town_name: Mapped[str]
+    starts_at: Mapped[datetime]
+    time_zone: Mapped[str]
+    # The wall time of starts_at in time_zone, for date and time-of-day filters.
+    local_starts_at: Mapped[datetime] = mapped_column(
+        DateTime(timezone=False), Computed("timezone(time_zone, starts_at)", persisted=True)
+    )
+    # Numbers the 0.25° cell of the meeting point, 1440 cells a row, for the list's index.
+    grid_cell: Mapped[int] = mapped_column(
+        Computed(
+            "floor((lat + 90) * 4)::integer * 1440 + floor((lng + 180) * 4)::integer % 1440",
+            persisted=True,
+        )
+    )
+
+    pace_sec_per_km: Mapped[int | None]
+    distance_m: Mapped[int | None]
+    gain_m: Mapped[int | None]
+    # A coarse encoded polyline of the route, for list items.
+    route_outline: Mapped[str | None]
+
+    capacity: Mapped[int | None]
+    participant_count: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def remaining_capacity(self) -> int | None:
+        return None if self.capacity is None else self.capacity - self.participant_count
+
+    @property
+    def current_status(self) -> RunStatus:
+        """The status by the clock, whether or not the worker has stored 'past' yet."""
+        is_past = get_current_time() >= self.starts_at + PAST_AFTER
+        return RunStatus.PAST if is_past and self.status != RunStatus.CANCELLED else self.status
+
+
+class Participation(Base):
+    __tablename__ = "participations"
+    __table_args__ = (Index(None, "run_id", "joined_at", "user_id"),)
+
+    run_id: Mapped[UUID] = mapped_column(
+        ForeignKey("runs.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    joined_at: Mapped[datetime] = mapped_column(default=get_current_time)

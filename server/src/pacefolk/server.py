@@ -1,0 +1,12 @@
+"""Runs the ASGI application under uvicorn."""
+
+import logging
+
+import uvicorn
+from fastapi import FastAPI
+
+
+def run_server(app: FastAPI, host: str, port: int) -> None:
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    # AccessLogMiddleware replaces uvicorn's access log, which prints query strings.
+    uvicorn.run(app, host=host, port=port, access_log=False, log_config=None)

@@ -1,0 +1,45 @@
+"""The Celery application that runs the periodic tasks."""
+
+import asyncio
+
+from celery import Celery
+
+from pacefolk.core.database import open_session_factory
+from pacefolk.core.settings import Settings
+from pacefolk.core.tasks import PeriodicTask, TaskContext
+from pacefolk.periodic_tasks import PERIODIC_TASKS
+
+
+def register_periodic_task(celery: Celery, task: PeriodicTask, settings: Settings) -> None:
+    async def run_task() -> None:
+        # asyncpg connections belong to one event loop, so each run has its own engine.
+        async with open_session_factory(settings) as session_factory:
+            await task.function(TaskContext(settings, session_factory))
+
+    @celery.task(name=task.function.__name__, shared=False)
+    def run_celery_task() -> None:
+        asyncio.run(run_task())
+
+    interval_sec = task.interval.total_seconds()
+    # A message that outlives its interval is superseded by the next one.
+    celery.add_periodic_task(interval_sec, run_celery_task.s(), expires=interval_sec)
+
+
+def create_worker(settings: Settings) -> Celery:
+    celery = Celery("pacefolk", broker=str(settings.redis_url))
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        broker_connection_max_retries=None,
+        # Every task is periodic and idempotent, so the schedule needs no state on disk.
+        beat_scheduler="celery.beat:Scheduler",
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+    )
+    for task in PERIODIC_TASKS:
+        register_periodic_task(celery, task, settings)
+    return celery
+
+
+def run_worker(celery: Celery, concurrency: int, with_scheduler: bool) -> None:
+    arguments = ["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"]
+    celery.worker_main([*arguments, "--beat"] if with_scheduler else arguments)
