@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { DialogProvider } from './src/components/common/DialogProvider';
+import { ToastProvider } from './src/components/common/ToastProvider';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { ServicesContext, type Services } from './src/services';
+import { createAppStore } from './src/store/createAppStore';
+import { AppThemeProvider } from './src/styles/AppThemeProvider';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps) {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <SafeAreaProvider>
+          <AppThemeProvider>
+            <ToastProvider>
+              <DialogProvider>
+                <AppNavigation />
+              </DialogProvider>
+            </ToastProvider>
+          </AppThemeProvider>
+        </SafeAreaProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,40 @@
+import { buildUserSummary } from './users';
+
+export function buildRunSummary(overrides = {}) {
+  return {
+    id: 'run-id',
+    type: 'group_run',
+    status: 'scheduled',
+    title: 'Riverside easy 8',
+    activity: 'road',
+    level: 2,
+    startsAt: '2099-03-10T18:30:00+01:00',
+    meetingLabel: 'Stenpiren',
+    townName: 'Göteborg',
+    distanceFromOriginM: 1200,
+    distanceM: 8200,
+    gainM: null,
+    paceSecPerKm: 345,
+    routeOutline: null,
+    isMembersOnly: false,
+    group: null,
+    organisation: null,
+    participantCount: 9,
+    remainingCapacity: 3,
+    participantPreview: [buildUserSummary()],
+    viewerStatus: 'none',
+    ...overrides,
+  };
+}
+
+export function buildRunDetail(overrides = {}) {
+  return buildRunSummary({
+    description: '',
+    lat: 57.7056,
+    lng: 11.9575,
+    timeZone: 'Europe/Stockholm',
+    capacity: 12,
+    organiser: buildUserSummary(),
+    ...overrides,
+  });
+}

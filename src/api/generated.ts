@@ -1,0 +1,448 @@
+// Generated from server/openapi.json by npm run generate:api. Do not edit.
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'sessions',
+  'discover',
+  'health',
+  'runs',
+  'towns',
+  'users',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: queryArg => ({
+          url: `/accounts`,
+          method: 'POST',
+          body: queryArg.signUpInput,
+        }),
+        invalidatesTags: ['sessions'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: queryArg => ({
+          url: `/sessions`,
+          method: 'POST',
+          body: queryArg.signInInput,
+        }),
+        invalidatesTags: ['sessions'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/sessions/current`, method: 'DELETE' }),
+        invalidatesTags: ['sessions'],
+      }),
+      listNearbyRunners: build.query<
+        ListNearbyRunnersApiResponse,
+        ListNearbyRunnersApiArg
+      >({
+        query: queryArg => ({
+          url: `/discover/runners`,
+          params: {
+            townId: queryArg.townId,
+            isAroundMe: queryArg.isAroundMe,
+            radiusKm: queryArg.radiusKm,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['discover'],
+      }),
+      checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      checkReadiness: build.query<
+        CheckReadinessApiResponse,
+        CheckReadinessApiArg
+      >({
+        query: () => ({ url: `/ready` }),
+        providesTags: ['health'],
+      }),
+      listRuns: build.query<ListRunsApiResponse, ListRunsApiArg>({
+        query: queryArg => ({
+          url: `/runs`,
+          params: {
+            townId: queryArg.townId,
+            isAroundMe: queryArg.isAroundMe,
+            radiusKm: queryArg.radiusKm,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['runs'],
+      }),
+      getRun: build.query<GetRunApiResponse, GetRunApiArg>({
+        query: queryArg => ({
+          url: `/runs/${encodeURIComponent(String(queryArg.runId))}`,
+        }),
+        providesTags: ['runs'],
+      }),
+      listParticipants: build.query<
+        ListParticipantsApiResponse,
+        ListParticipantsApiArg
+      >({
+        query: queryArg => ({
+          url: `/runs/${encodeURIComponent(String(queryArg.runId))}/participants`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['runs'],
+      }),
+      joinRun: build.mutation<JoinRunApiResponse, JoinRunApiArg>({
+        query: queryArg => ({
+          url: `/runs/${encodeURIComponent(String(queryArg.runId))}/participation`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['runs'],
+      }),
+      leaveRun: build.mutation<LeaveRunApiResponse, LeaveRunApiArg>({
+        query: queryArg => ({
+          url: `/runs/${encodeURIComponent(String(queryArg.runId))}/participation`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['runs'],
+      }),
+      searchTowns: build.query<SearchTownsApiResponse, SearchTownsApiArg>({
+        query: queryArg => ({
+          url: `/towns`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ['towns'],
+      }),
+      findNearestTown: build.mutation<
+        FindNearestTownApiResponse,
+        FindNearestTownApiArg
+      >({
+        query: queryArg => ({
+          url: `/towns/nearest`,
+          method: 'POST',
+          body: queryArg.coordinates,
+        }),
+        invalidatesTags: ['towns'],
+      }),
+      getOwnProfile: build.query<GetOwnProfileApiResponse, GetOwnProfileApiArg>(
+        {
+          query: () => ({ url: `/me/profile` }),
+          providesTags: ['users'],
+        },
+      ),
+      saveOwnProfile: build.mutation<
+        SaveOwnProfileApiResponse,
+        SaveOwnProfileApiArg
+      >({
+        query: queryArg => ({
+          url: `/me/profile`,
+          method: 'PUT',
+          body: queryArg.profileInput,
+        }),
+        invalidatesTags: ['users', 'runs', 'discover'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type SignUpApiResponse =
+  /** status 201 Successful Response */ SessionGrant;
+export type SignUpApiArg = {
+  signUpInput: SignUpInput;
+};
+export type SignInApiResponse =
+  /** status 201 Successful Response */ SessionGrant;
+export type SignInApiArg = {
+  signInInput: SignInInput;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListNearbyRunnersApiResponse =
+  /** status 200 Successful Response */ NearbyRunnerPage;
+export type ListNearbyRunnersApiArg = {
+  townId?: number | null;
+  isAroundMe?: boolean;
+  radiusKm?: RadiusKm;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
+export type ListRunsApiResponse = /** status 200 Successful Response */ RunPage;
+export type ListRunsApiArg = {
+  townId?: number | null;
+  isAroundMe?: boolean;
+  radiusKm?: RadiusKm;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetRunApiResponse = /** status 200 Successful Response */ RunDetail;
+export type GetRunApiArg = {
+  runId: string;
+};
+export type ListParticipantsApiResponse =
+  /** status 200 Successful Response */ ParticipantPage;
+export type ListParticipantsApiArg = {
+  runId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type JoinRunApiResponse = unknown;
+export type JoinRunApiArg = {
+  runId: string;
+};
+export type LeaveRunApiResponse = unknown;
+export type LeaveRunApiArg = {
+  runId: string;
+};
+export type SearchTownsApiResponse =
+  /** status 200 Successful Response */ TownSummary[];
+export type SearchTownsApiArg = {
+  query: string;
+};
+export type FindNearestTownApiResponse =
+  /** status 200 Successful Response */ TownSummary;
+export type FindNearestTownApiArg = {
+  coordinates: Coordinates;
+};
+export type GetOwnProfileApiResponse =
+  /** status 200 Successful Response */ OwnProfile;
+export type GetOwnProfileApiArg = void;
+export type SaveOwnProfileApiResponse =
+  /** status 200 Successful Response */ OwnProfile;
+export type SaveOwnProfileApiArg = {
+  profileInput: ProfileInput;
+};
+export type SessionGrant = {
+  token: string;
+  userId: string;
+  hasProfile: boolean;
+};
+export type ErrorCode =
+  | 'invalid_request'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_found'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'service_unavailable'
+  | 'email_taken'
+  | 'invalid_credentials'
+  | 'too_many_attempts'
+  | 'profile_required'
+  | 'account_suspended'
+  | 'invalid_code'
+  | 'password_required'
+  | 'incorrect_password'
+  | 'invalid_identity_token'
+  | 'provider_not_configured'
+  | 'run_full'
+  | 'run_cancelled'
+  | 'run_past'
+  | 'run_started'
+  | 'organiser_cannot_leave'
+  | 'start_in_past'
+  | 'nonexistent_local_time'
+  | 'capacity_below_participant_count'
+  | 'confirmation_required'
+  | 'not_group_admin'
+  | 'membership_banned'
+  | 'membership_cooldown'
+  | 'request_already_decided'
+  | 'last_admin'
+  | 'not_group_member'
+  | 'no_path_data'
+  | 'no_path_found'
+  | 'leg_too_long'
+  | 'route_locked'
+  | 'library_quota_exceeded'
+  | 'invalid_image'
+  | 'image_too_large'
+  | 'invalid_media'
+  | 'invalid_frame'
+  | 'recipient_unavailable'
+  | 'not_organisation_manager'
+  | 'last_manager'
+  | 'subscription_required'
+  | 'verification_not_allowed'
+  | 'invalid_promotion_end'
+  | 'invalid_receipt'
+  | 'receipt_already_used'
+  | 'already_decided';
+export type ErrorResponse = {
+  code: ErrorCode;
+  detail: string;
+};
+export type SignUpInput = {
+  email: string;
+  password: string;
+};
+export type SignInInput = {
+  email: string;
+  password: string;
+};
+export type Photo = {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+};
+export type Activity =
+  'road' | 'trail' | 'nordic_walking' | 'hiking' | 'track' | 'other';
+export type NearbyRunner = {
+  id: string;
+  displayName: string;
+  photo: Photo | null;
+  homeTownName: string;
+  level: number;
+  activities: Activity[];
+  bio: string;
+  distanceFromOriginM: number;
+};
+export type NearbyRunnerPage = {
+  items: NearbyRunner[];
+  nextCursor: string | null;
+};
+export type RadiusKm = 5 | 10 | 25 | 50;
+export type RunType = 'group_run' | 'race' | 'event';
+export type RunStatus = 'scheduled' | 'full' | 'cancelled' | 'past';
+export type RunHost = {
+  id: string;
+  name: string;
+};
+export type UserReference = {
+  id: string;
+  displayName: string;
+  photo: Photo | null;
+};
+export type ViewerRunStatus =
+  'none' | 'participant' | 'waitlisted' | 'organiser';
+export type RunSummary = {
+  id: string;
+  type: RunType;
+  status: RunStatus;
+  title: string;
+  activity: Activity;
+  level: number;
+  startsAt: string;
+  meetingLabel: string;
+  townName: string;
+  distanceFromOriginM: number;
+  distanceM: number | null;
+  gainM: number | null;
+  paceSecPerKm: number | null;
+  routeOutline: string | null;
+  isMembersOnly: boolean;
+  group: RunHost | null;
+  organisation: RunHost | null;
+  participantCount: number;
+  remainingCapacity: number | null;
+  participantPreview: UserReference[];
+  viewerStatus: ViewerRunStatus;
+};
+export type RunPage = {
+  items: RunSummary[];
+  nextCursor: string | null;
+};
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  photo: Photo | null;
+  homeTownName: string;
+  level: number;
+  activities: Activity[];
+};
+export type RunDetail = {
+  id: string;
+  type: RunType;
+  status: RunStatus;
+  title: string;
+  activity: Activity;
+  level: number;
+  startsAt: string;
+  meetingLabel: string;
+  townName: string;
+  distanceFromOriginM: number;
+  distanceM: number | null;
+  gainM: number | null;
+  paceSecPerKm: number | null;
+  routeOutline: string | null;
+  isMembersOnly: boolean;
+  group: RunHost | null;
+  organisation: RunHost | null;
+  participantCount: number;
+  remainingCapacity: number | null;
+  participantPreview: UserReference[];
+  viewerStatus: ViewerRunStatus;
+  description: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+  capacity: number | null;
+  organiser: UserSummary | null;
+};
+export type ParticipantPage = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type TownSummary = {
+  id: number;
+  name: string;
+  region: string | null;
+  country: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type Coordinates = {
+  lat: number;
+  lng: number;
+};
+export type OwnProfile = {
+  id: string;
+  displayName: string;
+  photo: Photo | null;
+  homeTownName: string;
+  level: number;
+  activities: Activity[];
+  bio: string;
+  homeTown: TownSummary;
+  isDiscoverable: boolean;
+};
+export type ProfileInput = {
+  displayName: string;
+  bio?: string;
+  homeTownId: number;
+  activities: Activity[];
+  level: number;
+  isDiscoverable: boolean;
+};
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useListNearbyRunnersQuery,
+  useLazyListNearbyRunnersQuery,
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
+  useCheckReadinessQuery,
+  useLazyCheckReadinessQuery,
+  useListRunsQuery,
+  useLazyListRunsQuery,
+  useGetRunQuery,
+  useLazyGetRunQuery,
+  useListParticipantsQuery,
+  useLazyListParticipantsQuery,
+  useJoinRunMutation,
+  useLeaveRunMutation,
+  useSearchTownsQuery,
+  useLazySearchTownsQuery,
+  useFindNearestTownMutation,
+  useGetOwnProfileQuery,
+  useLazyGetOwnProfileQuery,
+  useSaveOwnProfileMutation,
+} = injectedRtkApi;

@@ -1,0 +1,166 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { isAccessError } from '../../api/errors';
+import type { Page } from '../../api/pagination';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { layout } from '../../styles/layout';
+import { useAppTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { ErrorView } from './ErrorView';
+import { OfflineBanner } from './OfflineBanner';
+import { Skeleton, SurfaceSkeleton } from './Skeleton';
+import { TextButton } from './TextButton';
+
+const SKELETON_INDEXES = [0, 1, 2, 3, 4];
+// Clears a floating button and the home indicator.
+const BOTTOM_PADDING = 96;
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** The part of an RTK Query infinite query result that the list uses. */
+export interface PaginatedQuery<Item> {
+  currentData?: { pages: Page<Item>[] };
+  error?: unknown;
+  isUninitialized: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => PromiseLike<unknown>;
+}
+
+interface PaginatedListProps<Item> {
+  query: PaginatedQuery<Item>;
+  /** previousItem lets a row draw a section header above itself. */
+  renderItem: (
+    item: Item,
+    previousItem: Item | undefined,
+    index: number,
+  ) => ReactElement;
+  emptyView: ReactElement;
+  /** Scrolls with the list and shows in every state. It pads itself. */
+  header?: ReactElement | null;
+  ItemSkeleton?: ComponentType;
+  itemSpacing?: number;
+}
+
+/** A list with the skeleton, empty, error, offline, refresh and load-more states. */
+export function PaginatedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyView,
+  header,
+  ItemSkeleton = SurfaceSkeleton,
+  itemSpacing = spacing.md,
+}: PaginatedListProps<Item>) {
+  const { colors } = useAppTheme();
+  const isOffline = useIsOffline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useRefetchOnFocus(query);
+
+  const pages = isAccessError(query.error)
+    ? undefined
+    : query.currentData?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+  const hasFailed = query.error !== undefined && !query.isFetching;
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetching && !hasFailed) {
+      query.fetchNextPage();
+    }
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (pages) {
+      return emptyView;
+    }
+    if (hasFailed) {
+      return <ErrorView error={query.error} onRetry={query.refetch} />;
+    }
+    return (
+      <Skeleton>
+        {SKELETON_INDEXES.map(index => (
+          <ItemSkeleton key={index} />
+        ))}
+      </Skeleton>
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!pages || !query.hasNextPage) {
+      return null;
+    }
+    return query.isFetching ? (
+      <ActivityIndicator
+        aria-label="Loading more"
+        color={colors.accentForeground}
+        style={styles.spinner}
+      />
+    ) : (
+      <TextButton
+        label={hasFailed ? 'Try again' : 'Show more'}
+        onPress={query.fetchNextPage}
+      />
+    );
+  }
+
+  return (
+    <View style={layout.fill}>
+      {pages && isOffline && <OfflineBanner />}
+      {pages && !isOffline && hasFailed && (
+        <OfflineBanner message="Couldn’t refresh. Showing what was saved." />
+      )}
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({ item, index }) => (
+          <View style={[layout.screenPadding, { paddingBottom: itemSpacing }]}>
+            {renderItem(item, items[index - 1], index)}
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.accentForeground}
+            colors={[colors.accentForeground]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs, paddingBottom: BOTTOM_PADDING },
+  spinner: { padding: spacing.md },
+});

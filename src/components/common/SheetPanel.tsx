@@ -1,0 +1,125 @@
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { layout } from '../../styles/layout';
+import { defineStyles } from '../../styles/theme';
+import { MOTION_DURATION_MS, radii, sizes, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+
+const SLIDE_DISTANCE = 80;
+
+export interface SheetPanelProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  headerAction?: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+  /** Takes the full height, so that changing content does not move the sheet. */
+  isTall?: boolean;
+}
+
+/** The scrim and the panel that Sheet and the dialogs share. */
+export function SheetPanel({
+  title,
+  onClose,
+  headerAction,
+  footer,
+  isTall = false,
+  children,
+}: SheetPanelProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    const duration = isMotionReduced ? 0 : MOTION_DURATION_MS;
+    Animated.timing(offset, {
+      toValue: 0,
+      duration,
+      useNativeDriver: true,
+    }).start();
+  }, [offset, isMotionReduced]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={onClose}
+        style={[
+          !isTall && layout.fill,
+          { minHeight: insets.top + sizes.touchTarget },
+        ]}
+      />
+      <Animated.View
+        style={[
+          styles.panel,
+          isTall && layout.fill,
+          {
+            paddingBottom: insets.bottom + spacing.lg,
+            transform: [{ translateY: offset }],
+          },
+        ]}
+      >
+        <View style={styles.handle} />
+        <View style={[layout.row, layout.screenPadding, styles.header]}>
+          <AppText variant="figure" role="heading" style={layout.fill}>
+            {title}
+          </AppText>
+          {headerAction}
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[layout.stack, styles.footer]}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  header: { minHeight: sizes.button },
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 2,
+    gap: spacing.md,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useOwnProfile } from '../../hooks/useOwnProfile';
+import { layout } from '../../styles/layout';
+import { sizes, spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { SearchAreaButton } from '../towns/SearchAreaButton';
+
+interface TabHeaderProps {
+  title: string;
+  hasSearchArea?: boolean;
+}
+
+export function TabHeader({ title, hasSearchArea = false }: TabHeaderProps) {
+  const navigation = useNavigation();
+  const profile = useOwnProfile();
+  return (
+    <View style={[layout.tightRow, styles.header]}>
+      <View style={layout.fill}>
+        <AppText
+          variant="screenTitle"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+        >
+          {title}
+        </AppText>
+        {hasSearchArea && <SearchAreaButton />}
+      </View>
+      <Touchable
+        aria-label="Your profile"
+        onPress={() => navigation.navigate('OwnProfile')}
+        style={styles.avatar}
+      >
+        {profile ? (
+          <Avatar user={profile} size={38} />
+        ) : (
+          <Icon name="account-circle-outline" size={32} />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  avatar: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,37 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../services';
+import { useAppDispatch } from '../store/hooks';
+import { refreshPosition } from '../store/locationThunks';
+
+/** Reports foreground and connectivity changes to RTK Query, and keeps the position current. */
+export function useDeviceEvents(): void {
+  const dispatch = useAppDispatch();
+  const { networkStatus } = useServices();
+
+  useEffect(() => {
+    dispatch(refreshPosition());
+    return setupListeners(
+      dispatch,
+      (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
+        const appStateSubscription = AppState.addEventListener(
+          'change',
+          appState => {
+            dispatch(appState === 'active' ? onFocus() : onFocusLost());
+            if (appState === 'active') {
+              dispatch(refreshPosition());
+            }
+          },
+        );
+        const unsubscribeFromNetwork = networkStatus.subscribe(isConnected =>
+          dispatch(isConnected ? onOnline() : onOffline()),
+        );
+        return () => {
+          appStateSubscription.remove();
+          unsubscribeFromNetwork();
+        };
+      },
+    );
+  }, [dispatch, networkStatus]);
+}

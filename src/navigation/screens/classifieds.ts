@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type ClassifiedParamList = {
+  Classifieds: undefined;
+  ClassifiedAd: { classifiedAdId: string };
+};
+
+export const classifiedScreens: ScreenDefinitions<ClassifiedParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type FeedParamList = {
+  CreatePost: undefined;
+};
+
+export const feedScreens: ScreenDefinitions<FeedParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type RouteEditorParamList = {
+  RouteEditor: undefined;
+};
+
+export const routeEditorScreens: ScreenDefinitions<RouteEditorParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '../screenDefinition';
+
+export type SubscriptionParamList = {
+  Paywall: { routeId?: string; organisationId?: string } | undefined;
+};
+
+export const subscriptionScreens: ScreenDefinitions<SubscriptionParamList> = {};

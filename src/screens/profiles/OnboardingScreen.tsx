@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import { useSaveOwnProfileMutation } from '../../api/generated';
+import { Introduction } from '../../components/accounts/Introduction';
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { EmptyView } from '../../components/common/EmptyView';
+import { IconButton } from '../../components/common/IconButton';
+import { Notice } from '../../components/common/Notice';
+import { ProgressSegments } from '../../components/common/ProgressSegments';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
+import {
+  IdentityFields,
+  RunningFields,
+} from '../../components/users/ProfileFields';
+import { profileFormSchema } from '../../components/users/profileForm';
+import { useSession } from '../../hooks/useSession';
+import { useAppDispatch } from '../../store/hooks';
+import { requestPosition } from '../../store/locationThunks';
+import { onboardingCompleted } from '../../store/sessionSlice';
+import { layout } from '../../styles/layout';
+import { defineStyles } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+const STEPS = ['identity', 'running', 'location'] as const;
+
+export function OnboardingScreen() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { signOut } = useSession();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [saveProfile, { error, isLoading }] = useSaveOwnProfileMutation();
+  const { control, handleSubmit, trigger } = useForm({
+    resolver: zodResolver(profileFormSchema),
+    mode: 'onChange',
+    defaultValues: {
+      displayName: '',
+      homeTown: null,
+      activities: [],
+      level: null,
+      isDiscoverable: true,
+    },
+  });
+  const step = STEPS[stepIndex];
+
+  async function submitIdentity(): Promise<void> {
+    if (await trigger(['displayName', 'homeTown'])) {
+      setStepIndex(1);
+    }
+  }
+
+  const submitProfile = handleSubmit(async profileInput => {
+    if ((await saveProfile({ profileInput })).data) {
+      setStepIndex(2);
+    }
+  });
+
+  function completeWithLocation(): void {
+    dispatch(requestPosition());
+    dispatch(onboardingCompleted());
+  }
+
+  return (
+    <Screen>
+      <View style={[layout.row, styles.header]}>
+        {stepIndex === 0 ? (
+          <IconButton icon="close" label="Sign out" onPress={signOut} />
+        ) : (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            onPress={() => setStepIndex(stepIndex - 1)}
+          />
+        )}
+        <View style={layout.fill}>
+          <ProgressSegments
+            label={`Step ${stepIndex + 1} of ${STEPS.length}`}
+            filledCount={stepIndex + 1}
+            totalCount={STEPS.length}
+          />
+        </View>
+      </View>
+      <ScrollContent key={step}>
+        {step === 'identity' && (
+          <>
+            <Introduction
+              title="Say hello"
+              message="This is how other runners will know you."
+            />
+            <IdentityFields control={control} />
+          </>
+        )}
+        {step === 'running' && (
+          <>
+            <Introduction
+              title="How do you run?"
+              message="It helps you find company at your pace."
+            />
+            <RunningFields control={control} />
+          </>
+        )}
+        {step === 'location' && (
+          <EmptyView
+            icon="map-marker-radius-outline"
+            title="Find runs around you"
+            message="With your location, Pacefolk shows what’s close wherever you are. It’s never saved or shown to anyone. Without it, you search by town."
+          />
+        )}
+      </ScrollContent>
+      <BottomBar>
+        {error && <Notice tone="error" message={getErrorMessage(error)} />}
+        {step === 'location' ? (
+          <>
+            <Button label="Use my location" onPress={completeWithLocation} />
+            <Button
+              label="Not now"
+              variant="secondary"
+              onPress={() => dispatch(onboardingCompleted())}
+            />
+          </>
+        ) : (
+          <Button
+            label="Continue"
+            isBusy={isLoading}
+            onPress={step === 'identity' ? submitIdentity : submitProfile}
+          />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  header: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.xl },
+}));

@@ -1,0 +1,84 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  REMEMBER_REHYDRATED,
+  rememberEnhancer,
+  rememberReducer,
+} from 'redux-remember';
+import { baseApi } from '../api/baseApi';
+import type { Services } from '../services';
+import { locationSlice } from './locationSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { runFiltersSlice } from './runFiltersSlice';
+import { searchAreaSlice } from './searchAreaSlice';
+import { sessionSlice } from './sessionSlice';
+import { listenToSession, restoreSession } from './sessionStorage';
+
+const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  preferencesSlice,
+  searchAreaSlice,
+  runFiltersSlice,
+  locationSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type StartAppListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  Services
+>;
+
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'preferences',
+  'searchArea',
+  'runFilters',
+];
+// Raise the version, with a migration, when the shape of a persisted slice changes.
+const STORAGE_KEY_PREFIX = 'pacefolk.v1.';
+
+export function createAppStore(services: Services) {
+  const listener = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+  });
+  listenToSession(listener.startListening);
+  // The first screen waits for the session, so it renders with the stored preferences.
+  listener.startListening({
+    type: REMEMBER_REHYDRATED,
+    effect: (_action, { dispatch }) => dispatch(restoreSession()),
+  });
+
+  return configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole API cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listener.middleware)
+        .concat(baseApi.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(services.keyValueStorage, PERSISTED_SLICES, {
+          prefix: STORAGE_KEY_PREFIX,
+        }),
+      ),
+  });
+}
