@@ -294,6 +294,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "follows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> user_id", name=op.f("ck_follows_distinct_users")),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, organisation_id) = 1", name=op.f("ck_follows_one_target")
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_follows_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follows")),
+        sa.UniqueConstraint(
+            "follower_id", "organisation_id", name=op.f("uq_follows_follower_id_organisation_id")
+        ),
+        sa.UniqueConstraint("follower_id", "user_id", name=op.f("uq_follows_follower_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_id"),
+        "follows",
+        ["follower_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_organisation_id_created_at_id"),
+        "follows",
+        ["organisation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_user_id_created_at_id"),
+        "follows",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
