@@ -146,6 +146,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_outgoing_mails_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_account_id"), "outgoing_mails", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_expires_at"), "outgoing_mails", ["expires_at"], unique=False
+    )
+    op.create_table(
         "town_names",
         sa.Column("search_name", sa.Text(collation="C"), nullable=False),
         sa.Column("town_id", sa.Integer(), nullable=False),
@@ -376,6 +400,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "notification_opt_outs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "run_cancelled",
+                "run_changed",
+                "run_reminder",
+                "run_joined",
+                "run_comment",
+                "waitlist_promoted",
+                "removed_from_run",
+                "organiser_assigned",
+                "group_run_planned",
+                "membership_requested",
+                "membership_approved",
+                "membership_rejected",
+                "removed_from_group",
+                "admin_granted",
+                "group_deleted",
+                "new_follower",
+                "manager_added",
+                "verification_approved",
+                "verification_rejected",
+                "content_removed",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_opt_outs_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_notification_opt_outs")),
+    )
+    op.create_table(
         "organisation_managers",
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -399,6 +463,26 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_organisation_managers_user_id"), "organisation_managers", ["user_id"], unique=False
     )
+    op.create_table(
+        "push_devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["account_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_devices")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
         "runs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -522,6 +606,109 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_runs_organiser_id_starts_at"), "runs", ["organiser_id", "starts_at"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "run_cancelled",
+                "run_changed",
+                "run_reminder",
+                "run_joined",
+                "run_comment",
+                "waitlist_promoted",
+                "removed_from_run",
+                "organiser_assigned",
+                "group_run_planned",
+                "membership_requested",
+                "membership_approved",
+                "membership_rejected",
+                "removed_from_group",
+                "admin_granted",
+                "group_deleted",
+                "new_follower",
+                "manager_added",
+                "verification_approved",
+                "verification_rejected",
+                "content_removed",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("run_starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("run_time_zone", sa.Text(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_notifications_group_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_notifications_organisation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_notifications_run_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_group_id"), "notifications", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_organisation_id"), "notifications", ["organisation_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_push_pending",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where="is_push_pending",
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_run_id"), "notifications", ["run_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where="read_at IS NULL",
+    )
+    op.create_index(
+        "uq_notifications_reminder",
+        "notifications",
+        ["run_id", "recipient_id"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'run_reminder'"),
     )
     op.create_table(
         "participations",

@@ -1,0 +1,30 @@
+"""Queues mail in the caller's transaction."""
+
+from datetime import timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.accounts.models import Account
+from pacefolk.core.clock import get_current_time
+from pacefolk.mail.models import OutgoingMail
+
+
+def queue_mail(
+    session: AsyncSession,
+    account: Account,
+    *,
+    subject: str,
+    body: str,
+    lifetime: timedelta,
+    recipient: str | None = None,
+) -> None:
+    """Queue a plain-text mail to recipient, by default account.email, to be sent within lifetime."""
+    session.add(
+        OutgoingMail(
+            account_id=account.id,
+            recipient=recipient or account.email,
+            subject=subject,
+            body=body,
+            expires_at=get_current_time() + lifetime,
+        )
+    )

@@ -1,0 +1,102 @@
+"""Creates notifications. Other features call create_notifications in their own transaction."""
+
+from collections.abc import Iterable
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, Uuid, any_, exists, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.accounts.models import Account
+from pacefolk.groups.models import Group
+from pacefolk.mail.outbox import queue_mail
+from pacefolk.notifications.kinds import ACTOR_KINDS, MAILED_KINDS
+from pacefolk.notifications.models import (
+    Notification,
+    NotificationKind,
+    NotificationOptOut,
+    PushDevice,
+)
+from pacefolk.notifications.texts import build_text
+from pacefolk.organisations.models import Organisation
+from pacefolk.runs.models import Run
+from pacefolk.users.models import User
+from pacefolk.users.visibility import is_visible_user
+
+MAIL_LIFETIME = timedelta(days=2)
+
+
+def select_recipients(kind: NotificationKind, user_ids: set[UUID]) -> Select[Account, bool]:
+    """Select (account, has_push_device) for each of user_ids who receives kind."""
+    has_opted_out = exists().where(
+        NotificationOptOut.user_id == User.id, NotificationOptOut.kind == kind
+    )
+    return (
+        select(Account, exists().where(PushDevice.user_id == User.id))
+        .join(User, User.id == Account.id)
+        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
+        .where(User.suspended_at.is_(None), ~has_opted_out)
+    )
+
+
+def get_subject_name(
+    run: Run | None, group: Group | None, organisation: Organisation | None
+) -> str:
+    if run is not None:
+        return run.title
+    subject = group or organisation
+    return subject.name if subject else ""
+
+
+def queue_notification_mail(
+    session: AsyncSession, account: Account, notification: Notification
+) -> None:
+    title, body = build_text(notification)
+    content = f"{title}\n\n{body}\n\nOpen Pacefolk for the details."
+    queue_mail(session, account, subject=title, body=content, lifetime=MAIL_LIFETIME)
+
+
+async def create_notifications(
+    session: AsyncSession,
+    kind: NotificationKind,
+    recipient_ids: Iterable[UUID],
+    *,
+    actor_id: UUID | None = None,
+    run: Run | None = None,
+    group: Group | None = None,
+    organisation: Organisation | None = None,
+    detail: str | None = None,
+) -> None:
+    """Notify recipient_ids, except the actor, and queue the push messages and mail of kind.
+
+    The subject is run, else group, else organisation. detail is a line that users read, such as
+    the reason for a cancellation.
+    """
+    user_ids = {user_id for user_id in recipient_ids if user_id != actor_id}
+    if not user_ids:
+        return
+    statement = select_recipients(kind, user_ids)
+    named_actor_id = actor_id if kind in ACTOR_KINDS else None
+    if named_actor_id is not None:
+        actor = await session.get_one(User, named_actor_id)
+        statement = statement.where(is_visible_user(actor, User.id))
+
+    for account, has_push_device in await session.execute(statement):
+        notification = Notification(
+            recipient_id=account.id,
+            kind=kind,
+            actor_id=named_actor_id,
+            run_id=run.id if run else None,
+            group_id=group.id if group and not run else None,
+            organisation_id=organisation.id if organisation and not run else None,
+            subject_name=get_subject_name(run, group, organisation),
+            run_starts_at=run.starts_at if run else None,
+            run_time_zone=run.time_zone if run else None,
+            detail=detail,
+            is_push_pending=has_push_device,
+        )
+        session.add(notification)
+        if kind in MAILED_KINDS and account.email_confirmed_at is not None:
+            queue_notification_mail(session, account, notification)
+    await session.flush()
