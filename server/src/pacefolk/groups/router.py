@@ -1,3 +1,39 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter()
+from pacefolk.accounts.dependencies import Viewer
+from pacefolk.core.database import DatabaseSession
+from pacefolk.core.pagination import Pagination
+from pacefolk.groups import details
+from pacefolk.groups.schemas import GroupDetail, GroupPage, GroupReference
+from pacefolk.runs.schemas import RunPage
+from pacefolk.towns.search_area import ViewerOrigin
+
+router = APIRouter(tags=["groups"])
+
+
+@router.get("/me/groups")
+async def list_own_groups(
+    session: DatabaseSession, viewer: Viewer, origin: ViewerOrigin, page: Pagination
+) -> GroupPage:
+    return await details.list_own_groups(session, viewer, origin, page)
+
+
+@router.get("/me/admin-groups")
+async def list_admin_groups(session: DatabaseSession, viewer: Viewer) -> list[GroupReference]:
+    return await details.list_admin_groups(session, viewer)
+
+
+@router.get("/groups/{group_id}")
+async def get_group(
+    session: DatabaseSession, viewer: Viewer, origin: ViewerOrigin, group_id: UUID
+) -> GroupDetail:
+    return await details.get_group_detail(session, viewer, group_id, origin)
+
+
+@router.get("/groups/{group_id}/runs", tags=["runs"])
+async def list_group_runs(
+    session: DatabaseSession, viewer: Viewer, origin: ViewerOrigin, page: Pagination, group_id: UUID
+) -> RunPage:
+    return await details.list_group_runs(session, viewer, group_id, origin, page)

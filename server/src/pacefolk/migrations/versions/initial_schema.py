@@ -105,6 +105,7 @@ def upgrade() -> None:
         sa.Column("town_id", sa.Integer(), nullable=False),
         sa.Column("town_name", sa.Text(), nullable=False),
         sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column("join_question", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -123,11 +124,20 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_groups_level_range")),
         sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_groups_town_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
     )
     op.create_index(
         op.f("ix_groups_location"), "groups", ["location"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(
+        op.f("ix_groups_search_name"),
+        "groups",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
     )
     op.create_table(
         "media",
@@ -384,10 +394,19 @@ def upgrade() -> None:
         ),
         sa.Column("is_admin", sa.Boolean(), nullable=False),
         sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
         sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_by_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "status = 'member' OR NOT is_admin", name=op.f("ck_memberships_admin_is_member")
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["users.id"],
+            name=op.f("fk_memberships_decided_by_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["group_id"], ["groups.id"], name=op.f("fk_memberships_group_id"), ondelete="CASCADE"
@@ -397,6 +416,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
         sa.UniqueConstraint("group_id", "user_id", name=op.f("uq_memberships_group_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_memberships_decided_by_id"), "memberships", ["decided_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_memberships_group_id_status_requested_at_id"),
+        "memberships",
+        ["group_id", "status", "requested_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
