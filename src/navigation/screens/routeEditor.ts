@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type RouteEditorParamList = {
-  RouteEditor: undefined;
+  RouteEditor: { returnTo?: 'PlanRun' } | undefined;
 };
 
 export const routeEditorScreens: ScreenDefinitions<RouteEditorParamList> = {};

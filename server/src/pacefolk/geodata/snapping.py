@@ -1,0 +1,171 @@
+"""Finds the shortest walking path between two points."""
+
+from math import sqrt
+from typing import NamedTuple
+
+import shapely
+from shapely.geometry.base import BaseGeometry
+from shapely.ops import substring
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.core.error_codes import ErrorCode
+from pacefolk.core.errors import InvalidRequestError
+from pacefolk.core.geography import Point
+from pacefolk.geodata.mercator import (
+    MAX_LATITUDE,
+    LatLng,
+    compute_units_per_metre,
+    project_point,
+    unproject_point,
+)
+
+SNAP_RADIUS_M = 500
+MAX_PATH_LENGTH_M = 30_000
+# The first search covers paths up to this multiple of the straight distance, plus the allowance.
+INITIAL_DETOUR_RATIO = 1.35
+INITIAL_DETOUR_ALLOWANCE_M = 200
+SEARCH_GROWTH_RATIO = 3
+# Covers the change of the projection's scale factor across a search area.
+SCALE_TOLERANCE_RATIO = 1.02
+
+# Stored vertex ids are larger than these, and stored edge ids are positive.
+START_VERTEX_ID = 1
+END_VERTEX_ID = 2
+FIRST_VIRTUAL_EDGE_ID = -10
+
+SELECT_NEAREST_EDGE = text("""
+    SELECT source, target, length_m, ST_AsBinary(line) AS wkb
+    FROM path_edges
+    WHERE NOT is_isolated AND ST_DWithin(line, ST_SetSRID(ST_MakePoint(:x, :y), 3857), :radius)
+    ORDER BY line <-> ST_SetSRID(ST_MakePoint(:x, :y), 3857)
+    LIMIT 1
+""")
+SELECT_PATH_STEPS = text(f"""
+    SELECT edge AS edge_id, cost AS length_m, (
+        SELECT ST_AsBinary(CASE WHEN source = node THEN line ELSE ST_Reverse(line) END)
+        FROM path_edges WHERE id = edge
+    ) AS wkb
+    FROM pgr_dijkstra(:edges_sql, {START_VERTEX_ID}, {END_VERTEX_ID}, directed => false)
+    WHERE node <> {END_VERTEX_ID}
+    ORDER BY seq
+""")
+
+
+class Edge(NamedTuple):
+    source: int
+    target: int
+    length_m: float
+    line: BaseGeometry
+
+
+class EdgePosition(NamedTuple):
+    """The point at fraction (0 to 1) of the length of edge."""
+
+    edge: Edge
+    fraction: float
+    point: shapely.Point
+
+
+class WalkingPath(NamedTuple):
+    length_m: float
+    points: list[LatLng]
+
+
+async def find_nearest_position(session: AsyncSession, point: Point) -> EdgePosition:
+    no_data_error = InvalidRequestError(
+        f"no path is within {SNAP_RADIUS_M} m of an end of the leg", ErrorCode.NO_PATH_DATA
+    )
+    if abs(point.lat) > MAX_LATITUDE:
+        raise no_data_error
+    x, y = project_point(point.lat, point.lng)
+    radius = SNAP_RADIUS_M * compute_units_per_metre(y)
+    row = (await session.execute(SELECT_NEAREST_EDGE, {"x": x, "y": y, "radius": radius})).first()
+    if row is None:
+        raise no_data_error
+    edge = Edge(row.source, row.target, row.length_m, shapely.from_wkb(row.wkb))
+    fraction = edge.line.project(shapely.Point(x, y), normalized=True)
+    return EdgePosition(edge, fraction, edge.line.interpolate(fraction, normalized=True))
+
+
+def build_virtual_edges(start: EdgePosition, end: EdgePosition) -> dict[int, Edge]:
+    """Return, by id, the parts of edges that connect start and end to the stored vertices."""
+
+    def cut_edge(edge: Edge, source: int, target: int, fractions: tuple[float, float]) -> Edge:
+        line = substring(shapely.LineString(edge.line.coords), *fractions, normalized=True)
+        return Edge(source, target, edge.length_m * abs(fractions[1] - fractions[0]), line)
+
+    edges = [
+        cut_edge(start.edge, START_VERTEX_ID, start.edge.source, (start.fraction, 0)),
+        cut_edge(start.edge, START_VERTEX_ID, start.edge.target, (start.fraction, 1)),
+        cut_edge(end.edge, end.edge.source, END_VERTEX_ID, (0, end.fraction)),
+        cut_edge(end.edge, end.edge.target, END_VERTEX_ID, (1, end.fraction)),
+    ]
+    if start.edge == end.edge:
+        fractions = (start.fraction, end.fraction)
+        edges.append(cut_edge(start.edge, START_VERTEX_ID, END_VERTEX_ID, fractions))
+    return dict(enumerate(edges, start=FIRST_VIRTUAL_EDGE_ID))
+
+
+def build_search_envelope(start: shapely.Point, end: shapely.Point, max_length_m: float) -> str:
+    """Return the SQL of a box that contains every path from start to end of up to max_length_m.
+
+    Those paths lie in the ellipse with the foci start and end and the major axis max_length_m.
+    """
+    centre_x, centre_y = (start.x + end.x) / 2, (start.y + end.y) / 2
+    major_axis = max_length_m * compute_units_per_metre(centre_y) * SCALE_TOLERANCE_RATIO
+    half_width = sqrt(major_axis**2 - (end.y - start.y) ** 2) / 2
+    half_height = sqrt(major_axis**2 - (end.x - start.x) ** 2) / 2
+    return (
+        f"ST_MakeEnvelope({centre_x - half_width}, {centre_y - half_height},"
+        f" {centre_x + half_width}, {centre_y + half_height}, 3857)"
+    )
+
+
+async def search_envelope(
+    session: AsyncSession, envelope: str, virtual_edges: dict[int, Edge]
+) -> WalkingPath | None:
+    """Return the shortest path over virtual_edges and the stored edges that touch envelope."""
+    virtual_rows = ", ".join(
+        f"({edge_id}, {edge.source}, {edge.target}, {edge.length_m})"
+        for edge_id, edge in virtual_edges.items()
+    )
+    edges_sql = (
+        f"SELECT id, source, target, length_m AS cost FROM path_edges WHERE line && {envelope}"
+        f" UNION ALL VALUES {virtual_rows}"
+    )
+    steps = (await session.execute(SELECT_PATH_STEPS, {"edges_sql": edges_sql})).all()
+    if not steps:
+        return None
+    lines = [
+        shapely.from_wkb(step.wkb) if step.wkb else virtual_edges[step.edge_id].line
+        for step in steps
+    ]
+    return WalkingPath(
+        length_m=sum(step.length_m for step in steps),
+        points=[unproject_point(x, y) for x, y in shapely.get_coordinates(lines).tolist()],
+    )
+
+
+async def find_walking_path(session: AsyncSession, start: Point, end: Point) -> WalkingPath:
+    """Return the shortest path between the points of the network nearest to start and end."""
+    start_position = await find_nearest_position(session, start)
+    end_position = await find_nearest_position(session, end)
+    virtual_edges = build_virtual_edges(start_position, end_position)
+    start_point, end_point = start_position.point, end_position.point
+
+    straight_distance_m = start_point.distance(end_point) / compute_units_per_metre(start_point.y)
+    max_length_m = straight_distance_m * INITIAL_DETOUR_RATIO + INITIAL_DETOUR_ALLOWANCE_M
+    while max_length_m <= MAX_PATH_LENGTH_M:
+        envelope = build_search_envelope(start_point, end_point, max_length_m)
+        path = await search_envelope(session, envelope, virtual_edges)
+        if path is not None and path.length_m <= max_length_m:
+            return path
+        if max_length_m == MAX_PATH_LENGTH_M:
+            break
+        # A path longer than max_length_m may have a shorter alternative outside the envelope.
+        next_length_m = path.length_m + 1 if path else max_length_m * SEARCH_GROWTH_RATIO
+        max_length_m = min(next_length_m, MAX_PATH_LENGTH_M)
+    raise InvalidRequestError(
+        f"no path of at most {MAX_PATH_LENGTH_M} m connects start and end", ErrorCode.NO_PATH_FOUND
+    )
