@@ -2,7 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
-from geoalchemy2 import Geography
+from geoalchemy2 import Geography, Geometry
 from sqlalchemy.dialects import postgresql
 
 revision = "initial_schema"
@@ -29,6 +29,40 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
     )
+    op.create_table(
+        "elevation_blocks",
+        sa.Column("lat_index", sa.Integer(), nullable=False),
+        sa.Column("lng_index", sa.Integer(), nullable=False),
+        sa.Column("samples", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("lat_index", "lng_index", name=op.f("pk_elevation_blocks")),
+    )
+    op.create_table(
+        "path_edges",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("source", sa.BigInteger(), nullable=False),
+        sa.Column("target", sa.BigInteger(), nullable=False),
+        sa.Column("length_m", sa.Double(), nullable=False),
+        sa.Column("is_isolated", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "line",
+            Geometry(
+                geometry_type="LINESTRING",
+                srid=3857,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_path_edges")),
+    )
+    op.create_index(
+        op.f("ix_path_edges_line"), "path_edges", ["line"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(op.f("ix_path_edges_region"), "path_edges", ["region"], unique=False)
     op.create_table(
         "towns",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
