@@ -35,6 +35,13 @@ export function buildRunDetail(overrides = {}) {
     timeZone: 'Europe/Stockholm',
     capacity: 12,
     organiser: buildUserSummary(),
+    route: null,
+    seriesWeekday: null,
+    cancellationReason: null,
+    waitlistCount: 0,
+    waitlistPosition: null,
+    canManage: false,
+    canTakeOver: false,
     ...overrides,
   });
 }

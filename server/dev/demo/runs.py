@@ -11,7 +11,7 @@ from dev.demo.run_templates import RUN_TEMPLATES, RunTemplate
 from dev.demo.users import DEMO_USERS, build_demo_id
 from pacefolk.core.clock import get_current_time
 from pacefolk.runs.models import Participation, Run
-from pacefolk.runs.participation import set_participant_count
+from pacefolk.runs.roster import set_participant_count
 from pacefolk.users.models import User
 
 DEMO_TIME_ZONE = ZoneInfo("Europe/Stockholm")

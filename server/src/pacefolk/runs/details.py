@@ -3,11 +3,13 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
-from pacefolk.runs.models import Participation
+from pacefolk.runs.models import Participation, Run, RunSeries, WaitlistEntry
+from pacefolk.runs.permissions import can_manage_run, is_group_admin
 from pacefolk.runs.schemas import ParticipantPage, RunDetail
 from pacefolk.runs.summaries import load_run_summaries
 from pacefolk.runs.visibility import get_visible_run
@@ -21,6 +23,30 @@ JOIN_TIME_KEYSET = Keyset(
 )
 
 
+async def load_series_weekday(session: AsyncSession, run: Run) -> int | None:
+    if run.series_id is None:
+        return None
+    next_local_starts_at = await session.scalar(
+        select(RunSeries.next_local_starts_at).where(RunSeries.id == run.series_id)
+    )
+    return next_local_starts_at.isoweekday() % 7 if next_local_starts_at else None
+
+
+async def load_waitlist_figures(
+    session: AsyncSession, viewer: User, run: Run
+) -> tuple[int, int | None]:
+    """Return the length of the waitlist and the position of viewer in it."""
+    position = func.row_number().over(order_by=(WaitlistEntry.created_at, WaitlistEntry.user_id))
+    waitlist = (
+        select(WaitlistEntry.user_id, position.label("position"))
+        .where(WaitlistEntry.run_id == run.id)
+        .subquery()
+    )
+    viewer_position = func.min(waitlist.c.position).filter(waitlist.c.user_id == viewer.id)
+    count, position_or_none = (await session.execute(select(func.count(), viewer_position))).one()
+    return count, position_or_none
+
+
 async def get_run_detail(
     session: AsyncSession, viewer: User, run_id: UUID, origin: Point
 ) -> RunDetail:
@@ -28,6 +54,11 @@ async def get_run_detail(
     [summary] = await load_run_summaries(session, viewer, [run.id], origin, DETAIL_PREVIEW_SIZE)
     organiser = await session.scalar(
         select_visible_users(viewer).where(User.id == run.organiser_id)
+    )
+    waitlist_count, waitlist_position = await load_waitlist_figures(session, viewer, run)
+    can_manage = await can_manage_run(session, viewer, run)
+    can_take_over = (
+        run.is_open and not can_manage and await is_group_admin(session, viewer, run.group_id)
     )
     return RunDetail(
         **dict(summary),
@@ -37,6 +68,12 @@ async def get_run_detail(
         time_zone=run.time_zone,
         capacity=run.capacity,
         organiser=UserSummary.model_validate(organiser) if organiser else None,
+        series_weekday=await load_series_weekday(session, run),
+        cancellation_reason=run.cancellation_reason,
+        waitlist_count=waitlist_count,
+        waitlist_position=waitlist_position,
+        can_manage=can_manage,
+        can_take_over=can_take_over,
     )
 
 

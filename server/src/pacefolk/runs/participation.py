@@ -1,4 +1,4 @@
-"""Joining and leaving. Both hold the run's row lock and are idempotent."""
+"""Joining, waitlisting and leaving. Each operation holds the run's row lock and is idempotent."""
 
 from uuid import UUID
 
@@ -6,7 +6,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError
-from pacefolk.runs.models import Participation, Run, RunStatus
+from pacefolk.notifications.models import NotificationKind
+from pacefolk.notifications.service import create_notifications
+from pacefolk.runs.locks import lock_run_for_joining
+from pacefolk.runs.models import Run, RunStatus, WaitlistEntry
+from pacefolk.runs.permissions import require_run_manager
+from pacefolk.runs.roster import (
+    add_participants,
+    delete_waitlist_entries,
+    is_participant,
+    withdraw_users,
+)
 from pacefolk.runs.visibility import lock_visible_run
 from pacefolk.users.models import User
 
@@ -18,31 +28,71 @@ def require_open_run(run: Run) -> None:
         raise ConflictError(f"run_id={run.id} is past", ErrorCode.RUN_PAST)
 
 
-def set_participant_count(run: Run, participant_count: int) -> None:
-    run.participant_count = participant_count
-    run.status = RunStatus.FULL if participant_count == run.capacity else RunStatus.SCHEDULED
+def require_upcoming_run(run: Run) -> None:
+    require_open_run(run)
+    if run.has_started:
+        raise ConflictError(f"run_id={run.id} started at {run.starts_at}", ErrorCode.RUN_STARTED)
+
+
+def require_not_organiser(run: Run, user_id: UUID) -> None:
+    if run.organiser_id == user_id:
+        raise ConflictError(
+            f"user_id={user_id} is the organiser of run_id={run.id}",
+            ErrorCode.ORGANISER_CANNOT_LEAVE,
+        )
+
+
+async def admit_viewer(session: AsyncSession, viewer: User, run: Run) -> None:
+    await add_participants(session, run, [viewer.id])
+    if run.organiser_id is not None:
+        await create_notifications(
+            session, NotificationKind.RUN_JOINED, [run.organiser_id], actor_id=viewer.id, run=run
+        )
 
 
 async def join_run(session: AsyncSession, viewer: User, run_id: UUID) -> None:
-    run = await lock_visible_run(session, viewer, run_id)
+    run = await lock_run_for_joining(session, viewer, run_id)
     require_open_run(run)
-    if await session.get(Participation, (run.id, viewer.id)):
+    if await is_participant(session, run, viewer.id):
         return
     if run.remaining_capacity == 0:
         raise ConflictError(f"run_id={run.id} is at capacity={run.capacity}", ErrorCode.RUN_FULL)
-    session.add(Participation(run_id=run.id, user_id=viewer.id))
-    set_participant_count(run, run.participant_count + 1)
+    await admit_viewer(session, viewer, run)
 
 
 async def leave_run(session: AsyncSession, viewer: User, run_id: UUID) -> None:
     run = await lock_visible_run(session, viewer, run_id)
     require_open_run(run)
-    if run.organiser_id == viewer.id:
-        raise ConflictError(
-            f"user_id={viewer.id} is the organiser of run_id={run.id}",
-            ErrorCode.ORGANISER_CANNOT_LEAVE,
+    require_not_organiser(run, viewer.id)
+    await withdraw_users(session, run, [viewer.id])
+
+
+async def join_waitlist(session: AsyncSession, viewer: User, run_id: UUID) -> None:
+    """Append viewer to the waitlist, or admit them at once if the run has remaining capacity."""
+    run = await lock_run_for_joining(session, viewer, run_id)
+    require_upcoming_run(run)
+    if await is_participant(session, run, viewer.id):
+        return
+    if run.remaining_capacity != 0:
+        await admit_viewer(session, viewer, run)
+    elif await session.get(WaitlistEntry, (run.id, viewer.id)) is None:
+        session.add(WaitlistEntry(run_id=run.id, user_id=viewer.id))
+
+
+async def leave_waitlist(session: AsyncSession, viewer: User, run_id: UUID) -> None:
+    run = await lock_visible_run(session, viewer, run_id)
+    await delete_waitlist_entries(session, run, [viewer.id])
+
+
+async def remove_participant(
+    session: AsyncSession, viewer: User, run_id: UUID, user_id: UUID
+) -> None:
+    run = await lock_visible_run(session, viewer, run_id)
+    await require_run_manager(session, viewer, run)
+    require_open_run(run)
+    require_not_organiser(run, user_id)
+    if await is_participant(session, run, user_id):
+        await withdraw_users(session, run, [user_id])
+        await create_notifications(
+            session, NotificationKind.REMOVED_FROM_RUN, [user_id], actor_id=viewer.id, run=run
         )
-    participation = await session.get(Participation, (run.id, viewer.id))
-    if participation is not None:
-        await session.delete(participation)
-        set_participant_count(run, run.participant_count - 1)

@@ -1,11 +1,16 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import Annotated, Self
 from uuid import UUID
 
+from pydantic import AfterValidator, Field, NaiveDatetime, model_validator
+
 from pacefolk.core.pagination import Page
-from pacefolk.core.schemas import Activity, ApiModel
+from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Latitude, Level, Longitude
 from pacefolk.runs.models import RunStatus, RunType
 from pacefolk.users.schemas import UserReference, UserSummary
+
+START_YEARS = range(2000, 2100)
 
 
 class ViewerRunStatus(StrEnum):
@@ -13,6 +18,18 @@ class ViewerRunStatus(StrEnum):
     PARTICIPANT = auto()
     WAITLISTED = auto()
     ORGANISER = auto()
+
+
+class SeriesScope(StrEnum):
+    THIS = auto()
+    THIS_AND_FOLLOWING = auto()
+
+
+class OwnRunCategory(StrEnum):
+    GOING = auto()
+    WAITLISTED = auto()
+    ORGANISING = auto()
+    PAST = auto()
 
 
 class RunHost(ApiModel):
@@ -56,7 +73,72 @@ class RunDetail(RunSummary):
     time_zone: str
     capacity: int | None
     organiser: UserSummary | None
+    series_weekday: int | None
+    """The weekday of the run's series, with Sunday as 0. Null for a run that does not repeat."""
+    cancellation_reason: str | None
+    waitlist_count: int
+    waitlist_position: int | None
+    """The viewer's position, starting at 1."""
+    can_manage: bool
+    can_take_over: bool
 
 
 class ParticipantPage(Page[UserSummary]):
     pass
+
+
+class CalendarFile(ApiModel):
+    file_name: str
+    content: str
+    """iCalendar text."""
+
+
+def validate_start_year(local_starts_at: datetime) -> datetime:
+    if local_starts_at.year not in START_YEARS:
+        raise ValueError(f"year={local_starts_at.year} is not in {START_YEARS}")
+    return local_starts_at
+
+
+class RunInput(ApiModel):
+    title: Annotated[str, Field(min_length=1, max_length=80), NORMALIZED_TEXT]
+    description: Annotated[str, Field(max_length=2000), NORMALIZED_TEXT] = ""
+    activity: Activity
+    level: Level
+    meeting_label: Annotated[str, Field(min_length=1, max_length=80), NORMALIZED_TEXT]
+    lat: Latitude
+    lng: Longitude
+    local_starts_at: Annotated[NaiveDatetime, AfterValidator(validate_start_year)]
+    """The wall time at the meeting point, without an offset."""
+    pace_sec_per_km: Annotated[int, Field(ge=120, le=1800)] | None = None
+    distance_m: Annotated[int, Field(ge=100, le=500_000)] | None = None
+    """Defaults to the length of the route."""
+    capacity: Annotated[int, Field(ge=2, le=200)]
+    group_id: UUID | None = None
+    is_members_only: bool = False
+
+    @model_validator(mode="after")
+    def require_group_if_members_only(self) -> Self:
+        if self.is_members_only and self.group_id is None:
+            raise ValueError("isMembersOnly=true requires groupId")
+        return self
+
+
+class RunCreation(RunInput):
+    idempotency_key: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$", max_length=64)]
+    """Requests of one user with the same key create one run."""
+    is_weekly: bool = False
+
+
+class RunUpdate(RunInput):
+    scope: SeriesScope = SeriesScope.THIS
+    is_removal_confirmed: bool = False
+    """Must be true to make a run members-only, which removes the non-members."""
+
+
+class RunCancellation(ApiModel):
+    reason: Annotated[str, Field(min_length=1, max_length=300), NORMALIZED_TEXT]
+    scope: SeriesScope = SeriesScope.THIS
+
+
+class RunTakeover(ApiModel):
+    scope: SeriesScope = SeriesScope.THIS

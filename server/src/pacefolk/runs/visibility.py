@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.errors import NotFoundError
 from pacefolk.groups.queries import select_member_group_ids
-from pacefolk.runs.models import Run, RunStatus
+from pacefolk.runs.models import OPEN_STATUSES, PAST_AFTER, Run
 from pacefolk.users.models import User
 from pacefolk.users.visibility import is_visible_user
 
@@ -23,9 +23,12 @@ def is_visible_run(viewer: User) -> ColumnElement[bool]:
 
 
 def is_upcoming_run() -> ColumnElement[bool]:
-    return and_(
-        Run.status.in_([RunStatus.SCHEDULED, RunStatus.FULL]), Run.starts_at > get_current_time()
-    )
+    return and_(Run.status.in_(OPEN_STATUSES), Run.starts_at > get_current_time())
+
+
+def is_open_run() -> ColumnElement[bool]:
+    """Test that a run is neither cancelled nor past. It may have started."""
+    return and_(Run.status.in_(OPEN_STATUSES), Run.starts_at > get_current_time() - PAST_AFTER)
 
 
 def select_visible_runs(viewer: User) -> Select[Run]:

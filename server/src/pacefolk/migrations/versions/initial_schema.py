@@ -546,6 +546,78 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
+        "run_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("is_members_only", sa.Boolean(), nullable=False),
+        sa.Column("next_index", sa.Integer(), nullable=False),
+        sa.Column("next_local_starts_at", sa.DateTime(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "activity",
+            sa.Enum(
+                "road",
+                "trail",
+                "nordic_walking",
+                "hiking",
+                "track",
+                "other",
+                name="activity",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("meeting_label", sa.Text(), nullable=False),
+        sa.Column("town_name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("pace_sec_per_km", sa.Integer(), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("gain_m", sa.Integer(), nullable=True),
+        sa.Column("route_outline", sa.Text(), nullable=True),
+        sa.Column(
+            "route_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_run_series_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"],
+            ["users.id"],
+            name=op.f("fk_run_series_organiser_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_run_series")),
+    )
+    op.create_index(op.f("ix_run_series_group_id"), "run_series", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_run_series_organiser_id"), "run_series", ["organiser_id"], unique=False
+    )
+    op.create_table(
         "runs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -566,13 +638,39 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("title", sa.Text(), nullable=False),
         sa.Column(
             "search_name",
             sa.Text(),
             sa.Computed("normalize_search_text(title)", persisted=True),
             nullable=False,
         ),
+        sa.Column("organiser_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("is_members_only", sa.Boolean(), nullable=False),
+        sa.Column("promoted_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series_index", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "local_starts_at",
+            sa.DateTime(),
+            sa.Computed("timezone(time_zone, starts_at)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "grid_cell",
+            sa.Integer(),
+            sa.Computed(
+                "floor((lat + 90) * 4)::integer * 1440 + floor((lng + 180) * 4)::integer % 1440",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("participant_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
             "activity",
@@ -590,37 +688,19 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("level", sa.Integer(), nullable=False),
-        sa.Column("organiser_id", sa.Uuid(), nullable=True),
-        sa.Column("group_id", sa.Uuid(), nullable=True),
-        sa.Column("organisation_id", sa.Uuid(), nullable=True),
-        sa.Column("is_members_only", sa.Boolean(), nullable=False),
-        sa.Column("promoted_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("meeting_label", sa.Text(), nullable=False),
         sa.Column("town_name", sa.Text(), nullable=False),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.Column(
-            "local_starts_at",
-            sa.DateTime(),
-            sa.Computed("timezone(time_zone, starts_at)", persisted=True),
-            nullable=False,
-        ),
-        sa.Column(
-            "grid_cell",
-            sa.Integer(),
-            sa.Computed(
-                "floor((lat + 90) * 4)::integer * 1440 + floor((lng + 180) * 4)::integer % 1440",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
         sa.Column("pace_sec_per_km", sa.Integer(), nullable=True),
         sa.Column("distance_m", sa.Integer(), nullable=True),
         sa.Column("gain_m", sa.Integer(), nullable=True),
         sa.Column("route_outline", sa.Text(), nullable=True),
+        sa.Column(
+            "route_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("capacity", sa.Integer(), nullable=True),
-        sa.Column("participant_count", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column(
@@ -655,6 +735,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["organiser_id"], ["users.id"], name=op.f("fk_runs_organiser_id"), ondelete="SET NULL"
         ),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["run_series.id"], name=op.f("fk_runs_series_id"), ondelete="SET NULL"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
     )
     op.create_index(
@@ -668,6 +751,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_runs_organiser_id_starts_at"), "runs", ["organiser_id", "starts_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_runs_series_id_series_index"),
+        "runs",
+        ["series_id", "series_index"],
+        unique=True,
+        postgresql_where="series_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_runs_starts_at"),
+        "runs",
+        ["starts_at"],
+        unique=False,
+        postgresql_where="status IN ('scheduled', 'full')",
     )
     op.create_table(
         "notifications",
@@ -792,3 +889,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_participations_user_id"), "participations", ["user_id"], unique=False)
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_waitlist_entries_run_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_waitlist_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", "user_id", name=op.f("pk_waitlist_entries")),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_run_id_created_at_user_id"),
+        "waitlist_entries",
+        ["run_id", "created_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
+    )
