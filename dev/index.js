@@ -2,9 +2,14 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native';
+import { createFakePush } from './fakes/fakePush';
 import { DevelopmentApp } from './panel/DevelopmentApp';
 
-const services = createNativeServices();
+const nativeServices = createNativeServices();
+const services = {
+  ...nativeServices,
+  push: createFakePush(nativeServices.push),
+};
 
 function Root() {
   return <DevelopmentApp services={services} />;

@@ -1,4 +1,22 @@
+import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
+
+export const PHOTO_FILE = {
+  uri: 'file:///photo.jpg',
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+};
+
+function FakeViewfinder({ ref, position, onReady }) {
+  useImperativeHandle(ref, () => ({ capturePhoto: async () => PHOTO_FILE }));
+  useEffect(() => onReady(), [onReady]);
+  return <View aria-label={`Viewfinder: ${position}`} />;
+}
+
+/** Choose a value with fireEvent(screen.getByLabelText('Picker'), 'confirm', date). */
+function FakeDateTimePicker(props) {
+  return <View aria-label="Picker" {...props} />;
+}
 
 export function createFakeStorage(initialItems = {}) {
   const items = new Map(Object.entries(initialItems));
@@ -24,6 +42,30 @@ export function createFakeServices(overrides = {}) {
       getCurrentPosition: async () => ({ status: 'denied' }),
     },
     MapView: () => <View aria-label="Map" />,
+    DateTimePicker: FakeDateTimePicker,
+    camera: {
+      getPermission: () => 'granted',
+      requestPermission: async () => 'granted',
+      Viewfinder: FakeViewfinder,
+    },
+    photoPicker: { pickPhotos: jest.fn(async () => [PHOTO_FILE]) },
+    documentPicker: { pickFile: jest.fn(async () => null) },
+    fileSystem: {
+      readBytes: async () => new Uint8Array(),
+      createUploadBody: async () => new FormData(),
+    },
+    share: {
+      shareLink: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+    },
+    maps: { openDirections: jest.fn(async () => {}) },
+    push: {
+      registerDevice: jest.fn(async () => null),
+      onMessage: jest.fn(() => () => {}),
+      showLocalNotification: jest.fn(async () => {}),
+    },
+    socialSignIn: { providers: [], signIn: jest.fn(async () => null) },
+    crashReporter: { reportError: jest.fn() },
     ...overrides,
   };
 }

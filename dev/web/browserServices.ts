@@ -1,8 +1,18 @@
 import type { Services } from '../../src/services';
 import type { NetworkStatus } from '../../src/services/networkStatus';
 import type { KeyValueStorage } from '../../src/services/storage';
+import { createFakePush } from '../fakes/fakePush';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import {
+  browserDocumentPicker,
+  browserFileSystem,
+  browserPhotoPicker,
+} from './browserFiles';
+import { browserMapsApp, browserShare } from './browserSharing';
+import { fakeCamera } from './fakeCamera';
 import { fakeLocation } from './fakeLocation';
 import { LeafletMapView } from './LeafletMapView';
+import { showSystemBanner } from './systemBanner';
 
 const browserStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -27,5 +37,19 @@ export const browserServices: Services = {
   secureStorage: browserStorage,
   networkStatus: browserNetworkStatus,
   location: fakeLocation,
+  camera: fakeCamera,
+  photoPicker: browserPhotoPicker,
+  documentPicker: browserDocumentPicker,
+  fileSystem: browserFileSystem,
+  share: browserShare,
+  maps: browserMapsApp,
+  push: createFakePush({
+    registerDevice: async () => null,
+    showLocalNotification: async ({ title, body, path }) =>
+      showSystemBanner(title, body, path),
+  }),
+  socialSignIn: { providers: [], signIn: async () => null },
+  crashReporter: { reportError: error => console.error(error) },
   MapView: LeafletMapView,
+  DateTimePicker: BrowserDateTimePicker,
 };

@@ -31,3 +31,32 @@ body {
 * {
   scrollbar-width: none;
 }
+
+.system-banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  padding: 12px 16px;
+  border-radius: 16px;
+  background: #2b3137;
+  color: #fff;
+  font: 14px/20px sans-serif;
+  text-decoration: none;
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
+.system-banner:not([href]) {
+  pointer-events: none;
+}
+
+.date-time-input {
+  padding: 12px;
+  border: 1px solid #848e97;
+  border-radius: 12px;
+  font: 20px sans-serif;
+}
+
+.date-time-input.dark {
+  color-scheme: dark;
+}

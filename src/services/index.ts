@@ -1,8 +1,15 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Camera } from './camera';
 import type { AppConfig } from './config';
+import type { CrashReporter } from './crashReporter';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { DocumentPicker, FileSystem, PhotoPicker } from './files';
 import type { LocationProvider } from './location';
 import type { MapViewProps } from './map';
 import type { NetworkStatus } from './networkStatus';
+import type { Push } from './push';
+import type { MapsApp, Share } from './sharing';
+import type { SocialSignIn } from './socialSignIn';
 import type { KeyValueStorage } from './storage';
 
 /** Everything that the app needs from the device and from vendors. An entry point supplies it. */
@@ -12,7 +19,18 @@ export interface Services {
   secureStorage: KeyValueStorage;
   networkStatus: NetworkStatus;
   location: LocationProvider;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  fileSystem: FileSystem;
+  share: Share;
+  maps: MapsApp;
+  push: Push;
+  socialSignIn: SocialSignIn;
+  crashReporter: CrashReporter;
   MapView: ComponentType<MapViewProps>;
+  /** A modal dialog that is open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
