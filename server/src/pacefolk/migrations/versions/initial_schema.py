@@ -362,6 +362,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "entitlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "unlimited_library",
+                "club",
+                "coach",
+                "organisation",
+                name="plan",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "plan <> 'unlimited_library' OR organisation_id IS NULL",
+            name=op.f("ck_entitlements_library_plan_is_personal"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_entitlements_organisation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entitlements")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_entitlements_transaction_id")),
+    )
+    op.create_index(
+        op.f("ix_entitlements_organisation_id_expires_at"),
+        "entitlements",
+        ["organisation_id", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_entitlements_user_id_expires_at"),
+        "entitlements",
+        ["user_id", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
         "follows",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("follower_id", sa.Uuid(), nullable=False),
@@ -546,6 +596,101 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "activity",
+            sa.Enum(
+                "road",
+                "trail",
+                "nordic_walking",
+                "hiking",
+                "track",
+                "other",
+                name="activity",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("start_town_id", sa.Integer(), nullable=False),
+        sa.Column("start_town_name", sa.Text(), nullable=False),
+        sa.Column("original_file_id", sa.Uuid(), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=False),
+        sa.Column("gain_m", sa.Integer(), nullable=True),
+        sa.Column("loss_m", sa.Integer(), nullable=True),
+        sa.Column("line", sa.Text(), nullable=False),
+        sa.Column("outline", sa.Text(), nullable=False),
+        sa.Column("profile", postgresql.ARRAY(sa.Double()), nullable=True),
+        sa.Column("coarse_profile", postgresql.ARRAY(sa.Double()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)::geography", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["original_file_id"],
+            ["media.id"],
+            name=op.f("fk_routes_original_file_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_routes_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["start_town_id"], ["towns.id"], name=op.f("fk_routes_start_town_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+    )
+    op.create_index(
+        op.f("ix_routes_location"),
+        "routes",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where="is_shared",
+    )
+    op.create_index(
+        op.f("ix_routes_original_file_id"), "routes", ["original_file_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_routes_owner_id_created_at_id"),
+        "routes",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_routes_search_name"),
+        "routes",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_routes_start_town_id"), "routes", ["start_town_id"], unique=False)
+    op.create_table(
         "run_series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organiser_id", sa.Uuid(), nullable=False),
@@ -616,6 +761,36 @@ def upgrade() -> None:
     op.create_index(op.f("ix_run_series_group_id"), "run_series", ["group_id"], unique=False)
     op.create_index(
         op.f("ix_run_series_organiser_id"), "run_series", ["organiser_id"], unique=False
+    )
+    op.create_table(
+        "library_unlocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("unlocked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["route_id"],
+            ["routes.id"],
+            name=op.f("fk_library_unlocks_route_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_library_unlocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "route_id", name=op.f("pk_library_unlocks")),
+    )
+    op.create_index(
+        op.f("ix_library_unlocks_route_id"), "library_unlocks", ["route_id"], unique=False
+    )
+    op.create_table(
+        "route_tracks",
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("lats", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("lngs", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("elevations_m", postgresql.ARRAY(sa.Double()), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_route_tracks_route_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("route_id", name=op.f("pk_route_tracks")),
     )
     op.create_table(
         "runs",
