@@ -10,6 +10,7 @@ from pacefolk.core.geography import Point
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
 from pacefolk.runs.models import Participation, Run, RunSeries, WaitlistEntry
 from pacefolk.runs.permissions import can_manage_run, is_group_admin
+from pacefolk.runs.plans import load_route_snapshot
 from pacefolk.runs.schemas import ParticipantPage, RunDetail
 from pacefolk.runs.summaries import load_run_summaries
 from pacefolk.runs.visibility import get_visible_run
@@ -68,6 +69,7 @@ async def get_run_detail(
         time_zone=run.time_zone,
         capacity=run.capacity,
         organiser=UserSummary.model_validate(organiser) if organiser else None,
+        route=await load_route_snapshot(session, run.id),
         series_weekday=await load_series_weekday(session, run),
         cancellation_reason=run.cancellation_reason,
         waitlist_count=waitlist_count,

@@ -30,6 +30,12 @@ class RunStatus(StrEnum):
 OPEN_STATUSES = (RunStatus.SCHEDULED, RunStatus.FULL)
 
 
+def compute_current_status(status: RunStatus, starts_at: datetime) -> RunStatus:
+    """Return the status by the clock, whether or not the worker has stored 'past' yet."""
+    is_past = get_current_time() >= starts_at + PAST_AFTER
+    return RunStatus.PAST if is_past and status != RunStatus.CANCELLED else status
+
+
 class RunPlanMixin(LocationMixin):
     """The columns that a series copies to its runs. lat and lng are the meeting point."""
 
@@ -128,9 +134,7 @@ class Run(IdentityMixin, RunPlanMixin, ModerationMixin, Base):
 
     @property
     def current_status(self) -> RunStatus:
-        """The status by the clock, whether or not the worker has stored 'past' yet."""
-        is_past = get_current_time() >= self.starts_at + PAST_AFTER
-        return RunStatus.PAST if is_past and self.status != RunStatus.CANCELLED else self.status
+        return compute_current_status(self.status, self.starts_at)
 
     @property
     def is_open(self) -> bool:

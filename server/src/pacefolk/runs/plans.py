@@ -3,16 +3,22 @@
 from dataclasses import asdict, dataclass, fields
 from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import InvalidRequestError
 from pacefolk.core.schemas import Activity
-from pacefolk.runs.models import RunPlanMixin
+from pacefolk.routes.schemas import RouteSnapshot
+from pacefolk.routes.snapshots import create_route_snapshot
+from pacefolk.runs.models import Run, RunPlanMixin
+from pacefolk.runs.permissions import require_run_manager
 from pacefolk.runs.schemas import RunInput
+from pacefolk.runs.visibility import get_visible_run
 from pacefolk.towns.service import find_nearest_town
 from pacefolk.users.models import User
 
@@ -71,8 +77,26 @@ def resolve_start(local_starts_at: datetime, time_zone: str) -> datetime:
     return starts_at
 
 
+async def load_route_snapshot(session: AsyncSession, run_id: UUID) -> RouteSnapshot | None:
+    stored_snapshot = await session.scalar(select(Run.route_snapshot).where(Run.id == run_id))
+    return RouteSnapshot.model_validate(stored_snapshot) if stored_snapshot else None
+
+
+async def resolve_route(
+    session: AsyncSession, viewer: User, body: RunInput
+) -> RouteSnapshot | None:
+    if body.route_id is not None:
+        return await create_route_snapshot(session, viewer, body.route_id)
+    if body.route_source_run_id is not None:
+        source_run = await get_visible_run(session, viewer, body.route_source_run_id)
+        await require_run_manager(session, viewer, source_run)
+        return await load_route_snapshot(session, source_run.id)
+    return None
+
+
 async def resolve_plan(session: AsyncSession, viewer: User, body: RunInput) -> RunPlan:
     town = await find_nearest_town(session, body)
+    route = await resolve_route(session, viewer, body)
     return RunPlan(
         title=body.title,
         description=body.description,
@@ -84,9 +108,9 @@ async def resolve_plan(session: AsyncSession, viewer: User, body: RunInput) -> R
         lat=body.lat,
         lng=body.lng,
         pace_sec_per_km=body.pace_sec_per_km,
-        distance_m=body.distance_m,
-        gain_m=None,
-        route_outline=None,
-        route_snapshot=None,
+        distance_m=body.distance_m or (route.distance_m if route else None),
+        gain_m=route.gain_m if route else None,
+        route_outline=route.outline if route else None,
+        route_snapshot=route.model_dump(mode="json") if route else None,
         capacity=body.capacity,
     )

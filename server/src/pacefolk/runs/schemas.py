@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, NaiveDatetime, model_validator
 
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Latitude, Level, Longitude
+from pacefolk.routes.schemas import RouteSnapshot
 from pacefolk.runs.models import RunStatus, RunType
 from pacefolk.users.schemas import UserReference, UserSummary
 
@@ -73,6 +74,7 @@ class RunDetail(RunSummary):
     time_zone: str
     capacity: int | None
     organiser: UserSummary | None
+    route: RouteSnapshot | None
     series_weekday: int | None
     """The weekday of the run's series, with Sunday as 0. Null for a run that does not repeat."""
     cancellation_reason: str | None
@@ -115,6 +117,9 @@ class RunInput(ApiModel):
     capacity: Annotated[int, Field(ge=2, le=200)]
     group_id: UUID | None = None
     is_members_only: bool = False
+    route_id: UUID | None = None
+    route_source_run_id: UUID | None = None
+    """Copies the route of a run that the caller manages. Ignored if route_id is set."""
 
     @model_validator(mode="after")
     def require_group_if_members_only(self) -> Self:
