@@ -7,15 +7,15 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from pacefolk.core.access_log import AccessLogMiddleware
-from pacefolk.core.database import open_session_factory
 from pacefolk.core.errors import ErrorResponse, register_error_handlers
 from pacefolk.core.settings import Settings
+from pacefolk.realtime.publishing import open_publishing_session_factory
 from pacefolk.routers import ROUTERS
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with open_session_factory(app.state.settings) as session_factory:
+    async with open_publishing_session_factory(app.state.settings) as session_factory:
         app.state.session_factory = session_factory
         yield
 

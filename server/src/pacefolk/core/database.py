@@ -4,7 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -17,6 +18,13 @@ from pacefolk.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
+SERVER_SETTINGS = {
+    # JIT compilation takes longer than any of our queries runs.
+    "jit": "off",
+    # The default of 0.6 rejects most names with one typo.
+    "pg_trgm.word_similarity_threshold": "0.45",
+}
+
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
@@ -25,8 +33,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         # Parameters hold positions and users' text, which must stay out of logged exceptions.
         hide_parameters=True,
-        # JIT compilation takes longer than any of our queries runs.
-        connect_args={"server_settings": {"jit": "off"}},
+        connect_args={"server_settings": SERVER_SETTINGS},
     )
 
 
@@ -44,8 +51,8 @@ async def open_session_factory(settings: DatabaseSettings) -> AsyncIterator[Sess
         await engine.dispose()
 
 
-async def get_session_factory(request: Request) -> SessionFactory:
-    session_factory: SessionFactory = request.app.state.session_factory
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
     return session_factory
 
 

@@ -18,9 +18,10 @@ class SocketEvent(ApiModel):
 
 
 class NotificationNewEvent(SocketEvent):
-    """The recipient's notification list has changed."""
+    """Carries only the id, so that the app reads the notification through its visibility query."""
 
     type: Literal["notification.new"] = "notification.new"
+    notification_id: UUID
 
 
 class SocketErrorEvent(SocketEvent):
