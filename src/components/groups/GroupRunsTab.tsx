@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GroupDetail } from '../../api/generated';
+import { useGroupRunPagesInfiniteQuery } from '../../api/groupPages';
+import { EmptyView } from '../common/EmptyView';
+import { FloatingButton } from '../common/FloatingButton';
+import { Notice } from '../common/Notice';
+import { renderRunByDay } from '../runList/renderRunByDay';
+import { GroupTabList, type GroupTabProps } from './GroupTabList';
+
+function getEmptyMessage({ viewerStatus, isMuted }: GroupDetail): string {
+  if (viewerStatus === 'admin') {
+    return 'Plan a run, once or every week, and the members hear about it.';
+  }
+  return viewerStatus === 'member' && !isMuted
+    ? 'We’ll let you know when an admin plans the next one.'
+    : 'New runs appear here when an admin plans them.';
+}
+
+export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
+  const navigation = useNavigation();
+  const query = useGroupRunPagesInfiniteQuery({ groupId: group.id });
+  const isAdmin = group.viewerStatus === 'admin';
+  const isMember = isAdmin || group.viewerStatus === 'member';
+  return (
+    <>
+      <GroupTabList
+        query={query}
+        refetchGroup={refetchGroup}
+        renderItem={renderRunByDay}
+        emptyView={
+          <EmptyView
+            icon="calendar-blank-outline"
+            title={isMember ? 'No upcoming runs' : 'No public runs coming up'}
+            message={getEmptyMessage(group)}
+          />
+        }
+      >
+        {header}
+        {!isMember && (
+          <Notice
+            icon="lock-outline"
+            message="Members see more runs. Only public ones show here."
+          />
+        )}
+      </GroupTabList>
+      {isAdmin && (
+        <FloatingButton
+          label="Plan run"
+          onPress={() => navigation.navigate('PlanRun', { groupId: group.id })}
+        />
+      )}
+    </>
+  );
+}
