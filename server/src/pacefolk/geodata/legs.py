@@ -11,8 +11,9 @@ from pacefolk.core.errors import InvalidRequestError
 from pacefolk.core.geography import compute_distance_m
 from pacefolk.geodata.elevation import fetch_elevations
 from pacefolk.geodata.mercator import LatLng
-from pacefolk.geodata.schemas import Leg, LegPoint, LegRequest
+from pacefolk.geodata.schemas import Leg, LegRequest
 from pacefolk.geodata.snapping import find_walking_path
+from pacefolk.routes.schemas import TrackPoint
 
 MAX_LEG_DISTANCE_M = 10_000
 ELEVATION_SAMPLE_SPACING_M = 50
@@ -20,7 +21,7 @@ COORDINATE_DECIMALS = 6
 DISTANCE_DECIMALS = 2
 
 
-async def add_elevations(session: AsyncSession, vertices: list[LatLng]) -> list[LegPoint]:
+async def add_elevations(session: AsyncSession, vertices: list[LatLng]) -> list[TrackPoint]:
     """Return vertices and evenly spaced samples between them, in order along the line.
 
     Vertices interpolate the samples' elevations, so the gain does not depend on how densely the
@@ -48,7 +49,7 @@ async def add_elevations(session: AsyncSession, vertices: list[LatLng]) -> list[
     # The conversion to float turns None into NaN, which interpolation propagates.
     elevations_m = np.interp(distances_m, sample_distances_m, np.array(sample_elevations_m, float))
     return [
-        LegPoint(lat=lat, lng=lng, elevation_m=None if isnan(elevation) else round(elevation, 1))
+        TrackPoint(lat=lat, lng=lng, elevation_m=None if isnan(elevation) else round(elevation, 1))
         for (lat, lng), elevation in zip(
             interpolate_points(distances_m), elevations_m.tolist(), strict=True
         )

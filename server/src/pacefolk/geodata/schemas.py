@@ -3,6 +3,7 @@ from typing import Annotated
 from pydantic import Field
 
 from pacefolk.core.schemas import ApiModel, Coordinates
+from pacefolk.routes.schemas import TrackPoint
 
 MAX_ELEVATION_POINT_COUNT = 256
 
@@ -13,12 +14,8 @@ class LegRequest(ApiModel):
     is_straight: bool = False
 
 
-class LegPoint(Coordinates):
-    elevation_m: float | None
-
-
 class Leg(ApiModel):
-    points: list[LegPoint]
+    points: list[TrackPoint]
 
 
 class ElevationRequest(ApiModel):

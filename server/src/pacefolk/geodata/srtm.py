@@ -10,7 +10,9 @@ import numpy as np
 from numpy.typing import NDArray
 
 SAMPLE_TYPE = np.dtype(">i2")
-VOID_VALUE = -32768
+# A sample outside this range is a void (-32768) or a radar artefact.
+MIN_ELEVATION_M = -500
+MAX_ELEVATION_M = 9000
 # Tiles have a resolution of 3 or 1 arc-seconds.
 SIDE_LENGTHS_BY_BYTE_COUNT = {side**2 * SAMPLE_TYPE.itemsize: side for side in (1201, 3601)}
 TILE_NAME_PATTERN = re.compile(r"([NS])([0-8]\d|90)([EW])(0\d\d|1[0-7]\d|180)", re.IGNORECASE)
@@ -68,9 +70,9 @@ def interpolate_rows(samples: NDArray[np.float32]) -> NDArray[np.float32]:
     return filled_samples
 
 
-def fill_voids(samples: NDArray[np.int16]) -> NDArray[np.int16]:
+def fill_voids(samples: NDArray[np.int16], is_void: NDArray[np.bool]) -> NDArray[np.int16]:
     """Replace each void with the mean of its west-east and south-north interpolations."""
-    with_nans = np.where(samples == VOID_VALUE, np.nan, samples.astype(np.float32))
+    with_nans = np.where(is_void, np.nan, samples.astype(np.float32))
     rows_first = interpolate_rows(interpolate_rows(with_nans).T).T
     columns_first = interpolate_rows(interpolate_rows(with_nans.T).T)
     filled_samples: NDArray[np.int16] = np.rint((rows_first + columns_first) / 2).astype(np.int16)
@@ -84,6 +86,7 @@ def read_tile(path: Path) -> SrtmTile:
     if side_length is None:
         raise SrtmFormatError(f"{path.name}: size is not that of 1201² or 3601² 16-bit samples")
     samples = np.flipud(np.frombuffer(content, SAMPLE_TYPE).reshape(side_length, side_length))
-    if (samples == VOID_VALUE).all():
+    is_void = (samples < MIN_ELEVATION_M) | (samples > MAX_ELEVATION_M)
+    if is_void.all():
         raise SrtmFormatError(f"{path.name}: every sample is a void")
-    return SrtmTile(south, west, fill_voids(samples))
+    return SrtmTile(south, west, fill_voids(samples, is_void))
