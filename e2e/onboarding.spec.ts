@@ -17,12 +17,13 @@ test('acceptance 1: a new user sees nearby runners and not their own card', asyn
   await signUp(page);
   const runnersResponse = page.waitForResponse(
     response =>
-      response.url().includes('/discover/runners') &&
+      response.url().includes('/discover?') &&
       response.request().method() === 'GET',
   );
   await completeOnboarding(page, displayName);
 
-  const [firstRunner] = (await (await runnersResponse).json()).items;
+  const [{ runner: firstRunner }] = (await (await runnersResponse).json())
+    .items;
   await expect(getVisibleText(page, firstRunner.displayName)).toBeVisible();
   await expect(getVisibleText(page, displayName)).toHaveCount(0);
 });

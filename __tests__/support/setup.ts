@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { installFakeSocket } from './fakeSocket';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -14,4 +15,5 @@ jest.mock('@shopify/flash-list', () => ({
 
 // RTK Query keeps unused data on a 60 s timer, which would outlive the test environment.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(installFakeSocket);
 afterEach(() => jest.clearAllTimers());

@@ -1,24 +1,23 @@
 import {
   generatedApi,
-  type ListNearbyRunnersApiArg,
-  type NearbyRunnerPage,
+  type DiscoverPage,
+  type ListDiscoverResultsApiArg,
 } from './generated';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
-export const { useNearbyRunnerPagesInfiniteQuery } =
-  generatedApi.injectEndpoints({
-    endpoints: build => ({
-      nearbyRunnerPages: build.infiniteQuery<
-        NearbyRunnerPage,
-        ListNearbyRunnersApiArg,
-        Cursor
-      >({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg, pageParam }) => ({
-          url: '/discover/runners',
-          params: { ...queryArg, cursor: pageParam },
-        }),
-        providesTags: ['discover'],
+export const { useDiscoverPagesInfiniteQuery } = generatedApi.injectEndpoints({
+  endpoints: build => ({
+    discoverPages: build.infiniteQuery<
+      DiscoverPage,
+      ListDiscoverResultsApiArg,
+      Cursor
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/discover',
+        params: { ...queryArg, cursor: pageParam },
       }),
+      providesTags: ['discover'],
     }),
-  });
+  }),
+});

@@ -42,8 +42,6 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   membership_banned: 'You can’t join this group.',
   membership_cooldown:
     'You can ask again 7 days after your last request was declined.',
-  request_already_decided:
-    'This request has already been answered or withdrawn.',
   last_admin: 'A group needs an admin. Choose someone to take over first.',
   not_group_member: 'This runner is no longer a member.',
 

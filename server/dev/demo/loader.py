@@ -4,6 +4,7 @@ import typer
 from sqlalchemy import exists, select
 
 from dev.demo.comments import load_comments
+from dev.demo.follows import load_follows
 from dev.demo.geodata import load_geodata
 from dev.demo.groups import load_groups
 from dev.demo.messages import load_messages
@@ -27,6 +28,7 @@ async def load_demo_data(settings: Settings, all_towns: bool) -> None:
             await load_geodata(session)
             typer.echo("Loading the demo community...")
             await load_users(session)
+            await load_follows(session)
             await load_routes(session)
             await load_groups(session)
 

@@ -3,6 +3,7 @@
 from pacefolk.accounts.router import router as accounts_router
 from pacefolk.comments.router import router as comments_router
 from pacefolk.discover.router import router as discover_router
+from pacefolk.follows.router import router as follows_router
 from pacefolk.geodata.router import router as geodata_router
 from pacefolk.groups.router import router as groups_router
 from pacefolk.health.router import router as health_router
@@ -19,6 +20,7 @@ ROUTERS = [
     accounts_router,
     comments_router,
     discover_router,
+    follows_router,
     geodata_router,
     groups_router,
     health_router,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { UserSummary } from '../../api/generated';
 import { getLevelLabel } from '../../config/levels';
@@ -14,6 +15,7 @@ interface UserRowProps {
 }
 
 export function UserRow({ user, detail, action }: UserRowProps) {
+  const navigation = useNavigation();
   return (
     <ListRow
       leading={<Avatar user={user} size={40} />}
@@ -24,6 +26,7 @@ export function UserRow({ user, detail, action }: UserRowProps) {
         user.homeTownName,
       )}
       action={action}
+      onPress={() => navigation.navigate('Profile', { userId: user.id })}
     />
   );
 }

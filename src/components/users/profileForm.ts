@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Activity, ProfileInput, TownSummary } from '../../api/generated';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_BIO_LENGTH = 300;
 
 export const profileFormSchema = z
   .object({
@@ -9,6 +10,7 @@ export const profileFormSchema = z
       .string()
       .trim()
       .min(1, 'Enter the name other runners will see.'),
+    bio: z.string().trim(),
     homeTown: z
       .custom<TownSummary | null>()
       .pipe(

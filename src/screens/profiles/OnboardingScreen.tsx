@@ -39,6 +39,7 @@ export function OnboardingScreen() {
     mode: 'onChange',
     defaultValues: {
       displayName: '',
+      bio: '',
       homeTown: null,
       activities: [],
       level: null,

@@ -36,7 +36,6 @@ class ErrorCode(StrEnum):
     NOT_GROUP_ADMIN = auto()
     MEMBERSHIP_BANNED = auto()
     MEMBERSHIP_COOLDOWN = auto()
-    REQUEST_ALREADY_DECIDED = auto()
     LAST_ADMIN = auto()
     NOT_GROUP_MEMBER = auto()
 

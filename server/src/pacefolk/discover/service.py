@@ -1,43 +1,70 @@
-"""The Discover lists."""
+"""Discover's list and map pins."""
 
+from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pacefolk.core.geography import build_distance_m, is_within_radius
+from pacefolk.core.geography import build_distance_m
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
-from pacefolk.discover.schemas import NearbyRunner, NearbyRunnerPage
-from pacefolk.towns.search_area import SearchArea
+from pacefolk.core.schemas import Coordinates
+from pacefolk.discover.filters import DiscoverFilters
+from pacefolk.discover.queries import select_results
+from pacefolk.discover.schemas import DiscoverItem, DiscoverPage, DiscoverPin, DiscoverSegment
+from pacefolk.groups.summaries import load_group_summaries
+from pacefolk.organisations.summaries import build_organisation_summary
 from pacefolk.users.models import User
-from pacefolk.users.schemas import UserSummary
-from pacefolk.users.visibility import select_visible_users
 
 DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
+MAX_PIN_COUNT = 1000
 
 
-async def list_nearby_runners(
-    session: AsyncSession, viewer: User, area: SearchArea, page: PageRequest
-) -> NearbyRunnerPage:
-    """Return the other discoverable users whose home town is within area, nearest first."""
-    distance_m = build_distance_m(User.location, area.origin)
-    statement = (
-        select_visible_users(viewer)
-        .add_columns(distance_m)
-        .where(
-            User.is_discoverable,
-            User.id != viewer.id,
-            is_within_radius(User.location, area.origin, area.radius_m),
-        )
-    )
-    keyset = Keyset((distance_m, User.id), DISTANCE_CURSOR)
-    rows, next_cursor = await fetch_page(session, statement, keyset, page)
-    items = [
-        NearbyRunner(
-            **dict(UserSummary.model_validate(user)),
-            bio=user.bio,
-            distance_from_origin_m=round(distance_from_origin_m),
-        )
-        for user, distance_from_origin_m in rows
+async def build_items(
+    session: AsyncSession, viewer: User, filters: DiscoverFilters, results: list[Any]
+) -> list[DiscoverItem]:
+    origin = filters.area.origin
+    if filters.segment == DiscoverSegment.RUNNERS:
+        return [DiscoverItem(id=user.id, runner=user) for user in results]
+    if filters.segment == DiscoverSegment.GROUPS:
+        group_ids = [group.id for group in results]
+        groups = await load_group_summaries(session, viewer, group_ids, origin)
+        return [DiscoverItem(id=group.id, group=group) for group in groups]
+    return [
+        DiscoverItem(id=result.id, organisation=build_organisation_summary(result, origin))
+        for result in results
     ]
-    return NearbyRunnerPage(items=items, next_cursor=next_cursor)
+
+
+async def list_results(
+    session: AsyncSession,
+    viewer: User,
+    filters: DiscoverFilters,
+    pin: Coordinates | None,
+    page: PageRequest,
+) -> DiscoverPage:
+    """Return the results, nearest first. With pin, only those at exactly that point."""
+    model, statement = select_results(viewer, filters)
+    if pin is not None:
+        statement = statement.where(model.lat == pin.lat, model.lng == pin.lng)
+    distance_m = build_distance_m(model.location, filters.area.origin)
+    keyset = Keyset((distance_m, model.id), DISTANCE_CURSOR)
+    rows, next_cursor = await fetch_page(session, statement, keyset, page)
+    items = await build_items(session, viewer, filters, [result for (result,) in rows])
+    return DiscoverPage(items=items, next_cursor=next_cursor)
+
+
+async def list_pins(
+    session: AsyncSession, viewer: User, filters: DiscoverFilters
+) -> list[DiscoverPin]:
+    """Return the MAX_PIN_COUNT points with the most results."""
+    model, statement = select_results(viewer, filters)
+    result_count = func.count().label("result_count")
+    rows = await session.execute(
+        statement.with_only_columns(model.lat, model.lng, result_count)
+        .group_by(model.lat, model.lng)
+        .order_by(result_count.desc(), model.lat, model.lng)
+        .limit(MAX_PIN_COUNT)
+    )
+    return [DiscoverPin.model_validate(row) for row in rows]

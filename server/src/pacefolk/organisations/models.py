@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.models import Base, IdentityMixin, LocationMixin, ModerationMixin
 from pacefolk.media.models import Media
+from pacefolk.media.schemas import Photo
 
 
 class OrganisationKind(StrEnum):
@@ -33,8 +34,12 @@ class Organisation(IdentityMixin, LocationMixin, ModerationMixin, Base):
     logo_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(Media.id, ondelete="SET NULL"), index=True
     )
-    town_id: Mapped[int] = mapped_column(ForeignKey("towns.id"))
+    town_id: Mapped[int] = mapped_column(ForeignKey("towns.id"), index=True)
     town_name: Mapped[str]
+
+    @property
+    def logo(self) -> Photo | None:
+        return Photo.from_id(self.logo_id)
 
 
 class OrganisationManager(Base):

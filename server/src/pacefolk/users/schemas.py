@@ -29,8 +29,11 @@ class OwnProfile(UserSummary):
 
 
 class ProfileInput(ApiModel):
+    """An omitted bio or photo_id keeps its stored value."""
+
     display_name: Annotated[str, Field(min_length=1, max_length=50), NORMALIZED_TEXT]
     bio: Annotated[str, Field(max_length=300), NORMALIZED_TEXT] = ""
+    photo_id: UUID | None = None
     home_town_id: TownId
     activities: Annotated[list[Activity], Field(min_length=1, max_length=len(Activity))]
     level: Level

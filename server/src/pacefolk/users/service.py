@@ -6,6 +6,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.schemas import Activity
+from pacefolk.media.models import MediaKind
+from pacefolk.media.service import require_own_media
 from pacefolk.towns.schemas import TownSummary
 from pacefolk.towns.service import get_town
 from pacefolk.users.models import User
@@ -26,7 +28,9 @@ async def save_own_profile(
 ) -> OwnProfile:
     """Create the profile of account_id, or replace its fields."""
     home_town = await get_town(session, body.home_town_id)
-    values = body.model_dump() | {
+    if body.photo_id is not None:
+        await require_own_media(session, account_id, body.photo_id, MediaKind.PHOTO)
+    values = body.model_dump(exclude_unset=True) | {
         "activities": [activity for activity in Activity if activity in body.activities],
         "home_town_name": home_town.name,
         "lat": home_town.lat,

@@ -7,7 +7,7 @@ down_revision = None
 
 
 def upgrade() -> None:
-    for extension in ("postgis", "postgis_raster", "pgrouting", "pg_trgm", "unaccent"):
+    for extension in ("postgis", "pgrouting", "pg_trgm", "unaccent"):
         op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension}")
     # unaccent() is only STABLE; generated columns need an IMMUTABLE function.
     op.execute(

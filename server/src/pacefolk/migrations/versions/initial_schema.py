@@ -292,6 +292,7 @@ def upgrade() -> None:
         postgresql_using="gist",
     )
     op.create_index(op.f("ix_organisations_logo_id"), "organisations", ["logo_id"], unique=False)
+    op.create_index(op.f("ix_organisations_town_id"), "organisations", ["town_id"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import {
+  useGetOwnProfileQuery,
+  useSaveOwnProfileMutation,
+  type OwnProfile,
+} from '../../api/generated';
+import { FormScreen } from '../../components/common/FormScreen';
+import { FormTextField } from '../../components/common/FormTextField';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useToast } from '../../components/common/ToastProvider';
+import {
+  IdentityFields,
+  RunningFields,
+} from '../../components/users/ProfileFields';
+import {
+  MAX_BIO_LENGTH,
+  profileFormSchema,
+} from '../../components/users/profileForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+
+const TITLE = 'Edit profile';
+
+export function EditProfileScreen() {
+  const query = useGetOwnProfileQuery();
+  if (query.data) {
+    return <ProfileForm profile={query.data} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader isModal title={TITLE} />
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+interface ProfileFormProps {
+  profile: OwnProfile;
+}
+
+function ProfileForm({ profile }: ProfileFormProps) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [saveProfile, { error, isLoading }] = useSaveOwnProfileMutation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(profileFormSchema),
+    defaultValues: profile,
+  });
+  const markSaved = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async profileInput => {
+    if ((await saveProfile({ profileInput })).data) {
+      markSaved();
+      showToast('Profile saved');
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <FormScreen
+      isModal
+      title={TITLE}
+      submitLabel="Save profile"
+      onSubmit={submitForm}
+      isSubmitting={isLoading}
+      error={error}
+    >
+      <IdentityFields control={control} />
+      <FormTextField
+        multiline
+        control={control}
+        name="bio"
+        label="About you"
+        maxLength={MAX_BIO_LENGTH}
+      />
+      <RunningFields control={control} />
+    </FormScreen>
+  );
+}

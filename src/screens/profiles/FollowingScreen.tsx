@@ -1,0 +1,16 @@
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { FollowList } from '../../components/users/FollowList';
+import type { ScreenProps } from '../../navigation/types';
+
+export function FollowingScreen({ route }: ScreenProps<'Following'>) {
+  return (
+    <Screen>
+      <ScreenHeader title="Following" />
+      <FollowList
+        path={`/users/${route.params.userId}/following`}
+        emptyTitle="Not following anyone yet"
+      />
+    </Screen>
+  );
+}
