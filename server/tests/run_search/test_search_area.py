@@ -1,12 +1,7 @@
 from tests.factories.runs import create_run
 from tests.factories.towns import build_point_north, create_town
-from tests.factories.users import create_auth_headers
 from tests.responses import get_error, get_item_ids
-
-
-async def list_runs(client, database, headers=None, **params):
-    auth_headers = await create_auth_headers(database)
-    return await client.get("/runs", params=params, headers=auth_headers | (headers or {}))
+from tests.run_search.requests import list_runs
 
 
 async def test_list_excludes_runs_outside_the_radius(client, database):
@@ -33,9 +28,7 @@ async def test_list_is_centred_on_the_position_header(client, database):
     expected_run = await create_run(database, **point)
     await create_run(database)
 
-    response = await list_runs(
-        client, database, {"X-Position": f"{point['lat']},{point['lng']}"}, isAroundMe=True
-    )
+    response = await list_runs(client, database, position=point, isAroundMe=True)
 
     assert get_item_ids(response) == [str(expected_run.id)]
 

@@ -1,17 +1,47 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query
 
 from pacefolk.accounts.dependencies import Viewer
 from pacefolk.core.database import DatabaseSession
 from pacefolk.core.pagination import Pagination
-from pacefolk.run_search import service
-from pacefolk.runs.schemas import RunPage
-from pacefolk.towns.search_area import RequestedArea
+from pacefolk.core.schemas import SearchText
+from pacefolk.run_search import name_search, service
+from pacefolk.run_search.filters import RequestedFilters
+from pacefolk.run_search.queries import RunQuery
+from pacefolk.run_search.schemas import NameSearchResult, RunCount, RunSearchPage
+from pacefolk.towns.search_area import CurrentPosition, RequestedArea
 
-router = APIRouter(tags=["runs"])
+# Memberships decide which runs are visible, so a change to a group invalidates these results.
+router = APIRouter(tags=["runs", "groups"])
+
+
+async def get_run_query(
+    viewer: Viewer, position: CurrentPosition, area: RequestedArea, filters: RequestedFilters
+) -> RunQuery:
+    return RunQuery(viewer, position, area, filters)
+
+
+RequestedRuns = Annotated[RunQuery, Depends(get_run_query)]
 
 
 @router.get("/runs")
 async def list_runs(
-    session: DatabaseSession, viewer: Viewer, area: RequestedArea, page: Pagination
-) -> RunPage:
-    return await service.list_runs(session, viewer, area, page)
+    session: DatabaseSession, query: RequestedRuns, page: Pagination
+) -> RunSearchPage:
+    return await service.list_runs(session, query, page)
+
+
+@router.get("/run-count")
+async def count_runs(session: DatabaseSession, query: RequestedRuns) -> RunCount:
+    return await service.count_runs(session, query)
+
+
+@router.get("/name-search")
+async def search_names(
+    session: DatabaseSession,
+    viewer: Viewer,
+    area: RequestedArea,
+    query: Annotated[SearchText, Query()],
+) -> NameSearchResult:
+    return await name_search.search_names(session, viewer, query, area.origin)

@@ -1,17 +1,32 @@
-"""Builds the RunSummary of each run in a list with a constant number of queries."""
+"""Builds the RunSummary of each run in a list with one query."""
 
-from collections import defaultdict
 from collections.abc import Sequence
+from functools import cache
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point, compute_distance_m
+from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant
 from pacefolk.groups.models import Group
+from pacefolk.media.schemas import Photo
 from pacefolk.organisations.models import Organisation
-from pacefolk.runs.models import Participation, Run
+from pacefolk.runs.models import Participation, Run, WaitlistEntry, compute_current_status
 from pacefolk.runs.schemas import RunHost, RunSummary, ViewerRunStatus
 from pacefolk.users.models import User
 from pacefolk.users.schemas import UserReference
@@ -20,38 +35,105 @@ from pacefolk.users.visibility import is_visible_user
 LIST_PREVIEW_SIZE = 3
 
 
-async def load_participant_previews(
-    session: AsyncSession, viewer: User, run_ids: Sequence[UUID], preview_size: int
-) -> dict[UUID, list[UserReference]]:
+def build_participant_preview(preview_size: int) -> ColumnElement[Any]:
+    """Return the (id, display_name, photo_id) records of a run's first visible participants."""
+    user_record = select(func.row(User.id, User.display_name, User.photo_id)).where(
+        User.id == Participation.user_id
+    )
     first_participants = (
-        select(Participation.user_id, Participation.joined_at)
-        .where(Participation.run_id == Run.id, is_visible_user(viewer, Participation.user_id))
+        select(user_record.scalar_subquery())
+        .where(
+            Participation.run_id == Run.id, is_visible_user(VIEWER_PARAMETER, Participation.user_id)
+        )
         .order_by(Participation.joined_at, Participation.user_id)
-        .limit(preview_size)
-        .lateral()
+        .limit(build_constant(preview_size))
     )
-    rows = await session.execute(
-        select(Run.id, User)
-        .select_from(Run)
-        .join(first_participants, true())
-        .join(User, User.id == first_participants.c.user_id)
-        .where(Run.id.in_(run_ids))
-        .order_by(first_participants.c.joined_at, User.id)
-    )
-    previews: dict[UUID, list[UserReference]] = defaultdict(list)
-    for run_id, user in rows:
-        previews[run_id].append(UserReference.model_validate(user))
-    return previews
+    return func.array(first_participants.scalar_subquery())
 
 
-def get_viewer_status(run: Run, viewer: User, is_participant: bool) -> ViewerRunStatus:
-    if run.organiser_id == viewer.id:
-        return ViewerRunStatus.ORGANISER
-    return ViewerRunStatus.PARTICIPANT if is_participant else ViewerRunStatus.NONE
+def build_viewer_status() -> ColumnElement[str]:
+    viewer_id = VIEWER_PARAMETER.id
+    is_participant = exists().where(
+        Participation.run_id == Run.id, Participation.user_id == viewer_id
+    )
+    is_waitlisted = exists().where(
+        WaitlistEntry.run_id == Run.id, WaitlistEntry.user_id == viewer_id
+    )
+    return case(
+        (Run.organiser_id == viewer_id, ViewerRunStatus.ORGANISER),
+        (is_participant, ViewerRunStatus.PARTICIPANT),
+        (is_waitlisted, ViewerRunStatus.WAITLISTED),
+        else_=ViewerRunStatus.NONE,
+    )
+
+
+@cache
+def select_summary_rows(preview_size: int) -> Select[*tuple[Any, ...]]:
+    """Select the summary columns of the parameter run_ids, for the parameter viewer_id."""
+    group_name = select(Group.name).where(Group.id == Run.group_id, Group.removed_at.is_(None))
+    organisation_name = select(Organisation.name).where(
+        Organisation.id == Run.organisation_id, Organisation.removed_at.is_(None)
+    )
+    return select(
+        Run.id,
+        Run.type,
+        Run.status,
+        Run.title,
+        Run.activity,
+        Run.level,
+        Run.starts_at,
+        Run.time_zone,
+        Run.meeting_label,
+        Run.town_name,
+        Run.lat,
+        Run.lng,
+        Run.distance_m,
+        Run.gain_m,
+        Run.pace_sec_per_km,
+        Run.route_outline,
+        Run.is_members_only,
+        Run.group_id,
+        group_name.label("group_name"),
+        Run.organisation_id,
+        organisation_name.label("organisation_name"),
+        Run.participant_count,
+        (Run.capacity - Run.participant_count).label("remaining_capacity"),
+        build_participant_preview(preview_size).label("participant_preview"),
+        build_viewer_status().label("viewer_status"),
+    ).where(Run.id == any_(bindparam("run_ids", type_=ARRAY(Uuid))))
 
 
 def build_host(host_id: UUID | None, name: str | None) -> RunHost | None:
     return RunHost(id=host_id, name=name) if host_id and name else None
+
+
+def build_run_summary(row: Row[*tuple[Any, ...]], origin: Point) -> RunSummary:
+    return RunSummary(
+        id=row.id,
+        type=row.type,
+        status=compute_current_status(row.status, row.starts_at),
+        title=row.title,
+        activity=row.activity,
+        level=row.level,
+        starts_at=row.starts_at.astimezone(ZoneInfo(row.time_zone)),
+        meeting_label=row.meeting_label,
+        town_name=row.town_name,
+        distance_from_origin_m=round(compute_distance_m(origin, row)),
+        distance_m=row.distance_m,
+        gain_m=row.gain_m,
+        pace_sec_per_km=row.pace_sec_per_km,
+        route_outline=row.route_outline,
+        is_members_only=row.is_members_only,
+        group=build_host(row.group_id, row.group_name),
+        organisation=build_host(row.organisation_id, row.organisation_name),
+        participant_count=row.participant_count,
+        remaining_capacity=row.remaining_capacity,
+        participant_preview=[
+            UserReference(id=user_id, display_name=display_name, photo=Photo.from_id(photo_id))
+            for user_id, display_name, photo_id in row.participant_preview
+        ],
+        viewer_status=row.viewer_status,
+    )
 
 
 async def load_run_summaries(
@@ -62,40 +144,10 @@ async def load_run_summaries(
     preview_size: int = LIST_PREVIEW_SIZE,
 ) -> list[RunSummary]:
     """Return a summary for each of run_ids, in order. The ids must come from is_visible_run."""
-    is_viewer_participant = exists().where(
-        Participation.run_id == Run.id, Participation.user_id == viewer.id
-    )
+    if not run_ids:
+        return []
     rows = await session.execute(
-        select(Run, Group.name, Organisation.name, is_viewer_participant)
-        .outerjoin(Group, Group.id == Run.group_id)
-        .outerjoin(Organisation, Organisation.id == Run.organisation_id)
-        .where(Run.id.in_(run_ids))
+        select_summary_rows(preview_size), {"viewer_id": viewer.id, "run_ids": run_ids}
     )
-    previews = await load_participant_previews(session, viewer, run_ids, preview_size)
-    summaries = {
-        run.id: RunSummary(
-            id=run.id,
-            type=run.type,
-            status=run.current_status,
-            title=run.title,
-            activity=run.activity,
-            level=run.level,
-            starts_at=run.starts_at.astimezone(ZoneInfo(run.time_zone)),
-            meeting_label=run.meeting_label,
-            town_name=run.town_name,
-            distance_from_origin_m=round(compute_distance_m(origin, run)),
-            distance_m=run.distance_m,
-            gain_m=run.gain_m,
-            pace_sec_per_km=run.pace_sec_per_km,
-            route_outline=run.route_outline,
-            is_members_only=run.is_members_only,
-            group=build_host(run.group_id, group_name),
-            organisation=build_host(run.organisation_id, organisation_name),
-            participant_count=run.participant_count,
-            remaining_capacity=run.remaining_capacity,
-            participant_preview=previews[run.id],
-            viewer_status=get_viewer_status(run, viewer, is_participant),
-        )
-        for run, group_name, organisation_name, is_participant in rows
-    }
+    summaries = {row.id: build_run_summary(row, origin) for row in rows}
     return [summaries[run_id] for run_id in run_ids if run_id in summaries]

@@ -920,6 +920,38 @@ def upgrade() -> None:
         op.f("ix_runs_group_id_starts_at"), "runs", ["group_id", "starts_at"], unique=False
     )
     op.create_index(
+        "ix_runs_list",
+        "runs",
+        ["grid_cell", "starts_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('scheduled', 'full') AND removed_at IS NULL"),
+        postgresql_include=[
+            "lat",
+            "lng",
+            "local_starts_at",
+            "level",
+            "pace_sec_per_km",
+            "distance_m",
+            "organiser_id",
+            "group_id",
+            "organisation_id",
+            "is_members_only",
+            "status",
+            "type",
+            "activity",
+            "time_zone",
+        ],
+    )
+    op.create_index(
+        "ix_runs_name_search",
+        "runs",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text("status IN ('scheduled', 'full') AND removed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_runs_organisation_id_starts_at"),
         "runs",
         ["organisation_id", "starts_at"],
@@ -927,6 +959,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_runs_organiser_id_starts_at"), "runs", ["organiser_id", "starts_at"], unique=False
+    )
+    op.create_index(
+        "ix_runs_promoted",
+        "runs",
+        ["grid_cell", "promoted_until"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('scheduled', 'full') AND removed_at IS NULL AND promoted_until IS NOT NULL"
+        ),
     )
     op.create_index(
         op.f("ix_runs_series_id_series_index"),

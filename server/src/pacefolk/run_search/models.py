@@ -1,0 +1,48 @@
+"""The indexes of the run list and the name search."""
+
+from sqlalchemy import Index, text
+
+from pacefolk.runs.models import Run
+
+# A partial index serves a prepared statement only if the statement has the predicate as SQL text.
+LISTED_RUN_PREDICATE = "status IN ('scheduled', 'full') AND removed_at IS NULL"
+
+# Includes every filter and visibility column, so that the list is an index-only scan.
+Index(
+    "ix_runs_list",
+    Run.grid_cell,
+    Run.starts_at,
+    Run.id,
+    postgresql_where=text(LISTED_RUN_PREDICATE),
+    postgresql_include=[
+        "lat",
+        "lng",
+        "local_starts_at",
+        "level",
+        "pace_sec_per_km",
+        "distance_m",
+        "organiser_id",
+        "group_id",
+        "organisation_id",
+        "is_members_only",
+        "status",
+        "type",
+        "activity",
+        "time_zone",
+    ],
+)
+
+Index(
+    "ix_runs_promoted",
+    Run.grid_cell,
+    Run.promoted_until,
+    postgresql_where=text(f"{LISTED_RUN_PREDICATE} AND promoted_until IS NOT NULL"),
+)
+
+Index(
+    "ix_runs_name_search",
+    Run.search_name,
+    postgresql_using="gin",
+    postgresql_ops={"search_name": "gin_trgm_ops"},
+    postgresql_where=text(LISTED_RUN_PREDICATE),
+)

@@ -1,0 +1,92 @@
+"""The name search of Runs & Events. A section is one function here and a NameSearchResult field."""
+
+from sqlalchemy import ColumnElement, select, text, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.core.clock import get_current_time
+from pacefolk.core.geography import Point, build_distance_m, is_within_radius
+from pacefolk.core.text_search import build_name_rank, contains_text, matches_name
+from pacefolk.groups.models import Group
+from pacefolk.groups.schemas import GroupSummary
+from pacefolk.groups.summaries import load_group_summaries
+from pacefolk.groups.visibility import select_visible_groups
+from pacefolk.run_search.grid import compute_covering_cells
+from pacefolk.run_search.models import LISTED_RUN_PREDICATE
+from pacefolk.run_search.schemas import NameSearchResult
+from pacefolk.runs.models import Run, RunType
+from pacefolk.runs.schemas import RunSummary
+from pacefolk.runs.summaries import load_run_summaries
+from pacefolk.runs.visibility import is_visible_run
+from pacefolk.users.models import User
+
+SECTION_SIZE = 20
+NEARBY_RADIUS_M = 50_000
+MAX_CANDIDATE_COUNT = 200
+
+
+async def search_runs(
+    session: AsyncSession, viewer: User, query: str, origin: Point, is_of_type: ColumnElement[bool]
+) -> list[RunSummary]:
+    """Return the upcoming runs named like query: closest match, then nearby, then soonest.
+
+    A word like "run" matches most rows, so only a bounded number of candidates is ranked.
+    """
+    searchable_ids = (
+        select(Run.id)
+        .where(
+            text(LISTED_RUN_PREDICATE),
+            is_of_type,
+            Run.starts_at > get_current_time(),
+            is_visible_run(viewer),
+        )
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+    contains_query = contains_text(Run.search_name, query)
+    is_in_nearby_cell = Run.grid_cell.in_(compute_covering_cells(origin, NEARBY_RADIUS_M))
+    candidate_ids = union(
+        searchable_ids.where(contains_query, is_in_nearby_cell).order_by(Run.starts_at),
+        searchable_ids.where(contains_query),
+        searchable_ids.where(matches_name(Run.search_name, query)),
+    )
+    run_ids = await session.scalars(
+        select(Run.id)
+        .where(Run.id.in_(candidate_ids))
+        .order_by(
+            build_name_rank(Run.search_name, query).desc(),
+            is_within_radius(Run.location, origin, NEARBY_RADIUS_M).desc(),
+            Run.starts_at,
+            Run.id,
+        )
+        .limit(SECTION_SIZE)
+    )
+    return await load_run_summaries(session, viewer, list(run_ids), origin)
+
+
+async def search_groups(
+    session: AsyncSession, viewer: User, query: str, origin: Point
+) -> list[GroupSummary]:
+    """Return the groups named like query: closest match, then nearest."""
+    group_ids = await session.scalars(
+        select_visible_groups(viewer)
+        .with_only_columns(Group.id)
+        .where(matches_name(Group.search_name, query))
+        .order_by(
+            build_name_rank(Group.search_name, query).desc(),
+            build_distance_m(Group.location, origin),
+            Group.id,
+        )
+        .limit(SECTION_SIZE)
+    )
+    return await load_group_summaries(session, viewer, list(group_ids), origin)
+
+
+async def search_names(
+    session: AsyncSession, viewer: User, query: str, origin: Point
+) -> NameSearchResult:
+    """Search every section, at any distance. origin only orders equal matches."""
+    is_group_run = Run.type == RunType.GROUP_RUN
+    return NameSearchResult(
+        events=await search_runs(session, viewer, query, origin, ~is_group_run),
+        group_runs=await search_runs(session, viewer, query, origin, is_group_run),
+        groups=await search_groups(session, viewer, query, origin),
+    )
