@@ -8,6 +8,8 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.database import drop_database, ensure_database
 from dev.demo.loader import load_demo_data
+from dev.fake_identity_issuer import FakeIdentityIssuer
+from dev.fake_push_sender import FakePushSender
 from dev.prerequisites import check_redis
 from pacefolk.app import create_app
 from pacefolk.core.commands import load_settings
@@ -38,6 +40,9 @@ def prepare_database(
 def serve_api(port: int, host: str = "127.0.0.1") -> None:
     """Serve the API with the fakes."""
     app = create_app(load_settings(Settings))
+    identity_issuer = FakeIdentityIssuer()
+    identity_issuer.install(app)
+    identity_issuer.add_token_route(app)
     # The browser preview has another origin. Phones send no CORS requests.
     app.add_middleware(
         CORSMiddleware,
@@ -52,7 +57,8 @@ def serve_api(port: int, host: str = "127.0.0.1") -> None:
 def start_worker() -> None:
     """Run the worker and the scheduler with the fakes."""
     typer.echo("Worker is starting.")
-    run_worker(create_worker(load_settings(Settings)), concurrency=2, with_scheduler=True)
+    worker = create_worker(load_settings(Settings), FakePushSender())
+    run_worker(worker, concurrency=2, with_scheduler=True)
 
 
 if __name__ == "__main__":

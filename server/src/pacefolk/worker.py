@@ -5,16 +5,17 @@ import asyncio
 from celery import Celery
 
 from pacefolk.core.database import open_session_factory
+from pacefolk.core.push import PushSender
 from pacefolk.core.settings import Settings
 from pacefolk.core.tasks import PeriodicTask, TaskContext
 from pacefolk.periodic_tasks import PERIODIC_TASKS
 
 
-def register_periodic_task(celery: Celery, task: PeriodicTask, settings: Settings) -> None:
+def register_periodic_task(celery: Celery, task: PeriodicTask, settings: Settings, push_sender: PushSender | None) -> None:
     async def run_task() -> None:
         # asyncpg connections belong to one event loop, so each run has its own engine.
         async with open_session_factory(settings) as session_factory:
-            await task.function(TaskContext(settings, session_factory))
+            await task.function(TaskContext(settings, session_factory, push_sender))
 
     @celery.task(name=task.function.__name__, shared=False)
     def run_celery_task() -> None:
@@ -25,7 +26,8 @@ def register_periodic_task(celery: Celery, task: PeriodicTask, settings: Setting
     celery.add_periodic_task(interval_sec, run_celery_task.s(), expires=interval_sec)
 
 
-def create_worker(settings: Settings) -> Celery:
+def create_worker(settings: Settings, push_sender: PushSender | None = None) -> Celery:
+    """Return the Celery application. Without push_sender, it sends no push messages."""
     celery = Celery("pacefolk", broker=str(settings.redis_url))
     celery.conf.update(
         broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
@@ -36,7 +38,7 @@ def create_worker(settings: Settings) -> Celery:
         worker_enable_remote_control=False,
     )
     for task in PERIODIC_TASKS:
-        register_periodic_task(celery, task, settings)
+        register_periodic_task(celery, task, settings, push_sender)
     return celery
 
 

@@ -3,7 +3,8 @@ from datetime import timedelta
 
 import pytest
 
-from pacefolk.accounts.attempts import ATTEMPT_WINDOW, MAX_ATTEMPT_COUNT
+from pacefolk.accounts.attempts import ATTEMPT_WINDOW
+from pacefolk.accounts.credentials import MAX_PASSWORD_ATTEMPT_COUNT
 from pacefolk.accounts.sessions import SESSION_LIFETIME
 from pacefolk.core.clock import get_current_time
 from tests.factories.users import create_auth_headers
@@ -19,7 +20,7 @@ async def registered_account(client):
 
 
 async def exhaust_attempts(client):
-    for _ in range(MAX_ATTEMPT_COUNT):
+    for _ in range(MAX_PASSWORD_ATTEMPT_COUNT):
         await client.post("/sessions", json=WRONG_CREDENTIALS)
 
 
@@ -81,7 +82,7 @@ async def test_concurrent_attempts_do_not_exceed_the_limit(client, registered_ac
         *(client.post("/sessions", json=WRONG_CREDENTIALS) for _ in range(25))
     )
 
-    assert [response.status_code for response in responses].count(403) == MAX_ATTEMPT_COUNT
+    assert [response.status_code for response in responses].count(403) == MAX_PASSWORD_ATTEMPT_COUNT
 
 
 async def test_sign_out_revokes_the_token(client, database):

@@ -17,7 +17,6 @@ from pacefolk.core.database import SessionFactory
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import RateLimitedError
 
-MAX_ATTEMPT_COUNT = 10
 ATTEMPT_WINDOW = timedelta(minutes=15)
 
 
@@ -25,8 +24,8 @@ def hash_attempt_key(key: str) -> str:
     return sha256(key.encode()).hexdigest()
 
 
-async def record_attempt(session_factory: SessionFactory, key: str) -> None:
-    """Count an attempt for key, and raise RateLimitedError above MAX_ATTEMPT_COUNT.
+async def record_attempt(session_factory: SessionFactory, key: str, max_attempt_count: int) -> None:
+    """Count an attempt for key, and raise RateLimitedError above max_attempt_count.
 
     Call it while the request holds no connection: waiting for a second one can exhaust the pool.
     """
@@ -47,9 +46,9 @@ async def record_attempt(session_factory: SessionFactory, key: str) -> None:
     )
     async with session_factory.begin() as session:
         attempt_count = (await session.execute(statement)).scalar_one()
-    if attempt_count > MAX_ATTEMPT_COUNT:
+    if attempt_count > max_attempt_count:
         raise RateLimitedError(
-            f"attempt_count={attempt_count} exceeds {MAX_ATTEMPT_COUNT} in {ATTEMPT_WINDOW}",
+            f"attempt_count={attempt_count} exceeds {max_attempt_count} in {ATTEMPT_WINDOW}",
             ErrorCode.TOO_MANY_ATTEMPTS,
         )
 

@@ -1,10 +1,9 @@
 """Sign-up and sign-in with e-mail and password."""
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pacefolk.accounts.attempts import record_attempt, reset_attempts
+from pacefolk.accounts.credentials import lock_account_by_email, record_password_attempt, reset_password_attempts
 from pacefolk.accounts.models import Account
 from pacefolk.accounts.passwords import hash_password, verify_password
 from pacefolk.accounts.schemas import SessionGrant, SignInInput, SignUpInput
@@ -31,11 +30,10 @@ async def sign_up(session: AsyncSession, settings: Settings, body: SignUpInput) 
 async def sign_in(
     session: AsyncSession, session_factory: SessionFactory, settings: Settings, body: SignInInput
 ) -> SessionGrant:
-    attempt_key = f"password:{body.email}"
-    await record_attempt(session_factory, attempt_key)
-    account = await session.scalar(select(Account).where(Account.email == body.email))
+    await record_password_attempt(session_factory, body.email)
+    account = await lock_account_by_email(session, body.email)
     is_match = await verify_password(body.password, account.password_hash if account else None)
     if account is None or not is_match:
         raise ForbiddenError("email or password is incorrect", ErrorCode.INVALID_CREDENTIALS)
-    await reset_attempts(session, attempt_key)
+    await reset_password_attempts(session, body.email)
     return await create_session(session, settings, account.id)

@@ -76,3 +76,16 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(AccountSession).where(AccountSession.id == session_id))
+
+
+async def revoke_all_sessions(session: AsyncSession, account_id: UUID) -> None:
+    await session.execute(delete(AccountSession).where(AccountSession.account_id == account_id))
+
+
+async def revoke_other_sessions(session: AsyncSession, principal: Principal) -> None:
+    await session.execute(
+        delete(AccountSession).where(
+            AccountSession.account_id == principal.account.id,
+            AccountSession.id != principal.session_id,
+        )
+    )

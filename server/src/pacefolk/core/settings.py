@@ -1,11 +1,35 @@
 """Server settings, read from environment variables."""
 
+import re
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, PostgresDsn, RedisDsn, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import AfterValidator, BeforeValidator, Field, PostgresDsn, RedisDsn, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+MIN_DISTINCT_CHARACTER_COUNT = 8
+PLACEHOLDER_PATTERN = re.compile(
+    r"(change|replace).?(me|this)|your.?secret|placeholder|example|insecure|characters",
+    re.IGNORECASE,
+)
+
+
+def reject_placeholder(secret_key: SecretStr) -> SecretStr:
+    value = secret_key.get_secret_value()
+    if PLACEHOLDER_PATTERN.search(value) or len(set(value)) < MIN_DISTINCT_CHARACTER_COUNT:
+        raise ValueError("the value is a placeholder; generate one with: openssl rand -hex 32")
+    return secret_key
+
+
+def split_comma_separated(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+SecretKey = Annotated[
+    SecretStr, Field(min_length=MIN_SECRET_KEY_LENGTH), AfterValidator(reject_placeholder)
+]
+ClientIds = Annotated[tuple[str, ...], NoDecode, BeforeValidator(split_comma_separated)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -20,10 +44,13 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """The settings of the API and the worker."""
 
-    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    secret_key: SecretKey
     redis_url: RedisDsn
     redis_key_prefix: str = "pacefolk:"
     media_directory: Path = Path("media")
+
+    google_client_ids: ClientIds = ()
+    apple_client_ids: ClientIds = ()
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

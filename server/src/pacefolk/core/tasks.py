@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from pacefolk.core.database import SessionFactory
+from pacefolk.core.push import PushSender
 from pacefolk.core.settings import Settings
 
 
@@ -12,6 +13,7 @@ from pacefolk.core.settings import Settings
 class TaskContext:
     settings: Settings
     session_factory: SessionFactory
+    push_sender: PushSender | None = None
 
 
 @dataclass(frozen=True)

@@ -18,7 +18,7 @@ def queue_mail(
     lifetime: timedelta,
     recipient: str | None = None,
 ) -> None:
-    """Queue a plain-text mail to recipient, by default account.email, to be sent within lifetime."""
+    """Queue a plain-text mail to recipient (default: account.email) to send within lifetime."""
     session.add(
         OutgoingMail(
             account_id=account.id,

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, any_, exists, literal, select
+from sqlalchemy import ColumnElement, Select, Uuid, and_, any_, exists, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,16 +27,20 @@ from pacefolk.users.visibility import is_visible_user
 MAIL_LIFETIME = timedelta(days=2)
 
 
-def select_recipients(kind: NotificationKind, user_ids: set[UUID]) -> Select[Account, bool]:
-    """Select (account, has_push_device) for each of user_ids who receives kind."""
+def accepts_kind(kind: NotificationKind) -> ColumnElement[bool]:
+    """Test that a User is not suspended and has not turned kind off."""
     has_opted_out = exists().where(
         NotificationOptOut.user_id == User.id, NotificationOptOut.kind == kind
     )
+    return and_(User.suspended_at.is_(None), ~has_opted_out)
+
+
+def select_recipients(kind: NotificationKind, user_ids: set[UUID]) -> Select[Account, bool]:
+    """Select (account, has_push_device) for each of user_ids who accepts kind."""
     return (
         select(Account, exists().where(PushDevice.user_id == User.id))
         .join(User, User.id == Account.id)
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))))
-        .where(User.suspended_at.is_(None), ~has_opted_out)
+        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))), accepts_kind(kind))
     )
 
 
