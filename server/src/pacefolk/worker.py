@@ -4,17 +4,19 @@ import asyncio
 
 from celery import Celery
 
-from pacefolk.core.database import open_session_factory
 from pacefolk.core.push import PushSender
 from pacefolk.core.settings import Settings
 from pacefolk.core.tasks import PeriodicTask, TaskContext
 from pacefolk.periodic_tasks import PERIODIC_TASKS
+from pacefolk.realtime.publishing import open_publishing_session_factory
 
 
-def register_periodic_task(celery: Celery, task: PeriodicTask, settings: Settings, push_sender: PushSender | None) -> None:
+def register_periodic_task(
+    celery: Celery, task: PeriodicTask, settings: Settings, push_sender: PushSender | None
+) -> None:
     async def run_task() -> None:
         # asyncpg connections belong to one event loop, so each run has its own engine.
-        async with open_session_factory(settings) as session_factory:
+        async with open_publishing_session_factory(settings) as session_factory:
             await task.function(TaskContext(settings, session_factory, push_sender))
 
     @celery.task(name=task.function.__name__, shared=False)

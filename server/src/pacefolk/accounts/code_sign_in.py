@@ -32,7 +32,10 @@ from pacefolk.core.settings import Settings
 
 
 async def request_code(
-    session: AsyncSession, session_factory: SessionFactory, settings: Settings, body: CodeRequestInput
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    settings: Settings,
+    body: CodeRequestInput,
 ) -> None:
     await record_code_request(session_factory, body.email)
     account = await lock_account_by_email(session, body.email)
@@ -51,7 +54,10 @@ async def authenticate_code(
 
 
 async def sign_in_with_code(
-    session: AsyncSession, session_factory: SessionFactory, settings: Settings, body: CodeSignInInput
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    settings: Settings,
+    body: CodeSignInInput,
 ) -> SessionGrant:
     await record_code_attempt(session_factory, body.email)
     if body.password is not None:
@@ -62,7 +68,10 @@ async def sign_in_with_code(
 
 
 async def reset_password(
-    session: AsyncSession, session_factory: SessionFactory, settings: Settings, body: PasswordResetInput
+    session: AsyncSession,
+    session_factory: SessionFactory,
+    settings: Settings,
+    body: PasswordResetInput,
 ) -> SessionGrant:
     await record_code_attempt(session_factory, body.email)
     account = await authenticate_code(session, settings, CodePurpose.RESET_PASSWORD, body)

@@ -69,7 +69,9 @@ async def issue_code(
         "If you didn’t ask for it, you can ignore this mail."
     )
     subject = f"{code} is your Pacefolk code"
-    queue_mail(session, account, recipient=email, subject=subject, body=body, lifetime=CODE_LIFETIME)
+    queue_mail(
+        session, account, recipient=email, subject=subject, body=body, lifetime=CODE_LIFETIME
+    )
 
 
 async def consume_code(

@@ -18,9 +18,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(beare
 
 
 async def get_principal(
-    session: DatabaseSession,
-    settings: AppSettings,
-    credentials: BearerCredentials
+    session: DatabaseSession, settings: AppSettings, credentials: BearerCredentials
 ) -> Principal:
     if credentials is None:
         raise UnauthenticatedError("Authorization header has no bearer token")

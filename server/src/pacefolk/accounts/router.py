@@ -8,6 +8,7 @@ from pacefolk.accounts.dependencies import (
     AppIdentityVerifiers,
     CurrentPrincipal,
     DetachedPrincipal,
+    Viewer,
 )
 from pacefolk.accounts.identity_tokens import create_identity_verifiers
 from pacefolk.accounts.models import IdentityProvider
@@ -15,6 +16,7 @@ from pacefolk.accounts.schemas import (
     CodeInput,
     CodeRequestInput,
     CodeSignInInput,
+    DiscoverabilityInput,
     EmailCodeRequestInput,
     OwnAccount,
     PasswordChangeInput,
@@ -148,3 +150,8 @@ async def change_password(
     body: PasswordChangeInput,
 ) -> None:
     await own_account.change_password(session, session_factory, principal, body)
+
+
+@router.put("/me/discoverability", status_code=204, tags=["users", "discover"])
+async def set_discoverability(viewer: Viewer, body: DiscoverabilityInput) -> None:
+    viewer.is_discoverable = body.is_discoverable

@@ -71,3 +71,7 @@ class OwnAccount(ApiModel):
     has_password: bool
     providers: list[IdentityProvider]
     is_moderator: bool
+
+
+class DiscoverabilityInput(ApiModel):
+    is_discoverable: bool

@@ -3,7 +3,11 @@
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pacefolk.accounts.credentials import lock_account_by_email, record_password_attempt, reset_password_attempts
+from pacefolk.accounts.credentials import (
+    lock_account_by_email,
+    record_password_attempt,
+    reset_password_attempts,
+)
 from pacefolk.accounts.models import Account
 from pacefolk.accounts.passwords import hash_password, verify_password
 from pacefolk.accounts.schemas import SessionGrant, SignInInput, SignUpInput

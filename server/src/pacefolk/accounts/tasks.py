@@ -2,7 +2,12 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from pacefolk.accounts.models import AccountSession, AttemptCounter, UsedIdentityToken, VerificationCode
+from pacefolk.accounts.models import (
+    AccountSession,
+    AttemptCounter,
+    UsedIdentityToken,
+    VerificationCode,
+)
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.tasks import PeriodicTask, TaskContext
 

@@ -26,7 +26,8 @@ MIN_PERMANENT_ERROR_CODE = 500
 def build_message(mail: OutgoingMail, sender: str) -> MIMEText:
     message = MIMEText(mail.body, "plain", "utf-8")
     # EmailMessage would decode an RFC 2047 encoded word in a run's title; Header keeps it literal.
-    message["Subject"] = Header(" ".join(mail.subject.split()), "utf-8").encode()
+    subject = Header(" ".join(mail.subject.split()), "utf-8", header_name="Subject")
+    message["Subject"] = subject.encode()
     message["From"] = sender
     message["To"] = mail.recipient
     message["Date"] = format_datetime(mail.created_at)

@@ -22,7 +22,9 @@ PUSH_LIFETIME = timedelta(hours=2)
 NOTIFICATION_LIST_PATH = "notifications"
 
 
-async def register_device(session: AsyncSession, viewer: User, session_id: UUID, token: str) -> None:
+async def register_device(
+    session: AsyncSession, viewer: User, session_id: UUID, token: str
+) -> None:
     """Make token the only device of session_id, taking it over from a previous user."""
     await session.execute(delete(PushDevice).where(PushDevice.session_id == session_id))
     owner = {"session_id": session_id, "user_id": viewer.id}

@@ -75,9 +75,13 @@ async def remind_participants(session: AsyncSession, run_id: UUID) -> None:
 
 
 async def create_run_reminders(context: TaskContext) -> None:
-    has_unreminded_user = select_unreminded_user_ids().where(Participation.run_id == Run.id).exists()
+    has_unreminded_user = (
+        select_unreminded_user_ids().where(Participation.run_id == Run.id).exists()
+    )
     async with context.session_factory() as session:
-        run_ids = await session.scalars(select(Run.id).where(is_reminder_due(), has_unreminded_user))
+        run_ids = await session.scalars(
+            select(Run.id).where(is_reminder_due(), has_unreminded_user)
+        )
     for run_id in run_ids:
         async with context.session_factory.begin() as session:
             await remind_participants(session, run_id)

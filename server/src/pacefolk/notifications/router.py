@@ -56,7 +56,9 @@ async def get_notification_preferences(
     return await preferences.get_preferences(session, viewer)
 
 
-@router.put("/me/notification-preferences/{kind}", status_code=204, tags=["notificationPreferences"])
+@router.put(
+    "/me/notification-preferences/{kind}", status_code=204, tags=["notificationPreferences"]
+)
 async def set_notification_preference(
     session: DatabaseSession,
     viewer: Viewer,

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import ApiModel

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Select, Uuid, and_, any_, exists, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -20,6 +20,8 @@ from pacefolk.notifications.models import (
 )
 from pacefolk.notifications.texts import build_text
 from pacefolk.organisations.models import Organisation
+from pacefolk.realtime.events import NotificationNewEvent
+from pacefolk.realtime.publishing import queue_event
 from pacefolk.runs.models import Run
 from pacefolk.users.models import User
 from pacefolk.users.visibility import is_visible_user
@@ -88,6 +90,7 @@ async def create_notifications(
 
     for account, has_push_device in await session.execute(statement):
         notification = Notification(
+            id=uuid4(),
             recipient_id=account.id,
             kind=kind,
             actor_id=named_actor_id,
@@ -101,6 +104,7 @@ async def create_notifications(
             is_push_pending=has_push_device,
         )
         session.add(notification)
+        queue_event(session, account.id, NotificationNewEvent(notification_id=notification.id))
         if kind in MAILED_KINDS and account.email_confirmed_at is not None:
             queue_notification_mail(session, account, notification)
     await session.flush()
