@@ -1,4 +1,5 @@
-import { useCreateRouteMutation, type RouteDetail } from '../../api/generated';
+import type { RouteDetail } from '../../api/generated';
+import { useSaveRouteMutation } from '../../api/routeTransfers';
 import type { TrackPoint } from '../../utils/routeMetrics';
 import { useToast } from '../common/ToastProvider';
 import type { RouteFormValues } from './routeForm';
@@ -17,12 +18,10 @@ export function SaveRouteSheet({
   ...sheetProps
 }: SaveRouteSheetProps) {
   const showToast = useToast();
-  const [createRoute, { error }] = useCreateRouteMutation();
+  const [saveRoute, { error }] = useSaveRouteMutation();
 
   async function handleSubmit(values: RouteFormValues): Promise<void> {
-    const { data: route } = await createRoute({
-      routeInput: { ...values, points },
-    });
+    const { data: route } = await saveRoute({ ...values, points });
     if (route) {
       showToast('Route saved');
       onSaved(route);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '../common/Icon';
+import { usePickTrackFile } from './usePickTrackFile';
 
 export interface RouteSource {
   label: string;
@@ -11,6 +12,9 @@ export interface RouteSource {
 /** Returns the ways to create a route. With returnTo, the saved route goes to that screen. */
 export function useRouteSources(returnTo?: 'PlanRun'): RouteSource[] {
   const navigation = useNavigation();
+  const pickTrackFile = usePickTrackFile(file =>
+    navigation.navigate('ImportRoute', { file, returnTo }),
+  );
   return [
     {
       label: 'Draw',
@@ -22,7 +26,7 @@ export function useRouteSources(returnTo?: 'PlanRun'): RouteSource[] {
       label: 'Import',
       description: 'A GPX or TCX file from your watch or another app',
       icon: 'file-upload-outline',
-      onPress: () => navigation.navigate('ImportRoute', { returnTo }),
+      onPress: pickTrackFile,
     },
   ];
 }

@@ -1,16 +1,18 @@
-import { EmptyView } from '../../components/common/EmptyView';
+import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/common/Screen';
+import { NewRouteButton } from '../../components/routes/NewRouteButton';
+import { RouteBrowser } from '../../components/routes/RouteBrowser';
 import { TabHeader } from '../../components/shell/TabHeader';
 
 export function RouteLibraryScreen() {
+  const navigation = useNavigation();
   return (
     <Screen>
-      <TabHeader title="Routes" />
-      <EmptyView
-        icon="map-outline"
-        title="No routes yet"
-        message="Routes that runners share appear here."
+      <TabHeader title="Routes" hasSearchArea />
+      <RouteBrowser
+        onOpen={routeId => navigation.navigate('LibraryRoute', { routeId })}
       />
+      <NewRouteButton />
     </Screen>
   );
 }

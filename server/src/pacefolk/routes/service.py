@@ -7,6 +7,8 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.errors import ForbiddenError, InvalidRequestError
+from pacefolk.media.models import MediaKind
+from pacefolk.media.service import require_own_media
 from pacefolk.routes.geometry import build_coarse_profile, build_line, build_outline, build_profile
 from pacefolk.routes.metrics import compute_route_metrics, fill_elevations
 from pacefolk.routes.models import Route, RouteTrack
@@ -54,6 +56,8 @@ def build_track(route_id: UUID, points: Sequence[TrackPoint]) -> RouteTrack:
 async def create_route(
     session: AsyncSession, owner: User, body: RouteInput, route_id: UUID | None = None
 ) -> Route:
+    if body.original_file_id is not None:
+        await require_own_media(session, owner.id, body.original_file_id, MediaKind.TRACK)
     route = await asyncio.to_thread(build_measured_route, body.points)
     start_town = await find_nearest_town(session, route)
     route.id = route_id or uuid4()

@@ -1,0 +1,77 @@
+import { useRef, useState } from 'react';
+import { getErrorCode } from '../../api/errors';
+import type { RouteDetail } from '../../api/generated';
+import { useSaveRouteMutation } from '../../api/routeTransfers';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useMediaUpload } from '../../hooks/useMediaUpload';
+import type { PickedFile } from '../../services/files';
+import type { ImportedTrack } from '../../utils/tracks/importTrack';
+import { FormScreen } from '../common/FormScreen';
+import { useToast } from '../common/ToastProvider';
+import {
+  MAX_ROUTE_NAME_LENGTH,
+  useRouteForm,
+  type RouteFormValues,
+} from './routeForm';
+import { RouteFormFields } from './RouteFormFields';
+import { TrackPreview } from './TrackPreview';
+
+interface ImportedRouteFormProps {
+  file: PickedFile;
+  track: ImportedTrack;
+  onSaved: (route: RouteDetail) => void;
+}
+
+/** Previews an imported track. Saving uploads the file and then creates the route. */
+export function ImportedRouteForm({
+  file,
+  track,
+  onSaved,
+}: ImportedRouteFormProps) {
+  const showToast = useToast();
+  const { uploadFile } = useMediaUpload();
+  const [saveRoute] = useSaveRouteMutation();
+  const [error, setError] = useState<unknown>();
+  // Kept across attempts, so that a retry does not upload the file again.
+  const uploadIdRef = useRef<string | null>(null);
+  const { control, handleSubmit, formState } = useRouteForm({
+    name: [...track.name].slice(0, MAX_ROUTE_NAME_LENGTH).join(''),
+  });
+  const allowClose = useDiscardGuard(formState.isDirty);
+
+  async function submitRoute(values: RouteFormValues): Promise<void> {
+    setError(undefined);
+    try {
+      uploadIdRef.current ??= (
+        await uploadFile({ ...file, mimeType: 'application/xml' }, 'track')
+      ).id;
+      const route = await saveRoute({
+        ...values,
+        points: track.points,
+        originalFileId: uploadIdRef.current,
+      }).unwrap();
+      allowClose();
+      showToast('Route saved');
+      onSaved(route);
+    } catch (requestError) {
+      if (getErrorCode(requestError) === 'invalid_media') {
+        uploadIdRef.current = null;
+      }
+      setError(requestError);
+    }
+  }
+
+  return (
+    <FormScreen
+      isModal
+      title="Import route"
+      submitLabel="Save route"
+      onSubmit={handleSubmit(submitRoute)}
+      isSubmitting={formState.isSubmitting}
+      error={error}
+    >
+      <TrackPreview points={track.points} />
+      <RouteFormFields control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { ACTIVITY_OPTIONS } from '../../config/activities';
+import { useUnitFormat } from '../../hooks/useUnitFormat';
+import { Button } from '../common/Button';
+import { MultiChipGroup } from '../common/ChipGroup';
+import { Field } from '../common/Field';
+import { Sheet } from '../common/Sheet';
+import { TextButton } from '../common/TextButton';
+import { RangeSlider } from './RangeSlider';
+import {
+  NO_ROUTE_FILTERS,
+  RANGE_SCALES,
+  type RouteFilters,
+} from './routeFilters';
+
+interface RouteFilterSheetProps {
+  isVisible: boolean;
+  filters: RouteFilters;
+  onChange: (filters: RouteFilters) => void;
+  onClose: () => void;
+}
+
+/** Changes apply at once, to the list behind the sheet. */
+export function RouteFilterSheet({
+  isVisible,
+  filters,
+  onChange,
+  onClose,
+}: RouteFilterSheetProps) {
+  const scales = RANGE_SCALES[useUnitFormat().unitSystem];
+  return (
+    <Sheet
+      title="Filters"
+      isVisible={isVisible}
+      onClose={onClose}
+      headerAction={
+        <TextButton label="Reset" onPress={() => onChange(NO_ROUTE_FILTERS)} />
+      }
+      footer={<Button label="Show routes" onPress={onClose} />}
+    >
+      <Field label="Activity">
+        <MultiChipGroup
+          options={ACTIVITY_OPTIONS}
+          values={filters.activities}
+          onChange={activities => onChange({ ...filters, activities })}
+        />
+      </Field>
+      <RangeSlider
+        label="Distance"
+        scale={scales.distance}
+        value={filters.distance}
+        onChange={distance => onChange({ ...filters, distance })}
+      />
+      <RangeSlider
+        label="Climb"
+        scale={scales.gain}
+        value={filters.gain}
+        onChange={gain => onChange({ ...filters, gain })}
+      />
+    </Sheet>
+  );
+}

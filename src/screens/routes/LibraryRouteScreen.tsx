@@ -1,0 +1,51 @@
+import { getErrorCode } from '../../api/errors';
+import { useGetRouteQuery } from '../../api/generated';
+import { BottomBar } from '../../components/common/BottomBar';
+import { Button } from '../../components/common/Button';
+import { getVisibleData, QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { LockedRouteView } from '../../components/routes/LockedRouteView';
+import { RouteMenuButton } from '../../components/routes/RouteMenuButton';
+import { RouteOverview } from '../../components/routes/RouteOverview';
+import type { ScreenProps } from '../../navigation/types';
+
+/** Route detail. It only reads, so opening or refreshing it never spends an unlock. */
+export function LibraryRouteScreen({
+  navigation,
+  route: {
+    params: { routeId },
+  },
+}: ScreenProps<'LibraryRoute'>) {
+  const query = useGetRouteQuery({ routeId });
+  const loadedRoute = getVisibleData(query);
+
+  function handlePlanPress(): void {
+    // pop returns to a Plan run form that is already open, with what it holds.
+    navigation.navigate('PlanRun', { routeId }, { pop: true, merge: true });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Route">
+        {loadedRoute?.access === 'own' && (
+          <RouteMenuButton route={loadedRoute} onDeleted={navigation.goBack} />
+        )}
+      </ScreenHeader>
+      {getErrorCode(query.error) === 'route_locked' ? (
+        <LockedRouteView routeId={routeId} />
+      ) : (
+        <QueryView query={query} notFoundTitle="This route isn’t available">
+          {libraryRoute => (
+            <>
+              <RouteOverview route={libraryRoute} />
+              <BottomBar>
+                <Button label="Plan a run here" onPress={handlePlanPress} />
+              </BottomBar>
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
