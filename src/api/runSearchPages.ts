@@ -1,15 +1,19 @@
-import { generatedApi, type ListRunsApiArg, type RunPage } from './generated';
+import {
+  generatedApi,
+  type ListRunsApiArg,
+  type RunSearchPage,
+} from './generated';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
 export const { useRunPagesInfiniteQuery } = generatedApi.injectEndpoints({
   endpoints: build => ({
-    runPages: build.infiniteQuery<RunPage, ListRunsApiArg, Cursor>({
+    runPages: build.infiniteQuery<RunSearchPage, ListRunsApiArg, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg, pageParam }) => ({
         url: '/runs',
         params: { ...queryArg, cursor: pageParam },
       }),
-      providesTags: ['runs'],
+      providesTags: ['runs', 'groups'],
     }),
   }),
 });

@@ -3,114 +3,115 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RunSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
-import { getLevelLabel } from '../../config/levels';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { formatShortDate, formatWallTime } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
-import { AvatarStack } from '../common/AvatarStack';
-import { Badge } from '../common/Badge';
 import { Divider } from '../common/Divider';
-import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
-import { LevelBars } from '../common/LevelBars';
 import { Surface } from '../common/Surface';
+import { RouteOutline } from '../routes/RouteOutline';
+import { RUN_TYPE_LABELS } from './filterOptions';
+import { RunAttendance } from './RunAttendance';
+import { RunBadges } from './RunBadges';
+import { RunListFigures } from './RunListFigures';
 
-const LOW_REMAINING_CAPACITY = 3;
+const TILE_SIZE = 72;
+// Beyond the largest search radius, the town says more than the meeting point.
+const MAX_LOCAL_DISTANCE_M = 50_000;
+
+/** The type of a race or event, then the host, or else where to meet. */
+function formatHostOrLocation(run: RunSummary): string {
+  const isLocal = run.distanceFromOriginM <= MAX_LOCAL_DISTANCE_M;
+  const hostName = (run.organisation ?? run.group)?.name;
+  return joinDetails(
+    run.type !== 'group_run' && RUN_TYPE_LABELS[run.type],
+    isLocal ? (hostName ?? run.meetingLabel) : run.townName,
+  );
+}
 
 interface RunListItemProps {
   run: RunSummary;
   /** For lists without day headers. */
   hasDate?: boolean;
+  /** A pinned card: labelled, and without the participants. */
+  isPromoted?: boolean;
 }
 
 export const RunListItem = memo(function RunListItem({
   run,
   hasDate = false,
+  isPromoted = false,
 }: RunListItemProps) {
   const navigation = useNavigation();
   const units = useUnitFormat();
-  const activity = ACTIVITIES[run.activity];
+  const isCancelled = run.status === 'cancelled';
+  const isOver = isCancelled || run.status === 'past';
   return (
     <Surface
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
-      style={styles.item}
+      style={[styles.item, !isPromoted && styles.itemWithFooter]}
     >
       <View style={styles.summary}>
         <View style={styles.text}>
-          <View style={layout.wrappingRow}>
-            <AppText variant="label" color="accentForeground">
+          <View style={[layout.wrappingRow, styles.badges]}>
+            <AppText
+              variant="label"
+              color={isOver ? 'onSurfaceVariant' : 'accentForeground'}
+            >
               {joinDetails(
                 hasDate && formatShortDate(run.startsAt),
                 formatWallTime(run.startsAt),
               )}
             </AppText>
-            {run.viewerStatus === 'participant' && (
-              <Badge tone="success" icon="check" label="Going" />
-            )}
+            <RunBadges run={run} isPromoted={isPromoted} />
           </View>
-          <AppText variant="itemTitle" numberOfLines={2}>
+          <AppText
+            variant="itemTitle"
+            color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
+            numberOfLines={2}
+            style={isCancelled && styles.cancelledTitle}
+          >
             {run.title}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
-            {joinDetails(
-              run.meetingLabel,
-              units.formatDistanceAway(run.distanceFromOriginM),
-            )}
-          </AppText>
-          <View style={layout.wrappingRow}>
-            <View style={layout.tightRow}>
-              <Icon name={activity.icon} size={15} />
-              <AppText variant="secondaryStrong">
-                {run.distanceM
-                  ? units.formatLength(run.distanceM)
-                  : activity.label}
-              </AppText>
-            </View>
-            {run.paceSecPerKm !== null && (
-              <AppText variant="secondaryStrong">
-                {units.formatPace(run.paceSecPerKm)}
-              </AppText>
-            )}
-            <View style={layout.tightRow}>
-              <LevelBars level={run.level} />
-              <AppText variant="secondaryStrong">
-                {getLevelLabel(run.level)}
-              </AppText>
-            </View>
+          <View style={layout.tightRow}>
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              style={layout.shrink}
+            >
+              {formatHostOrLocation(run)}
+            </AppText>
+            <AppText variant="secondary" style={styles.distanceAway}>
+              · {units.formatDistanceAway(run.distanceFromOriginM)}
+            </AppText>
           </View>
+          <RunListFigures run={run} />
         </View>
-        <IconTile icon={activity.icon} size={72} />
-      </View>
-      <Divider />
-      <View style={layout.row}>
-        <AvatarStack users={run.participantPreview} />
-        <AppText variant="secondary" style={layout.fill}>
-          {run.participantCount} going
-        </AppText>
-        {run.remainingCapacity !== null && (
-          <AppText
-            variant="secondaryStrong"
-            color={
-              run.remainingCapacity <= LOW_REMAINING_CAPACITY
-                ? 'warning'
-                : 'onSurfaceVariant'
-            }
-          >
-            {run.remainingCapacity === 0
-              ? 'Full'
-              : `${formatCount(run.remainingCapacity, 'place')} left`}
-          </AppText>
+        {run.routeOutline ? (
+          <RouteOutline outline={run.routeOutline} size={TILE_SIZE} />
+        ) : (
+          <IconTile icon={ACTIVITIES[run.activity].icon} size={TILE_SIZE} />
         )}
       </View>
+      {!isPromoted && (
+        <>
+          <Divider />
+          <RunAttendance run={run} />
+        </>
+      )}
     </Surface>
   );
 });
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.sm, paddingBottom: spacing.sm + 2 },
+  item: { gap: spacing.sm },
+  itemWithFooter: { paddingBottom: spacing.sm + 2 },
   summary: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 3 },
+  text: { flex: 1, gap: 2 },
+  badges: { columnGap: spacing.xs + 2, rowGap: 2 },
+  cancelledTitle: { textDecorationLine: 'line-through' },
+  distanceAway: { flexShrink: 0 },
 });

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import type { RunSummary } from '../../api/generated';
+import { ACTIVITIES } from '../../config/activities';
+import { getLevelLabel } from '../../config/levels';
+import { useUnitFormat } from '../../hooks/useUnitFormat';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { LevelBars } from '../common/LevelBars';
+
+interface RunListFiguresProps {
+  run: RunSummary;
+}
+
+/** Activity and length, pace (or the climb of a run without one) and level. */
+export function RunListFigures({ run }: RunListFiguresProps) {
+  const units = useUnitFormat();
+  const activity = ACTIVITIES[run.activity];
+  return (
+    <View style={[layout.wrappingRow, styles.figures]}>
+      <View style={layout.tightRow}>
+        <View accessible role="img" aria-label={activity.label}>
+          <Icon name={activity.icon} size={15} />
+        </View>
+        <AppText variant="secondaryStrong">
+          {run.distanceM ? units.formatLength(run.distanceM) : activity.label}
+        </AppText>
+      </View>
+      {run.paceSecPerKm !== null && (
+        <AppText variant="secondaryStrong">
+          {units.formatPace(run.paceSecPerKm)}
+        </AppText>
+      )}
+      {run.paceSecPerKm === null && run.gainM !== null && (
+        <View style={layout.tightRow}>
+          <View accessible role="img" aria-label="Climb">
+            <Icon name="trending-up" size={15} />
+          </View>
+          <AppText variant="secondaryStrong">
+            {units.formatElevation(run.gainM)}
+          </AppText>
+        </View>
+      )}
+      <View style={layout.tightRow}>
+        <LevelBars level={run.level} />
+        <AppText variant="secondaryStrong">{getLevelLabel(run.level)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { marginTop: 2, columnGap: spacing.md, rowGap: 2 },
+});
