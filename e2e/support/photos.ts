@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+import { expect, getButton } from './fixtures';
+
+/** Adds the fake camera's picture to the PhotoField on screen, without waiting for the upload. */
+export async function takePhoto(page: Page) {
+  await getButton(page, 'Add photo').click();
+  await getButton(page, /Take a photo/).click();
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Use photo').click();
+}
+
+/** Adds a photo to the PhotoField on screen, and waits until it is uploaded. */
+export async function attachPhoto(page: Page) {
+  const uploadResponse = page.waitForResponse(
+    response =>
+      response.request().method() === 'POST' &&
+      response.url().endsWith('/media'),
+  );
+  await takePhoto(page);
+  expect((await uploadResponse).status()).toBe(201);
+  await expect(page.getByLabel(/^Uploading photo/)).toHaveCount(0);
+}
+
+/** Chooses file from the gallery for the PhotoField on screen. */
+export async function choosePhoto(
+  page: Page,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  await getButton(page, 'Add photo').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /Choose from gallery/).click();
+  await (await fileChooser).setFiles(file);
+}
