@@ -2,12 +2,15 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native';
+import { resolveDevelopmentApiUrl } from './developmentApiUrl';
 import { createFakePush } from './fakes/fakePush';
 import { DevelopmentApp } from './panel/DevelopmentApp';
 
 const nativeServices = createNativeServices();
+const apiUrl = resolveDevelopmentApiUrl(nativeServices.config.apiUrl);
 const services = {
   ...nativeServices,
+  config: { apiUrl },
   push: createFakePush(nativeServices.push),
 };
 

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
@@ -10,10 +10,13 @@ import MapView, {
 import type { Coordinates } from '../../api/generated';
 import { buildMapStyle } from '../../styles/mapStyle';
 import { useAppTheme } from '../../styles/theme';
-import type { MapBounds, MapViewProps } from '../map';
+import type { MapBounds, MapMarker, MapViewProps } from '../map';
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
-const DASH_PATTERN = [8, 8];
+// The unit is metres on iOS and pixels on Android.
+const DASH_PATTERN = Platform.OS === 'ios' ? [30, 30] : [16, 16];
+const CAMERA_ANIMATION_MS = 400;
+const MARKER_DRAWING_MS = 1_000;
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -54,10 +57,20 @@ export function GoogleMapView({
   const { colors } = useAppTheme();
   const mapRef = useRef<MapView>(null);
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
+  const hasFittedBoundsRef = useRef(false);
+  // Android drops camera commands before the map is ready, and throws while it has no size.
+  const canMoveCamera = isMapReady && hasSize;
 
+  // The first fit is needed too, because initialRegion is applied without the padding.
   useEffect(() => {
-    mapRef.current?.animateToRegion(toRegion(bounds));
-  }, [bounds]);
+    if (canMoveCamera) {
+      const durationMs = hasFittedBoundsRef.current ? CAMERA_ANIMATION_MS : 0;
+      mapRef.current?.animateToRegion(toRegion(bounds), durationMs);
+      hasFittedBoundsRef.current = true;
+    }
+  }, [bounds, canMoveCamera]);
 
   return (
     <MapView
@@ -73,6 +86,8 @@ export function GoogleMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsMapReady(true)}
+      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
       onPress={({ nativeEvent: { coordinate } }) =>
         onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
       }
@@ -88,16 +103,31 @@ export function GoogleMapView({
         />
       ))}
       {markers.map(marker => (
-        <Marker
-          key={marker.id}
-          coordinate={toLatLng(marker.coordinates)}
-          anchor={CENTRE_ANCHOR}
-          accessibilityLabel={marker.label}
-          onPress={marker.onPress}
-        >
-          {marker.content}
-        </Marker>
+        <GoogleMarker key={marker.id} marker={marker} />
       ))}
     </MapView>
+  );
+}
+
+function GoogleMarker({ marker }: { marker: MapMarker }) {
+  // While it tracks view changes, iOS redraws a marker's bitmap on every frame.
+  const [isDrawing, setIsDrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawing(false), MARKER_DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={toLatLng(marker.coordinates)}
+      anchor={CENTRE_ANCHOR}
+      accessibilityLabel={marker.label}
+      tracksViewChanges={isDrawing}
+      // On iOS, a marker's press otherwise also reaches the map's onPress.
+      stopPropagation
+      onPress={() => marker.onPress?.()}
+    >
+      {marker.content}
+    </Marker>
   );
 }
