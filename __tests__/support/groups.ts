@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildGroupDetail } from './factories/groups';
+import { EMPTY_PAGE } from './fakeApi';
+import { renderApp } from './renderApp';
+
+export const GROUP_PATH = '/groups/group-id';
+
+/** Renders the Group screen of a group with groupOverrides. */
+export function renderGroup(
+  groupOverrides = {},
+  { tab = 'runs', routes = {} } = {},
+) {
+  return renderApp({
+    path: `groups/group-id?tab=${tab}`,
+    routes: {
+      [`GET ${GROUP_PATH}`]: buildGroupDetail(groupOverrides),
+      [`GET ${GROUP_PATH}/runs`]: EMPTY_PAGE,
+      ...routes,
+    },
+  });
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('button', { name }));
+  }
+}
+
+export function findRequests(requests, route) {
+  return requests.filter(request => request.route === route);
+}
