@@ -5,6 +5,7 @@ import {
   type FormTextFieldProps,
 } from '../common/FormTextField';
 import { IconButton } from '../common/IconButton';
+import { MIN_PASSWORD_LENGTH } from './credentialSchemas';
 
 export function EmailField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
@@ -20,13 +21,14 @@ export function EmailField<Values extends FieldValues, Output>(
   );
 }
 
-export function PasswordField<Values extends FieldValues, Output>(
+function PasswordField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ) {
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FormTextField
       secureTextEntry={!isRevealed}
+      returnKeyType="go"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={
@@ -36,6 +38,24 @@ export function PasswordField<Values extends FieldValues, Output>(
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }
+      {...props}
+    />
+  );
+}
+
+export function CurrentPasswordField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return <PasswordField autoComplete="current-password" {...props} />;
+}
+
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: FormTextFieldProps<Values, Output>,
+) {
+  return (
+    <PasswordField
+      autoComplete="new-password"
+      hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
       {...props}
     />
   );

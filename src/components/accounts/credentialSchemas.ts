@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
+export const CODE_LENGTH = 6;
 
 export const emailSchema = z
   .string()
@@ -19,3 +20,14 @@ export const newPasswordSchema = z
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
 export const passwordSchema = z.string().min(1, 'Enter your password.');
+
+/** A password field that is hidden, and sent as null, unless isRequired. */
+export function buildCurrentPasswordSchema(isRequired: boolean) {
+  return (isRequired ? passwordSchema : z.string()).transform(
+    password => password || null,
+  );
+}
+
+export const codeSchema = z
+  .string()
+  .length(CODE_LENGTH, 'Enter all six digits from the e-mail.');

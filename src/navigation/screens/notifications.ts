@@ -1,3 +1,5 @@
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type NotificationParamList = {
@@ -5,4 +7,10 @@ export type NotificationParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens: ScreenDefinitions<NotificationParamList> = {};
+export const notificationScreens: ScreenDefinitions<NotificationParamList> = {
+  Notifications: { component: NotificationsScreen, path: 'notifications' },
+  NotificationSettings: {
+    component: NotificationSettingsScreen,
+    path: 'settings/notifications',
+  },
+};

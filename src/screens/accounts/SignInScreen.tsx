@@ -1,30 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useSignInMutation } from '../../api/generated';
+import { useSignInMutation, type CodeRequestInput } from '../../api/generated';
 import {
+  CurrentPasswordField,
   EmailField,
-  PasswordField,
 } from '../../components/accounts/CredentialFields';
 import {
   emailSchema,
   passwordSchema,
 } from '../../components/accounts/credentialSchemas';
 import { Introduction } from '../../components/accounts/Introduction';
+import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Notice } from '../../components/common/Notice';
+import { TextButton } from '../../components/common/TextButton';
+import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sessionStarted } from '../../store/sessionSlice';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(
     state => state.session.endReason === 'expired',
   );
   const [signIn, { error, isLoading }] = useSignInMutation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -36,6 +39,10 @@ export function SignInScreen() {
     }
   });
 
+  function openCodeRequest(purpose: CodeRequestInput['purpose']): void {
+    navigation.navigate('RequestCode', { purpose, email: getValues('email') });
+  }
+
   return (
     <FormScreen
       submitLabel="Sign in"
@@ -44,6 +51,7 @@ export function SignInScreen() {
       error={error}
     >
       <Introduction
+        icon="hand-wave-outline"
         title="Welcome back"
         message="Sign in to see who’s running this week."
       />
@@ -57,13 +65,21 @@ export function SignInScreen() {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <PasswordField
+      <CurrentPasswordField
         control={control}
         name="password"
         label="Password"
-        autoComplete="current-password"
-        returnKeyType="go"
         onSubmitEditing={() => submitForm()}
+      />
+      <TextButton
+        label="Forgot your password?"
+        onPress={() => openCodeRequest('reset_password')}
+      />
+      <Button
+        variant="secondary"
+        icon="email-fast-outline"
+        label="Use a code instead"
+        onPress={() => openCodeRequest('sign_in')}
       />
     </FormScreen>
   );

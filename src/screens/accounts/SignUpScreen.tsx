@@ -4,11 +4,10 @@ import { z } from 'zod';
 import { useSignUpMutation } from '../../api/generated';
 import {
   EmailField,
-  PasswordField,
+  NewPasswordField,
 } from '../../components/accounts/CredentialFields';
 import {
   emailSchema,
-  MIN_PASSWORD_LENGTH,
   newPasswordSchema,
 } from '../../components/accounts/credentialSchemas';
 import { Introduction } from '../../components/accounts/Introduction';
@@ -44,6 +43,7 @@ export function SignUpScreen() {
       error={error}
     >
       <Introduction
+        icon="run"
         title="Join Pacefolk"
         message="Your next group run is a minute away."
       />
@@ -54,13 +54,10 @@ export function SignUpScreen() {
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
     </FormScreen>

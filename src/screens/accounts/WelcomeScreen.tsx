@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProviderButtons } from '../../components/accounts/ProviderButtons';
 import { WelcomeIllustration } from '../../components/accounts/WelcomeIllustration';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -37,6 +38,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             label="Create account"
             onPress={() => navigation.navigate('SignUp')}
           />
+          <ProviderButtons />
           <View style={[layout.tightRow, styles.signIn]}>
             <AppText>Already a member?</AppText>
             <TextButton
