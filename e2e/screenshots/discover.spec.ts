@@ -17,10 +17,12 @@ test('discover', async ({ openApp }) => {
   await expect(getVisibleText(page, 'Skatås Trail Crew')).toBeVisible();
   await captureScreen(page, 'discover-groups');
   await getButton(page, 'Map').click();
+  await expect(getVisibleText(page, /groups in this area/)).toBeVisible();
+  await getButton(page, 'Centre on my position').click();
   await getButton(page, /^\d+ groups$/)
     .first()
     .click();
-  await expect(getVisibleText(page, /\d+ members/).first()).toBeVisible();
+  await expect(getVisibleText(page, /\d+\smembers/).first()).toBeVisible();
   await captureScreen(page, 'discover-map');
   await getButton(page, 'List').click();
   await page.context().setOffline(true);

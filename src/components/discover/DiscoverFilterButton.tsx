@@ -23,12 +23,14 @@ export function countFilters({ activities, levels }: DiscoverFilters): number {
 interface DiscoverFilterButtonProps {
   filters: DiscoverFilters;
   hasLevel: boolean;
+  isOverMap: boolean;
   onChange: (filters: DiscoverFilters) => void;
 }
 
 export function DiscoverFilterButton({
   filters,
   hasLevel,
+  isOverMap,
   onChange,
 }: DiscoverFilterButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -37,7 +39,7 @@ export function DiscoverFilterButton({
       <IconButton
         icon="tune-variant"
         label="Filters"
-        variant="outlined"
+        variant={isOverMap ? 'floating' : 'outlined'}
         badgeCount={countFilters(filters)}
         onPress={() => setIsOpen(true)}
       />

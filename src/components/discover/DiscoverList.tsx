@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscoverPagesInfiniteQuery } from '../../api/discoverPages';
 import type { ListDiscoverPinsApiArg } from '../../api/generated';
@@ -14,11 +15,16 @@ import { SEGMENTS } from './segments';
 
 interface DiscoverListProps {
   search: ListDiscoverPinsApiArg;
+  filterButton: ReactNode;
   /** Set while a filter is active. */
   onClearFilters?: () => void;
 }
 
-export function DiscoverList({ search, onClearFilters }: DiscoverListProps) {
+export function DiscoverList({
+  search,
+  filterButton,
+  onClearFilters,
+}: DiscoverListProps) {
   const navigation = useNavigation();
   const query = useDiscoverPagesInfiniteQuery(search);
   const { plural, icon } = SEGMENTS[search.segment];
@@ -36,13 +42,15 @@ export function DiscoverList({ search, onClearFilters }: DiscoverListProps) {
               icon="account-multiple-plus-outline"
               title="Start a group"
               subtitle="Gather runners at your pace"
+              action={filterButton}
               onPress={openGroupForm}
             />
           ) : (
             <ListRow
               icon="tag-outline"
               title="Classifieds"
-              subtitle="Buy and sell gear with runners nearby"
+              subtitle="Buy and sell running gear"
+              action={filterButton}
               onPress={() => navigation.navigate('Classifieds')}
             />
           )}

@@ -1,4 +1,9 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import {
@@ -40,7 +45,7 @@ const MAP_PADDING = {
   left: spacing.lg,
 };
 
-interface DiscoverMapProps {
+interface DiscoverMapProps extends PropsWithChildren {
   search: ListDiscoverPinsApiArg;
   origin: Coordinates;
 }
@@ -61,7 +66,8 @@ function computeOverviewBounds(
   ]);
 }
 
-export function DiscoverMap({ search, origin }: DiscoverMapProps) {
+/** children are the controls that float at the top right. */
+export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
   const { MapView } = useServices();
   const { isDark } = useAppTheme();
   const { width } = useWindowDimensions();
@@ -172,6 +178,7 @@ export function DiscoverMap({ search, origin }: DiscoverMapProps) {
             setZoom(computeZoom(visibleBounds, width))
           }
         />
+        <View style={[layout.row, styles.controls]}>{children}</View>
         <View style={styles.footer}>
           <View style={styles.recentre}>
             <IconButton
@@ -197,6 +204,7 @@ export function DiscoverMap({ search, origin }: DiscoverMapProps) {
 }
 
 const styles = StyleSheet.create({
+  controls: { position: 'absolute', top: spacing.md, right: spacing.lg },
   footer: {
     position: 'absolute',
     left: 0,

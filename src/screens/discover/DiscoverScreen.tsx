@@ -18,7 +18,6 @@ import { TabHeader } from '../../components/shell/TabHeader';
 import { useSearchArea } from '../../hooks/useSearchArea';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
 
 export function DiscoverScreen() {
   const styles = useStyles();
@@ -32,32 +31,34 @@ export function DiscoverScreen() {
     : { ...selectedFilters, levels: [] };
   const search = { ...params, ...filters, segment };
 
+  const filterButton = (
+    <DiscoverFilterButton
+      filters={filters}
+      hasLevel={hasLevel}
+      isOverMap={isMapVisible}
+      onChange={setSelectedFilters}
+    />
+  );
+
   return (
     <Screen>
       <TabHeader title="Discover" hasSearchArea />
-      <View style={styles.controls}>
-        <View role="radiogroup" aria-label="What to find" style={layout.fill}>
-          <ChipRow>
-            {SEGMENT_ORDER.map(value => (
-              <Chip
-                key={value}
-                role="radio"
-                label={SEGMENTS[value].label}
-                isSelected={value === segment}
-                onPress={() => setSegment(value)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-        <DiscoverFilterButton
-          filters={filters}
-          hasLevel={hasLevel}
-          onChange={setSelectedFilters}
-        />
+      <View role="radiogroup" aria-label="What to find">
+        <ChipRow>
+          {SEGMENT_ORDER.map(value => (
+            <Chip
+              key={value}
+              role="radio"
+              label={SEGMENTS[value].label}
+              isSelected={value === segment}
+              onPress={() => setSegment(value)}
+            />
+          ))}
+        </ChipRow>
       </View>
       {isMapVisible && origin ? (
-        <View style={layout.fill}>
-          <DiscoverMap search={search} origin={origin} />
+        <DiscoverMap search={search} origin={origin}>
+          {filterButton}
           <Button
             isCompact
             variant="secondary"
@@ -66,11 +67,12 @@ export function DiscoverScreen() {
             onPress={() => setIsMapVisible(false)}
             style={styles.listButton}
           />
-        </View>
+        </DiscoverMap>
       ) : (
         <View style={layout.fill}>
           <DiscoverList
             search={search}
+            filterButton={filterButton}
             onClearFilters={
               countFilters(filters) > 0
                 ? () => setSelectedFilters(NO_FILTERS)
@@ -91,17 +93,7 @@ export function DiscoverScreen() {
 }
 
 const useStyles = defineStyles(colors => ({
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingRight: spacing.md,
-    paddingBottom: spacing.xs,
-  },
   listButton: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.lg,
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
