@@ -9,14 +9,20 @@ from fastapi import FastAPI
 from pacefolk.core.access_log import AccessLogMiddleware
 from pacefolk.core.errors import ErrorResponse, register_error_handlers
 from pacefolk.core.settings import Settings
+from pacefolk.realtime.hub import open_event_hub
 from pacefolk.realtime.publishing import open_publishing_session_factory
 from pacefolk.routers import ROUTERS
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with open_publishing_session_factory(app.state.settings) as session_factory:
+    settings = app.state.settings
+    async with (
+        open_publishing_session_factory(settings) as session_factory,
+        open_event_hub(settings, session_factory) as event_hub,
+    ):
         app.state.session_factory = session_factory
+        app.state.event_hub = event_hub
         yield
 
 
