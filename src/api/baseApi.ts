@@ -10,5 +10,7 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,
+  // By default one slow request would hold back every invalidation.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

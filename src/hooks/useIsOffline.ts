@@ -1,5 +1,5 @@
 import { useAppSelector } from '../store/hooks';
 
 export function useIsOffline(): boolean {
-  return useAppSelector(state => !state.api.config.online);
+  return useAppSelector(state => !state.connection.isConnected);
 }

@@ -13,11 +13,16 @@ import {
   rememberReducer,
 } from 'redux-remember';
 import { baseApi } from '../api/baseApi';
+import { listenToQueries } from '../offline/responseCache';
+import { responseCacheSlice } from '../offline/responseCacheSlice';
+import { sendQueueSlice } from '../offline/sendQueueSlice';
 import type { Services } from '../services';
+import { connectionSlice } from './connectionSlice';
 import { locationSlice } from './locationSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { runFiltersSlice } from './runFiltersSlice';
 import { searchAreaSlice } from './searchAreaSlice';
+import { listenToSignOut } from './sessionRevocation';
 import { sessionSlice } from './sessionSlice';
 import { listenToSession, restoreSession } from './sessionStorage';
 
@@ -28,6 +33,9 @@ const rootReducer = combineSlices(
   searchAreaSlice,
   runFiltersSlice,
   locationSlice,
+  connectionSlice,
+  responseCacheSlice,
+  sendQueueSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -48,6 +56,8 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
   'preferences',
   'searchArea',
   'runFilters',
+  'responseCache',
+  'sendQueue',
 ];
 // Raise the version, with a migration, when the shape of a persisted slice changes.
 const STORAGE_KEY_PREFIX = 'pacefolk.v1.';
@@ -57,6 +67,8 @@ export function createAppStore(services: Services) {
     extra: services,
   });
   listenToSession(listener.startListening);
+  listenToSignOut(listener.startListening);
+  listenToQueries(listener.startListening);
   // The first screen waits for the session, so it renders with the stored preferences.
   listener.startListening({
     type: REMEMBER_REHYDRATED,

@@ -5,23 +5,16 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { isAccessError } from '../../api/errors';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { Page } from '../../api/pagination';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { layout } from '../../styles/layout';
 import { useAppTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { ErrorView } from './ErrorView';
-import { OfflineBanner } from './OfflineBanner';
+import { loadNextPage, LoadMoreFooter } from './LoadMoreFooter';
 import { Skeleton, SurfaceSkeleton } from './Skeleton';
-import { TextButton } from './TextButton';
+import { StaleDataBanner } from './StaleDataBanner';
 
 const SKELETON_INDEXES = [0, 1, 2, 3, 4];
 // Clears a floating button and the home indicator.
@@ -64,13 +57,10 @@ export function PaginatedList<Item extends { id: string }>({
   itemSpacing = spacing.md,
 }: PaginatedListProps<Item>) {
   const { colors } = useAppTheme();
-  const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   useRefetchOnFocus(query);
 
-  const pages = isAccessError(query.error)
-    ? undefined
-    : query.currentData?.pages;
+  const pages = query.currentData?.pages;
   const items = useMemo(
     () => pages?.flatMap(page => page.items) ?? [],
     [pages],
@@ -81,12 +71,6 @@ export function PaginatedList<Item extends { id: string }>({
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
-  }
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching && !hasFailed) {
-      query.fetchNextPage();
-    }
   }
 
   function renderEmptyState(): ReactElement {
@@ -105,30 +89,9 @@ export function PaginatedList<Item extends { id: string }>({
     );
   }
 
-  function renderFooter(): ReactElement | null {
-    if (!pages || !query.hasNextPage) {
-      return null;
-    }
-    return query.isFetching ? (
-      <ActivityIndicator
-        aria-label="Loading more"
-        color={colors.accentForeground}
-        style={styles.spinner}
-      />
-    ) : (
-      <TextButton
-        label={hasFailed ? 'Try again' : 'Show more'}
-        onPress={query.fetchNextPage}
-      />
-    );
-  }
-
   return (
     <View style={layout.fill}>
-      {pages && isOffline && <OfflineBanner />}
-      {pages && !isOffline && hasFailed && (
-        <OfflineBanner message="Couldn’t refresh. Showing what was saved." />
-      )}
+      {pages && <StaleDataBanner query={query} />}
       <FlashList
         data={items}
         keyExtractor={item => item.id}
@@ -139,8 +102,8 @@ export function PaginatedList<Item extends { id: string }>({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={renderFooter()}
-        onEndReached={handleEndReached}
+        ListFooterComponent={<LoadMoreFooter query={query} />}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
@@ -162,5 +125,4 @@ export function PaginatedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: BOTTOM_PADDING },
-  spinner: { padding: spacing.md },
 });

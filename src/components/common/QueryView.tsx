@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { getErrorCode, isAccessError } from '../../api/errors';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { Button } from './Button';
 import { EmptyView } from './EmptyView';
 import { ErrorView } from './ErrorView';
-import { OfflineBanner } from './OfflineBanner';
 import { DetailSkeleton } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
 
 /** The part of an RTK Query result that the view uses. */
 export interface DetailQuery<Data> {
@@ -41,7 +40,6 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   useRefetchOnFocus(query);
   const data = getVisibleData(query);
   const hasFailed = query.error !== undefined && !query.isFetching;
@@ -49,10 +47,7 @@ export function QueryView<Data>({
   if (data !== undefined) {
     return (
       <>
-        {isOffline && <OfflineBanner />}
-        {!isOffline && hasFailed && (
-          <OfflineBanner message="Couldn’t refresh. Showing what was saved." />
-        )}
+        <StaleDataBanner query={query} />
         {children(data)}
       </>
     );

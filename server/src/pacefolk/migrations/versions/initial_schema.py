@@ -415,6 +415,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=False),
+        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "first_user_id < second_user_id", name=op.f("ck_conversations_users_ordered")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"],
+            ["users.id"],
+            name=op.f("fk_conversations_first_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+            name=op.f("fk_conversations_second_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_first_user_id_second_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
+    )
+    op.create_table(
         "entitlements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -1034,6 +1066,79 @@ def upgrade() -> None:
         ["starts_at"],
         unique=False,
         postgresql_where="status IN ('scheduled', 'full')",
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_comments_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "author_id", "run_id", "client_id", name=op.f("uq_comments_author_id_run_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_comments_run_id_created_at_id"),
+        "comments",
+        ["run_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_messages_run_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "created_at", name=op.f("uq_messages_conversation_id_created_at")
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_recipient_id_conversation_id"),
+        "messages",
+        ["recipient_id", "conversation_id"],
+        unique=False,
+        postgresql_where="NOT is_read",
+    )
+    op.create_index(
+        op.f("ix_messages_run_id"),
+        "messages",
+        ["run_id"],
+        unique=False,
+        postgresql_where="run_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_created_at"),
+        "messages",
+        ["sender_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "notifications",

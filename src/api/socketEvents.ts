@@ -1,0 +1,51 @@
+import { itemRefused, itemRemoved } from '../offline/sendQueueSlice';
+import type { AppThunk } from '../store/createAppStore';
+import { ERROR_MESSAGES } from './errorMessages';
+import { generatedApi, type ChatMessage, type SocketFrames } from './generated';
+import { addMessageToThread } from './messagePages';
+import { notificationReceived } from './socketActions';
+
+const { invalidateTags } = generatedApi.util;
+
+function storeMessage(message: ChatMessage): AppThunk {
+  return (dispatch, getState) => {
+    const isOwn = message.senderId === getState().session.grant?.userId;
+    const peerId = isOwn ? message.recipientId : message.senderId;
+    dispatch(addMessageToThread(peerId, message));
+    if (isOwn) {
+      dispatch(itemRemoved(message.clientId));
+    }
+    dispatch(invalidateTags(['conversations']));
+  };
+}
+
+export function handleSocketEvent(event: SocketFrames['server']): AppThunk {
+  return dispatch => {
+    switch (event.type) {
+      case 'message.ack':
+      case 'message.new':
+        dispatch(storeMessage(event.message));
+        break;
+      case 'notification.new':
+        dispatch(
+          notificationReceived({ notificationId: event.notificationId }),
+        );
+        // A notification reports a change to one of these.
+        dispatch(
+          invalidateTags(['notifications', 'groups', 'runs', 'comments']),
+        );
+        break;
+      case 'error':
+        if (event.clientId !== null) {
+          const refusal = ERROR_MESSAGES[event.code];
+          dispatch(itemRefused({ clientId: event.clientId, refusal }));
+        }
+        break;
+    }
+  };
+}
+
+/** Refetches what the socket would have reported while it was closed. */
+export function refetchMissedData() {
+  return invalidateTags(['conversations', 'messages', 'notifications']);
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { OfflineBanner } from './OfflineBanner';
+
+export const SLOW_REQUEST_MS = 4000;
+
+interface StaleDataBannerProps {
+  query: { isFetching: boolean; error?: unknown };
+  offlineMessage?: string;
+}
+
+/** Says why the query's cached data is showing: no connection, a slow call or a failed one. */
+export function StaleDataBanner({
+  query: { isFetching, error },
+  offlineMessage,
+}: StaleDataBannerProps) {
+  const isOffline = useIsOffline();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!isFetching) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [isFetching]);
+
+  if (isOffline) {
+    return <OfflineBanner message={offlineMessage} />;
+  }
+  if (isSlow) {
+    return <OfflineBanner message="Slow connection. Showing what was saved." />;
+  }
+  return error !== undefined && !isFetching ? (
+    <OfflineBanner message="Couldn’t refresh. Showing what was saved." />
+  ) : null;
+}

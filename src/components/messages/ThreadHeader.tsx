@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import type { UserSummary } from '../../api/generated';
+import { getLevelLabel } from '../../config/levels';
+import { layout } from '../../styles/layout';
+import { defineStyles } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/IconButton';
+
+interface ThreadHeaderProps {
+  peer: UserSummary | undefined;
+}
+
+export function ThreadHeader({ peer }: ThreadHeaderProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={[layout.tightRow, styles.header]}>
+      <IconButton
+        icon="chevron-left"
+        label="Back"
+        onPress={navigation.goBack}
+      />
+      {peer && (
+        <View style={[layout.row, layout.fill]}>
+          <Avatar user={peer} size={40} />
+          <View style={layout.fill}>
+            <AppText variant="itemTitle" role="heading" numberOfLines={1}>
+              {peer.displayName}
+            </AppText>
+            <AppText variant="secondary" numberOfLines={1}>
+              {joinDetails(peer.homeTownName, getLevelLabel(peer.level))}
+            </AppText>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(colors => ({
+  header: {
+    minHeight: 56,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));
