@@ -1,5 +1,5 @@
 from geoalchemy2 import Geometry, WKBElement
-from sqlalchemy import BigInteger, Index, false
+from sqlalchemy import BigInteger, Computed, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pacefolk.core.models import Base
@@ -20,6 +20,9 @@ class PathEdge(Base):
     # True in a small disconnected component, such as a courtyard. Points never snap to it.
     is_isolated: Mapped[bool] = mapped_column(server_default=false())
     line: Mapped[WKBElement] = mapped_column(Geometry("LINESTRING", srid=3857, spatial_index=False))
+    # Searches filter thousands of edges by these, which is faster than reading each geometry.
+    source_x: Mapped[float] = mapped_column(Computed("ST_X(ST_StartPoint(line))", persisted=True))
+    source_y: Mapped[float] = mapped_column(Computed("ST_Y(ST_StartPoint(line))", persisted=True))
 
 
 class ElevationBlock(Base):

@@ -48,7 +48,12 @@ def is_walkable(tags: Mapping[str, str]) -> bool:
     if tags.get("motorroad") == "yes":
         return False
     if tags.get("highway") in TRUNK_HIGHWAYS:
-        return tags.get("foot") in ALLOWED_ACCESS_VALUES or tags.get("sidewalk") in SIDEWALK_VALUES
+        # A one-way trunk road is a dual carriageway or its ramp.
+        return (
+            tags.get("oneway", "no") == "no"
+            or tags.get("foot") in ALLOWED_ACCESS_VALUES
+            or tags.get("sidewalk") in SIDEWALK_VALUES
+        )
     return tags.get("highway") in WALKABLE_HIGHWAYS
 
 

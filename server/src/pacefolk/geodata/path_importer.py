@@ -53,7 +53,7 @@ INSERT_EDGES = """
             ST_MakeLine(point ORDER BY vertex_index) AS line
         FROM numbered_vertices, generate_series(0, junction_count) AS edge_offset
         GROUP BY way_id, edge_index - edge_offset, region
-        HAVING count(*) > 1
+        HAVING min(vertex_id) <> max(vertex_id)
     )
     INSERT INTO path_edges (region, source, target, length_m, line)
     SELECT region, vertex_ids[1], vertex_ids[cardinality(vertex_ids)],

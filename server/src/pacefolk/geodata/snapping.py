@@ -23,11 +23,11 @@ from pacefolk.geodata.mercator import (
 SNAP_RADIUS_M = 500
 MAX_PATH_LENGTH_M = 30_000
 # The first search covers paths up to this multiple of the straight distance, plus the allowance.
-INITIAL_DETOUR_RATIO = 1.35
+INITIAL_DETOUR_RATIO = 1.3
 INITIAL_DETOUR_ALLOWANCE_M = 200
 SEARCH_GROWTH_RATIO = 3
 # Covers the change of the projection's scale factor across a search area.
-SCALE_TOLERANCE_RATIO = 1.02
+SCALE_TOLERANCE_RATIO = 1.01
 
 # Stored vertex ids are larger than these, and stored edge ids are positive.
 START_VERTEX_ID = 1
@@ -37,7 +37,7 @@ FIRST_VIRTUAL_EDGE_ID = -10
 SELECT_NEAREST_EDGE = text("""
     SELECT source, target, length_m, ST_AsBinary(line) AS wkb
     FROM path_edges
-    WHERE NOT is_isolated AND ST_DWithin(line, ST_SetSRID(ST_MakePoint(:x, :y), 3857), :radius)
+    WHERE NOT is_isolated
     ORDER BY line <-> ST_SetSRID(ST_MakePoint(:x, :y), 3857)
     LIMIT 1
 """)
@@ -79,12 +79,14 @@ async def find_nearest_position(session: AsyncSession, point: Point) -> EdgePosi
     if abs(point.lat) > MAX_LATITUDE:
         raise no_data_error
     x, y = project_point(point.lat, point.lng)
-    radius = SNAP_RADIUS_M * compute_units_per_metre(y)
-    row = (await session.execute(SELECT_NEAREST_EDGE, {"x": x, "y": y, "radius": radius})).first()
+    row = (await session.execute(SELECT_NEAREST_EDGE, {"x": x, "y": y})).first()
     if row is None:
         raise no_data_error
     edge = Edge(row.source, row.target, row.length_m, shapely.from_wkb(row.wkb))
-    fraction = edge.line.project(shapely.Point(x, y), normalized=True)
+    projected_point = shapely.Point(x, y)
+    if edge.line.distance(projected_point) > SNAP_RADIUS_M * compute_units_per_metre(y):
+        raise no_data_error
+    fraction = edge.line.project(projected_point, normalized=True)
     return EdgePosition(edge, fraction, edge.line.interpolate(fraction, normalized=True))
 
 
@@ -107,31 +109,36 @@ def build_virtual_edges(start: EdgePosition, end: EdgePosition) -> dict[int, Edg
     return dict(enumerate(edges, start=FIRST_VIRTUAL_EDGE_ID))
 
 
-def build_search_envelope(start: shapely.Point, end: shapely.Point, max_length_m: float) -> str:
-    """Return the SQL of a box that contains every path from start to end of up to max_length_m.
+def build_area_condition(start: shapely.Point, end: shapely.Point, max_length_m: float) -> str:
+    """Return an SQL condition that holds for the edges of every path of up to max_length_m.
 
     Those paths lie in the ellipse with the foci start and end and the major axis max_length_m.
+    The index finds the ellipse's bounding box.
     """
     centre_x, centre_y = (start.x + end.x) / 2, (start.y + end.y) / 2
     major_axis = max_length_m * compute_units_per_metre(centre_y) * SCALE_TOLERANCE_RATIO
     half_width = sqrt(major_axis**2 - (end.y - start.y) ** 2) / 2
     half_height = sqrt(major_axis**2 - (end.x - start.x) ** 2) / 2
-    return (
-        f"ST_MakeEnvelope({centre_x - half_width}, {centre_y - half_height},"
-        f" {centre_x + half_width}, {centre_y + half_height}, 3857)"
-    )
+    return f"""
+        line && ST_MakeEnvelope(
+            {centre_x - half_width}, {centre_y - half_height},
+            {centre_x + half_width}, {centre_y + half_height}, 3857
+        )
+        AND (point(source_x, source_y) <-> point({start.x}, {start.y}))
+            + (point(source_x, source_y) <-> point({end.x}, {end.y})) <= {major_axis}
+    """
 
 
-async def search_envelope(
-    session: AsyncSession, envelope: str, virtual_edges: dict[int, Edge]
+async def search_area(
+    session: AsyncSession, area_condition: str, virtual_edges: dict[int, Edge]
 ) -> WalkingPath | None:
-    """Return the shortest path over virtual_edges and the stored edges that touch envelope."""
+    """Return the shortest path over virtual_edges and the stored edges that meet area_condition."""
     virtual_rows = ", ".join(
         f"({edge_id}, {edge.source}, {edge.target}, {edge.length_m})"
         for edge_id, edge in virtual_edges.items()
     )
     edges_sql = (
-        f"SELECT id, source, target, length_m AS cost FROM path_edges WHERE line && {envelope}"
+        f"SELECT id, source, target, length_m AS cost FROM path_edges WHERE {area_condition}"
         f" UNION ALL VALUES {virtual_rows}"
     )
     steps = (await session.execute(SELECT_PATH_STEPS, {"edges_sql": edges_sql})).all()
@@ -157,13 +164,13 @@ async def find_walking_path(session: AsyncSession, start: Point, end: Point) -> 
     straight_distance_m = start_point.distance(end_point) / compute_units_per_metre(start_point.y)
     max_length_m = straight_distance_m * INITIAL_DETOUR_RATIO + INITIAL_DETOUR_ALLOWANCE_M
     while max_length_m <= MAX_PATH_LENGTH_M:
-        envelope = build_search_envelope(start_point, end_point, max_length_m)
-        path = await search_envelope(session, envelope, virtual_edges)
+        area_condition = build_area_condition(start_point, end_point, max_length_m)
+        path = await search_area(session, area_condition, virtual_edges)
         if path is not None and path.length_m <= max_length_m:
             return path
         if max_length_m == MAX_PATH_LENGTH_M:
             break
-        # A path longer than max_length_m may have a shorter alternative outside the envelope.
+        # A path longer than max_length_m may have a shorter alternative outside the area.
         next_length_m = path.length_m + 1 if path else max_length_m * SEARCH_GROWTH_RATIO
         max_length_m = min(next_length_m, MAX_PATH_LENGTH_M)
     raise InvalidRequestError(

@@ -57,6 +57,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "source_x",
+            sa.Double(),
+            sa.Computed("ST_X(ST_StartPoint(line))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "source_y",
+            sa.Double(),
+            sa.Computed("ST_Y(ST_StartPoint(line))", persisted=True),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_path_edges")),
     )
     op.create_index(
