@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { DialogProvider } from './src/components/common/DialogProvider';
 import { ToastProvider } from './src/components/common/ToastProvider';
+import { ErrorBoundary } from './src/components/shell/ErrorBoundary';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { ServicesContext, type Services } from './src/services';
 import { createAppStore } from './src/store/createAppStore';
@@ -19,11 +20,13 @@ export function App({ services }: AppProps) {
       <StoreProvider store={store}>
         <SafeAreaProvider>
           <AppThemeProvider>
-            <ToastProvider>
-              <DialogProvider>
-                <AppNavigation />
-              </DialogProvider>
-            </ToastProvider>
+            <ErrorBoundary crashReporter={services.crashReporter}>
+              <ToastProvider>
+                <DialogProvider>
+                  <AppNavigation />
+                </DialogProvider>
+              </ToastProvider>
+            </ErrorBoundary>
           </AppThemeProvider>
         </SafeAreaProvider>
       </StoreProvider>

@@ -5,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { useDeviceEvents } from '../hooks/useDeviceEvents';
+import { useIncomingNotifications } from '../hooks/useIncomingNotifications';
 import { useAppSelector } from '../store/hooks';
 import { useAppTheme, type AppTheme } from '../styles/theme';
 import { linking } from './linking';
@@ -22,6 +23,7 @@ export function AppNavigation() {
   const theme = useAppTheme();
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
   useDeviceEvents();
+  useIncomingNotifications();
 
   if (!isSessionRestored) {
     return null;

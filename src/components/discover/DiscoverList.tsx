@@ -5,6 +5,7 @@ import { useDiscoverPagesInfiniteQuery } from '../../api/discoverPages';
 import type { ListDiscoverPinsApiArg } from '../../api/generated';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
+import { EmailConfirmationPrompt } from '../accounts/EmailConfirmationPrompt';
 import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
 import { ListRow } from '../common/ListRow';
@@ -37,6 +38,7 @@ export function DiscoverList({
       query={query}
       header={
         <View style={[layout.screenPadding, styles.header]}>
+          <EmailConfirmationPrompt />
           {isGroupSegment ? (
             <ListRow
               icon="account-multiple-plus-outline"
@@ -79,4 +81,6 @@ export function DiscoverList({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm, gap: spacing.sm },
+});

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { SearchAreaButton } from '../towns/SearchAreaButton';
 
 interface TabHeaderProps {
@@ -31,6 +32,7 @@ export function TabHeader({ title, hasSearchArea = false }: TabHeaderProps) {
         </AppText>
         {hasSearchArea && <SearchAreaButton />}
       </View>
+      <NotificationBell />
       <Touchable
         aria-label="Your profile"
         onPress={() => navigation.navigate('OwnProfile')}

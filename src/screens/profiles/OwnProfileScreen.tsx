@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
 import { useGetProfileQuery } from '../../api/generated';
+import { EmailConfirmationPrompt } from '../../components/accounts/EmailConfirmationPrompt';
 import { Divider } from '../../components/common/Divider';
 import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
@@ -29,6 +30,7 @@ export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>) {
         <QueryView query={query} skeleton={<RowSkeleton />}>
           {profile => <ProfileSummary profile={profile} />}
         </QueryView>
+        <EmailConfirmationPrompt />
         <Divider />
         <View>
           <ListRow
