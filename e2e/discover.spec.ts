@@ -1,5 +1,6 @@
 import { callApi, createUser } from './support/api';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { attachPhoto } from './support/photos';
 
 test('acceptance 2: with location refused, Around me is disabled and results use the home town', async ({
   openApp,
@@ -74,4 +75,16 @@ test('editing the profile saves the bio', async ({ openApp }) => {
   expect((await callApi(user, 'GET', '/me/profile')).bio).toBe(
     'Slow and cheerful.',
   );
+});
+
+test('editing the profile saves a photo', async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, { path: '/me' });
+
+  await getButton(page, 'Edit profile').click();
+  await attachPhoto(page);
+  await getButton(page, 'Save profile').click();
+
+  await expect(getVisibleText(page, 'Profile saved')).toBeVisible();
+  expect((await callApi(user, 'GET', '/me/profile')).photo).not.toBeNull();
 });

@@ -1,5 +1,6 @@
 import pytest
 
+from pacefolk.media.models import Media, MediaKind
 from tests.factories.towns import GOTHENBURG
 from tests.factories.users import build_auth_headers, create_account, create_auth_headers
 from tests.responses import get_error
@@ -39,3 +40,23 @@ async def test_save_profile_returns_422_for_an_invalid_field(client, database, i
     response = await client.put("/me/profile", json=PROFILE | invalid_field, headers=headers)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+async def test_save_profile_keeps_an_omitted_bio(client, database):
+    headers = await create_auth_headers(database, bio="Mud is a feature.")
+
+    response = await client.put("/me/profile", json=PROFILE, headers=headers)
+
+    assert response.json()["bio"] == "Mud is a feature."
+
+
+async def test_save_profile_refuses_the_photo_of_another_user(client, database):
+    owner = await create_account(database)
+    photo = await database.add(Media(owner_id=owner.id, kind=MediaKind.PHOTO))
+    headers = await create_auth_headers(database)
+
+    response = await client.put(
+        "/me/profile", json=PROFILE | {"photoId": str(photo.id)}, headers=headers
+    )
+
+    assert get_error(response) == (422, "invalid_media")

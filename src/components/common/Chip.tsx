@@ -65,7 +65,7 @@ const useStyles = defineStyles(colors => ({
   },
   chip: {
     minHeight: 36,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.md - 1,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -13,6 +13,7 @@ interface FormScreenProps extends PropsWithChildren {
   submitLabel: string;
   onSubmit: () => void;
   isSubmitting: boolean;
+  isSubmitDisabled?: boolean;
   /** A failed request's error, or text for the user. It shows above the button. */
   error?: unknown;
 }
@@ -23,6 +24,7 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   isSubmitting,
+  isSubmitDisabled,
   error,
   children,
 }: FormScreenProps) {
@@ -37,7 +39,12 @@ export function FormScreen({
             message={typeof error === 'string' ? error : getErrorMessage(error)}
           />
         ) : null}
-        <Button label={submitLabel} isBusy={isSubmitting} onPress={onSubmit} />
+        <Button
+          label={submitLabel}
+          isBusy={isSubmitting}
+          isDisabled={isSubmitDisabled}
+          onPress={onSubmit}
+        />
       </BottomBar>
     </Screen>
   );

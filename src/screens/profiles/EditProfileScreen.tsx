@@ -21,6 +21,7 @@ import {
   profileFormSchema,
 } from '../../components/users/profileForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 
 const TITLE = 'Edit profile';
 
@@ -49,9 +50,11 @@ function ProfileForm({ profile }: ProfileFormProps) {
     resolver: zodResolver(profileFormSchema),
     defaultValues: profile,
   });
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const uploads = usePhotoUploads(profile.photo ? [profile.photo] : []);
+  const markSaved = useDiscardGuard(formState.isDirty || uploads.isChanged);
 
-  const submitForm = handleSubmit(async profileInput => {
+  const submitForm = handleSubmit(async fields => {
+    const profileInput = { ...fields, photoId: uploads.photoIds[0] ?? null };
     if ((await saveProfile({ profileInput })).data) {
       markSaved();
       showToast('Profile saved');
@@ -66,8 +69,10 @@ function ProfileForm({ profile }: ProfileFormProps) {
       submitLabel="Save profile"
       onSubmit={submitForm}
       isSubmitting={isLoading}
+      isSubmitDisabled={!uploads.isComplete}
       error={error}
     >
+      <PhotoField label="Photo" shape="round" uploads={uploads} />
       <IdentityFields control={control} />
       <FormTextField
         multiline

@@ -18,6 +18,7 @@ import {
   RunningFields,
 } from '../../components/users/ProfileFields';
 import { profileFormSchema } from '../../components/users/profileForm';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../store/hooks';
 import { requestPosition } from '../../store/locationThunks';
@@ -46,6 +47,7 @@ export function OnboardingScreen() {
       isDiscoverable: true,
     },
   });
+  const uploads = usePhotoUploads();
   const step = STEPS[stepIndex];
 
   async function submitIdentity(): Promise<void> {
@@ -54,7 +56,8 @@ export function OnboardingScreen() {
     }
   }
 
-  const submitProfile = handleSubmit(async profileInput => {
+  const submitProfile = handleSubmit(async fields => {
+    const profileInput = { ...fields, photoId: uploads.photoIds[0] ?? null };
     if ((await saveProfile({ profileInput })).data) {
       setStepIndex(2);
     }
@@ -92,6 +95,11 @@ export function OnboardingScreen() {
               title="Say hello"
               message="This is how other runners will know you."
             />
+            <PhotoField
+              label="Photo (optional)"
+              shape="round"
+              uploads={uploads}
+            />
             <IdentityFields control={control} />
           </>
         )}
@@ -127,6 +135,7 @@ export function OnboardingScreen() {
           <Button
             label="Continue"
             isBusy={isLoading}
+            isDisabled={!uploads.isComplete}
             onPress={step === 'identity' ? submitIdentity : submitProfile}
           />
         )}
