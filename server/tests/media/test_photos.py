@@ -83,8 +83,12 @@ async def test_transparent_pixels_become_white(client, headers):
     assert photo.getpixel((0, 0)) == (255, 255, 255)
 
 
-async def test_photo_with_malformed_exif_is_accepted(client, headers):
-    content = build_image(exif=b"Exif\0\0not a TIFF header")
+async def test_rotated_photo_with_a_malformed_exif_tag_is_accepted(client, headers):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    # Gives the text of Make (0x010F) to XResolution (0x011A), which must be a number.
+    content = build_image(exif=exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a"))
 
     response = await upload_file(client, headers, content)
 

@@ -1,8 +1,9 @@
 """Turns an uploaded image into upright JPEGs without metadata."""
 
+import struct
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import InvalidRequestError
@@ -12,42 +13,52 @@ ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "GIF"]
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PX = {PhotoSize.DISPLAY: 1600, PhotoSize.THUMBNAIL: 480}
 JPEG_QUALITY = 85
+ORIENTATION_TAG = ExifTags.Base.Orientation
+
+
+def copy_upright_pixels(source: Image.Image) -> Image.Image:
+    """Return source upright and on white, with no metadata except an RGB colour profile."""
+    pixels = source.convert("RGBA")
+    photo = Image.new("RGB", source.size, "white")
+    photo.paste(pixels, mask=pixels)
+    if source.mode in {"RGB", "RGBA"}:
+        photo.info["icc_profile"] = source.info.get("icc_profile")
+    # exif_transpose rewrites every tag of its argument, and fails on a malformed one.
+    photo.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG)
+    return ImageOps.exif_transpose(photo)
 
 
 def decode_image(content: bytes) -> Image.Image:
-    """Return content upright and no larger than the display size."""
-    try:
-        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-        pixel_count = image.width * image.height
-        if pixel_count > MAX_PIXEL_COUNT:
-            raise InvalidRequestError(
-                f"pixel_count={pixel_count} exceeds {MAX_PIXEL_COUNT}", ErrorCode.IMAGE_TOO_LARGE
-            )
-        image.thumbnail((MAX_EDGE_PX[PhotoSize.DISPLAY],) * 2)
-        return ImageOps.exif_transpose(image)
-    except Image.DecompressionBombError as error:
-        raise InvalidRequestError(str(error), ErrorCode.IMAGE_TOO_LARGE) from error
-    # Pillow's decoders raise all three for malformed data.
-    except (OSError, SyntaxError, ValueError) as error:
+    """Return content as an upright RGB image no larger than the display size."""
+    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    pixel_count = image.width * image.height
+    if pixel_count > MAX_PIXEL_COUNT:
         raise InvalidRequestError(
-            f"file is not a complete image in one of {ACCEPTED_FORMATS}", ErrorCode.INVALID_IMAGE
-        ) from error
+            f"pixel_count={pixel_count} exceeds {MAX_PIXEL_COUNT}", ErrorCode.IMAGE_TOO_LARGE
+        )
+    image.thumbnail((MAX_EDGE_PX[PhotoSize.DISPLAY],) * 2)
+    return copy_upright_pixels(image)
+
+
+def encode_jpeg(photo: Image.Image, max_edge_px: int) -> bytes:
+    resized_photo = photo.copy()
+    resized_photo.thumbnail((max_edge_px, max_edge_px))
+    output = BytesIO()
+    resized_photo.save(
+        output, "JPEG", quality=JPEG_QUALITY, icc_profile=photo.info.get("icc_profile")
+    )
+    return output.getvalue()
 
 
 def render_photo_sizes(content: bytes) -> dict[PhotoSize, bytes]:
     """Return a JPEG of each PhotoSize. It blocks, so call it in a thread."""
-    source = decode_image(content)
-    color_profile = source.info.get("icc_profile") if source.mode in {"RGB", "RGBA"} else None
-    pixels = source.convert("RGBA")
-    # A new image has none of the source's metadata, and JPEG needs an opaque background.
-    photo = Image.new("RGB", source.size, "white")
-    photo.paste(pixels, mask=pixels)
-
-    jpegs_by_size = {}
-    for size, max_edge_px in MAX_EDGE_PX.items():
-        resized_photo = photo.copy()
-        resized_photo.thumbnail((max_edge_px, max_edge_px))
-        output = BytesIO()
-        resized_photo.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=color_profile)
-        jpegs_by_size[size] = output.getvalue()
-    return jpegs_by_size
+    try:
+        photo = decode_image(content)
+        return {size: encode_jpeg(photo, MAX_EDGE_PX[size]) for size in PhotoSize}
+    except Image.DecompressionBombError as error:
+        raise InvalidRequestError(str(error), ErrorCode.IMAGE_TOO_LARGE) from error
+    # Pillow raises all of these for malformed data.
+    except (OSError, IndexError, SyntaxError, ValueError, struct.error) as error:
+        raise InvalidRequestError(
+            f"file is not a complete image in one of {ACCEPTED_FORMATS}", ErrorCode.INVALID_IMAGE
+        ) from error
