@@ -4,6 +4,7 @@ import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native';
 import { resolveDevelopmentApiUrl } from './developmentApiUrl';
 import { createFakePush } from './fakes/fakePush';
+import { createFakeSocialSignIn } from './fakes/fakeSocialSignIn';
 import { DevelopmentApp } from './panel/DevelopmentApp';
 
 const nativeServices = createNativeServices();
@@ -12,6 +13,7 @@ const services = {
   ...nativeServices,
   config: { apiUrl },
   push: createFakePush(nativeServices.push),
+  socialSignIn: createFakeSocialSignIn(apiUrl),
 };
 
 function Root() {

@@ -12,6 +12,8 @@ const MARKER_STYLE = {
   transform: 'translate(-50%, -50%)',
 } as const;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+// Leaflet adds a marker's y position in pixels to its z-index.
+const MARKER_Z_INDEX_STEP = 1000;
 const STREET_PANE = 'tilePane';
 
 /** Draws the demo region's streets and trails, with widths that follow the zoom level. */
@@ -140,8 +142,13 @@ export function LeafletMapView({
       {map &&
         lines.map(line => <LeafletLine key={line.id} map={map} line={line} />)}
       {map &&
-        markers.map(marker => (
-          <LeafletMarker key={marker.id} map={map} marker={marker} />
+        markers.map((marker, index) => (
+          <LeafletMarker
+            key={marker.id}
+            map={map}
+            marker={marker}
+            index={index}
+          />
         ))}
     </>
   );
@@ -172,9 +179,11 @@ function LeafletLine({
 function LeafletMarker({
   map,
   marker,
+  index,
 }: {
   map: Leaflet.Map;
   marker: MapMarker;
+  index: number;
 }) {
   const [element] = useState(() => document.createElement('div'));
   const { lat, lng } = marker.coordinates;
@@ -191,12 +200,13 @@ function LeafletMarker({
       icon,
       keyboard: false,
       interactive: isPressable,
+      zIndexOffset: index * MARKER_Z_INDEX_STEP,
     }).addTo(map);
     layer.on('click', () => handleClick());
     return () => {
       layer.remove();
     };
-  }, [map, element, lat, lng, isPressable]);
+  }, [map, element, lat, lng, isPressable, index]);
 
   return createPortal(
     <div

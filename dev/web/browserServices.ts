@@ -2,6 +2,7 @@ import type { Services } from '../../src/services';
 import type { NetworkStatus } from '../../src/services/networkStatus';
 import type { KeyValueStorage } from '../../src/services/storage';
 import { createFakePush } from '../fakes/fakePush';
+import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import {
   browserDocumentPicker,
@@ -31,8 +32,10 @@ const browserNetworkStatus: NetworkStatus = {
   },
 };
 
+const apiUrl = `http://127.0.0.1:${import.meta.env.API_PORT}`;
+
 export const browserServices: Services = {
-  config: { apiUrl: `http://127.0.0.1:${import.meta.env.API_PORT}` },
+  config: { apiUrl },
   keyValueStorage: browserStorage,
   secureStorage: browserStorage,
   networkStatus: browserNetworkStatus,
@@ -48,7 +51,7 @@ export const browserServices: Services = {
     showLocalNotification: async ({ title, body, path }) =>
       showSystemBanner(title, body, path),
   }),
-  socialSignIn: { providers: [], signIn: async () => null },
+  socialSignIn: createFakeSocialSignIn(apiUrl),
   crashReporter: { reportError: error => console.error(error) },
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,

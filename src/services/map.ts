@@ -22,6 +22,7 @@ export interface MapMarker {
   /** Centred on coordinates. */
   content: ReactElement;
   label: string;
+  /** Without it, a press counts as a press on the map. */
   onPress?: () => void;
 }
 
@@ -36,6 +37,7 @@ export interface MapViewProps {
   bounds: MapBounds;
   /** The edges that other views cover. */
   padding?: MapPadding;
+  /** Later markers are drawn on top. */
   markers?: MapMarker[];
   lines?: MapLine[];
   isInteractive?: boolean;

@@ -79,3 +79,12 @@ it('stops tracking a marker after it is drawn', () => {
   act(() => jest.advanceTimersByTime(1_000));
   expect(screen.getByLabelText('Start')).toHaveProp('tracksViewChanges', false);
 });
+
+it('passes a press on a marker without onPress to the map', () => {
+  const onPress = jest.fn();
+  render(
+    <GoogleMapView bounds={BOUNDS} markers={[MARKER]} onPress={onPress} />,
+  );
+  fireEvent.press(screen.getByLabelText('Start'));
+  expect(onPress).toHaveBeenCalledWith(MARKER.coordinates);
+});

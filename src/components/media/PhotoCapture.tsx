@@ -128,7 +128,16 @@ export function PhotoCapture({
 }
 
 const useStyles = defineStyles(colors => ({
-  frame: { flex: 1, borderRadius: radii.sheet, overflow: 'hidden' },
+  // The photo's aspect ratio, so that the viewfinder shows what is captured.
+  frame: {
+    aspectRatio: 3 / 4,
+    flexShrink: 1,
+    width: '100%',
+    alignSelf: 'center',
+    marginVertical: 'auto',
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
   controls: {
     minHeight: SHUTTER_SIZE + 2 * spacing.xl,
     paddingHorizontal: spacing.lg,

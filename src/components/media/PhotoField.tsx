@@ -35,6 +35,7 @@ export function PhotoField({
   const showToast = useToast();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const isGrid = maxCount > 1;
+  const isSmall = !isGrid && shape !== 'wide';
   const tileStyle = isGrid ? styles.gridTile : styles[shape];
   const failedUpload = items.find(item => item.status === 'failed');
 
@@ -71,6 +72,7 @@ export function PhotoField({
             key={item.key}
             upload={item}
             name={isGrid ? `photo ${index + 1}` : 'photo'}
+            isSmall={isSmall}
             onRemove={() => removePhoto(item.key)}
             style={tileStyle}
           />
@@ -81,7 +83,7 @@ export function PhotoField({
             style={!isGrid && shape === 'wide' ? styles.emptyWide : tileStyle}
           />
         )}
-        {!isGrid && shape !== 'wide' && items.length > 0 && (
+        {isSmall && items.length > 0 && (
           <TextButton label="Change photo" onPress={showSources} />
         )}
       </View>

@@ -16,14 +16,21 @@ interface PhotoTileProps {
   upload: PhotoUpload;
   /** Completes the accessible labels, as in "Remove photo 2". */
   name: string;
+  /** Moves the remove button onto the corner, clear of the retry button. */
+  isSmall: boolean;
   onRemove: () => void;
   /** The size and the corner radius. */
   style: ViewStyle;
 }
 
-export function PhotoTile({ upload, name, onRemove, style }: PhotoTileProps) {
+export function PhotoTile({
+  upload,
+  name,
+  isSmall,
+  onRemove,
+  style,
+}: PhotoTileProps) {
   const styles = useStyles();
-  const isRound = style.borderRadius === radii.pill;
   return (
     <View style={style}>
       <View style={[styles.frame, { borderRadius: style.borderRadius }]}>
@@ -37,7 +44,7 @@ export function PhotoTile({ upload, name, onRemove, style }: PhotoTileProps) {
       <Touchable
         aria-label={`Remove ${name}`}
         onPress={onRemove}
-        style={[styles.removeButton, isRound && styles.removeButtonOnCircle]}
+        style={[styles.removeButton, isSmall && styles.cornerRemoveButton]}
       >
         <View style={styles.removeBadge}>
           <Icon name="close" size={16} />
@@ -128,7 +135,7 @@ const useStyles = defineStyles(colors => ({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
   },
-  removeButtonOnCircle: { top: -spacing.md, right: -spacing.md },
+  cornerRemoveButton: { top: -spacing.md, right: -spacing.md },
   removeBadge: {
     ...centred,
     width: 28,

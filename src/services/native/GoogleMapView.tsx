@@ -102,14 +102,25 @@ export function GoogleMapView({
           lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
         />
       ))}
-      {markers.map(marker => (
-        <GoogleMarker key={marker.id} marker={marker} />
+      {markers.map((marker, index) => (
+        <GoogleMarker
+          key={marker.id}
+          marker={marker}
+          zIndex={index}
+          onPress={marker.onPress ?? (() => onPress?.(marker.coordinates))}
+        />
       ))}
     </MapView>
   );
 }
 
-function GoogleMarker({ marker }: { marker: MapMarker }) {
+interface GoogleMarkerProps {
+  marker: MapMarker;
+  zIndex: number;
+  onPress: () => void;
+}
+
+function GoogleMarker({ marker, zIndex, onPress }: GoogleMarkerProps) {
   // While it tracks view changes, iOS redraws a marker's bitmap on every frame.
   const [isDrawing, setIsDrawing] = useState(true);
   useEffect(() => {
@@ -122,10 +133,11 @@ function GoogleMarker({ marker }: { marker: MapMarker }) {
       coordinate={toLatLng(marker.coordinates)}
       anchor={CENTRE_ANCHOR}
       accessibilityLabel={marker.label}
+      zIndex={zIndex}
       tracksViewChanges={isDrawing}
       // On iOS, a marker's press otherwise also reaches the map's onPress.
       stopPropagation
-      onPress={() => marker.onPress?.()}
+      onPress={() => onPress()}
     >
       {marker.content}
     </Marker>
