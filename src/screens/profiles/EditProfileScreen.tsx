@@ -11,6 +11,7 @@ import { FormTextField } from '../../components/common/FormTextField';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { PhotoField } from '../../components/media/PhotoField';
 import { useToast } from '../../components/common/ToastProvider';
 import {
   IdentityFields,

@@ -13,6 +13,7 @@ import { Notice } from '../../components/common/Notice';
 import { ProgressSegments } from '../../components/common/ProgressSegments';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import { PhotoField } from '../../components/media/PhotoField';
 import {
   IdentityFields,
   RunningFields,
