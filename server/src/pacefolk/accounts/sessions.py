@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.accounts.models import Account, AccountSession
@@ -18,6 +18,13 @@ from pacefolk.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+# Built once, because every request runs it.
+SELECT_PRINCIPAL = (
+    select(Account, User)
+    .join(AccountSession, AccountSession.account_id == Account.id)
+    .outerjoin(User, User.id == Account.id)
+    .where(AccountSession.id == bindparam("session_id"), User.suspended_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -61,12 +68,7 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
         raise UnauthenticatedError("token is invalid or expired") from error
 
     session_id = UUID(claims["sid"])
-    result = await session.execute(
-        select(Account, User)
-        .join(AccountSession, AccountSession.account_id == Account.id)
-        .outerjoin(User, User.id == Account.id)
-        .where(AccountSession.id == session_id, User.suspended_at.is_(None))
-    )
+    result = await session.execute(SELECT_PRINCIPAL, {"session_id": session_id})
     row = result.first()
     if row is None:
         raise UnauthenticatedError("session is revoked")
