@@ -2,15 +2,7 @@ import dayjs from 'dayjs';
 import type { RunDetail } from '../api/generated';
 
 // Coordinates can reveal the position, and results of typed text would crowd out the rest.
-const UNCACHED_ARGUMENT_NAMES = [
-  'lat',
-  'lng',
-  'north',
-  'south',
-  'east',
-  'west',
-  'query',
-];
+const UNCACHED_ARGUMENT = /(lat|lng|north|south|east|west|query)":/i;
 // What a runner without a signal needs on the way to a joined run.
 const ESSENTIAL_ENDPOINT_NAMES = ['getOwnProfile', 'ownRunPages'];
 
@@ -25,7 +17,7 @@ function isInfiniteData(data: unknown): data is InfiniteData {
 
 /** cacheKey is RTK Query's: the endpoint name and the arguments as JSON. */
 export function isCacheable(cacheKey: string): boolean {
-  return !UNCACHED_ARGUMENT_NAMES.some(name => cacheKey.includes(`"${name}":`));
+  return !UNCACHED_ARGUMENT.test(cacheKey);
 }
 
 /** Returns data as JSON. Only the first page of a list is kept. */

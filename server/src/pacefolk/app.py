@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from pacefolk.core.access_log import AccessLogMiddleware
 from pacefolk.core.errors import ErrorResponse, register_error_handlers
@@ -12,6 +13,9 @@ from pacefolk.core.settings import Settings
 from pacefolk.realtime.hub import open_event_hub
 from pacefolk.realtime.publishing import open_publishing_session_factory
 from pacefolk.routers import ROUTERS
+
+# A 10 MB upload and its multipart framing.
+MAX_REQUEST_BODY_BYTES = 11 * 1024 * 1024
 
 
 @asynccontextmanager
@@ -44,5 +48,6 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
     app.add_middleware(AccessLogMiddleware)
     return app
