@@ -1,10 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DiscoverSegment } from '../api/generated';
 import type { SignedInParamList } from './screens';
 import type { SignedOutParamList } from './screens/signedOut';
 
 export type TabParamList = {
-  Discover: undefined;
+  Discover: { segment?: DiscoverSegment } | undefined;
   Runs: undefined;
   Routes: undefined;
   Feed: undefined;

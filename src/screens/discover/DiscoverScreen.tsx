@@ -1,6 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { DiscoverSegment } from '../../api/generated';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -16,13 +16,19 @@ import { DiscoverMap } from '../../components/discover/DiscoverMap';
 import { SEGMENT_ORDER, SEGMENTS } from '../../components/discover/segments';
 import { TabHeader } from '../../components/shell/TabHeader';
 import { useSearchArea } from '../../hooks/useSearchArea';
+import type { TabParamList } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 
-export function DiscoverScreen() {
+export function DiscoverScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Discover'>) {
   const styles = useStyles();
   const { params, origin } = useSearchArea();
-  const [segment, setSegment] = useState<DiscoverSegment>('runners');
+  // A deep link can carry any text as the segment.
+  const segment =
+    SEGMENT_ORDER.find(value => value === route.params?.segment) ?? 'runners';
   const [selectedFilters, setSelectedFilters] = useState(NO_FILTERS);
   const [isMapVisible, setIsMapVisible] = useState(false);
   const { hasLevel } = SEGMENTS[segment];
@@ -51,7 +57,7 @@ export function DiscoverScreen() {
               role="radio"
               label={SEGMENTS[value].label}
               isSelected={value === segment}
-              onPress={() => setSegment(value)}
+              onPress={() => navigation.setParams({ segment: value })}
             />
           ))}
         </ChipRow>
