@@ -4,7 +4,11 @@ import { useServices } from '../../services';
 import type { MapLine, MapMarker, MapViewProps } from '../../services/map';
 import { findPointAlongLine, simplifyLine } from '../../utils/routeLine';
 import { RouteDot } from '../routes/RouteDot';
-import { listResolvedPositions, type RouteDraft } from './routeDraft';
+import {
+  isSamePosition,
+  listResolvedPositions,
+  type RouteDraft,
+} from './routeDraft';
 
 interface DraftMapProps extends Pick<
   MapViewProps,
@@ -41,15 +45,18 @@ export function DraftMap({
     },
   ].filter(line => line.points.length >= 2);
 
-  const markers: MapMarker[] = [...resolvedPositions, ...pendingPositions].map(
-    (coordinates, index) => ({
-      id: `waypoint-${index}`,
-      coordinates,
-      label: index === 0 ? 'Start' : `Point ${index + 1}`,
-      content: <RouteDot isFilled={index === 0} />,
-      onPress: index === 0 ? onStartPress : undefined,
-    }),
+  // A waypoint that closes the loop would cover the start's marker.
+  const markedPositions = [...resolvedPositions, ...pendingPositions].filter(
+    (position, index, [start]) =>
+      index === 0 || !isSamePosition(position, start),
   );
+  const markers: MapMarker[] = markedPositions.map((coordinates, index) => ({
+    id: `waypoint-${index}`,
+    coordinates,
+    label: index === 0 ? 'Start' : `Point ${index + 1}`,
+    content: <RouteDot isFilled={index === 0} />,
+    onPress: index === 0 ? onStartPress : undefined,
+  }));
   if (cursorFraction !== null && points.length >= 2) {
     markers.push({
       id: 'cursor',

@@ -10,7 +10,7 @@ import { RouteFigures } from '../routes/RouteFigures';
 
 /** How far the panel's rounded top edge covers the map. */
 export const PANEL_OVERLAP = radii.sheet;
-// The chart, the hint and the failure notice all fit, so the map keeps its size between taps.
+// The height of the chart, so that the map keeps its size when the chart replaces the hint.
 const CONTENT_MIN_HEIGHT = 96;
 
 interface EditorPanelProps extends PropsWithChildren {

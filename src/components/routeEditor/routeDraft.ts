@@ -106,6 +106,13 @@ export const { reducer: reduceDraft, actions: draftActions } = createSlice({
   },
 });
 
+export function isSamePosition(
+  first: Coordinates,
+  second: Coordinates,
+): boolean {
+  return computeDistanceM(first, second) < MIN_DISTANCE_M;
+}
+
 function getLegEnd({ points }: ResolvedLeg): Coordinates {
   return points[points.length - 1];
 }
@@ -149,7 +156,7 @@ export function findReturnTarget(draft: RouteDraft): Coordinates | null {
   ];
   const start = positions[0];
   const end = positions[positions.length - 1];
-  return start && computeDistanceM(start, end) >= MIN_DISTANCE_M
+  return start && !isSamePosition(start, end)
     ? { lat: start.lat, lng: start.lng }
     : null;
 }

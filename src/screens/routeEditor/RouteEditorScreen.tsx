@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,8 +47,13 @@ export function RouteEditorScreen({
   const returnTarget = findReturnTarget(draft);
   const markSaved = useDiscardGuard(legs.length > 0 || hasPendingWaypoints);
 
+  function editDraft(action: UnknownAction): void {
+    setCursorFraction(null);
+    dispatch(action);
+  }
+
   function addWaypoint(coordinates: Coordinates): void {
-    dispatch(
+    editDraft(
       draftActions.waypointAdded({
         coordinates,
         isStraight: !isFollowingPaths,
@@ -67,7 +73,7 @@ export function RouteEditorScreen({
       isDestructive: true,
     });
     if (isConfirmed) {
-      dispatch(draftActions.draftCleared());
+      editDraft(draftActions.draftCleared());
     }
   }
 
@@ -86,14 +92,15 @@ export function RouteEditorScreen({
       return (
         <LegFailureNotice
           failure={failure}
-          onRetry={() => dispatch(draftActions.failedLegRetried())}
-          onStraighten={() => dispatch(draftActions.failedLegStraightened())}
-          onRemove={() => dispatch(draftActions.failedWaypointRemoved())}
+          onRetry={() => editDraft(draftActions.failedLegRetried())}
+          onStraighten={() => editDraft(draftActions.failedLegStraightened())}
+          onRemove={() => editDraft(draftActions.failedWaypointRemoved())}
         />
       );
     }
     return hasLength ? (
       <ElevationChart
+        key={legs.length}
         profile={profile}
         distanceM={metrics.distanceM}
         onScrub={setCursorFraction}
@@ -128,7 +135,7 @@ export function RouteEditorScreen({
           isFollowingPaths={isFollowingPaths}
           onClose={navigation.goBack}
           onFollowPathsToggle={() => setIsFollowingPaths(!isFollowingPaths)}
-          onUndo={() => dispatch(draftActions.lastWaypointRemoved())}
+          onUndo={() => editDraft(draftActions.lastWaypointRemoved())}
           onClear={handleClear}
           onReturnToStart={returnToStart}
           onLocate={centreOnPosition}

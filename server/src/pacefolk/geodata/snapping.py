@@ -1,7 +1,7 @@
 """Finds the shortest walking path between two points."""
 
 from math import sqrt
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 import shapely
 from shapely.geometry.base import BaseGeometry
@@ -34,12 +34,17 @@ START_VERTEX_ID = 1
 END_VERTEX_ID = 2
 FIRST_VIRTUAL_EDGE_ID = -10
 
-SELECT_NEAREST_EDGE = text("""
-    SELECT source, target, length_m, ST_AsBinary(line) AS wkb
-    FROM path_edges
-    WHERE NOT is_isolated
-    ORDER BY line <-> ST_SetSRID(ST_MakePoint(:x, :y), 3857)
-    LIMIT 1
+SELECT_NEAREST_EDGES = text("""
+    SELECT nearest_edges.*
+    FROM unnest(CAST(:points AS bytea[])) WITH ORDINALITY AS points (wkb, point_index),
+    LATERAL (
+        SELECT source, target, length_m, ST_AsBinary(line) AS wkb
+        FROM path_edges
+        WHERE NOT is_isolated
+        ORDER BY line <-> ST_GeomFromWKB(points.wkb, 3857)
+        LIMIT 1
+    ) AS nearest_edges
+    ORDER BY point_index
 """)
 SELECT_PATH_STEPS = text(f"""
     SELECT edge AS edge_id, cost AS length_m, (
@@ -56,7 +61,7 @@ class Edge(NamedTuple):
     source: int
     target: int
     length_m: float
-    line: BaseGeometry
+    line: shapely.LineString
 
 
 class EdgePosition(NamedTuple):
@@ -67,45 +72,67 @@ class EdgePosition(NamedTuple):
     point: shapely.Point
 
 
+class VirtualEdge(NamedTuple):
+    """The part of edge between two fractions of its length."""
+
+    source: int
+    target: int
+    edge: Edge
+    start_fraction: float
+    end_fraction: float
+
+    @property
+    def length_m(self) -> float:
+        return self.edge.length_m * abs(self.end_fraction - self.start_fraction)
+
+    def cut_line(self) -> BaseGeometry:
+        return substring(self.edge.line, self.start_fraction, self.end_fraction, normalized=True)
+
+
 class WalkingPath(NamedTuple):
     length_m: float
     points: list[LatLng]
 
 
-async def find_nearest_position(session: AsyncSession, point: Point) -> EdgePosition:
-    no_data_error = InvalidRequestError(
-        f"no path is within {SNAP_RADIUS_M} m of an end of the leg", ErrorCode.NO_PATH_DATA
+def build_no_data_error() -> InvalidRequestError:
+    return InvalidRequestError(
+        f"no path is within {SNAP_RADIUS_M} m of start or end", ErrorCode.NO_PATH_DATA
     )
-    if abs(point.lat) > MAX_LATITUDE:
-        raise no_data_error
-    x, y = project_point(point.lat, point.lng)
-    row = (await session.execute(SELECT_NEAREST_EDGE, {"x": x, "y": y})).first()
-    if row is None:
-        raise no_data_error
-    edge = Edge(row.source, row.target, row.length_m, shapely.from_wkb(row.wkb))
-    projected_point = shapely.Point(x, y)
-    if edge.line.distance(projected_point) > SNAP_RADIUS_M * compute_units_per_metre(y):
-        raise no_data_error
-    fraction = edge.line.project(projected_point, normalized=True)
+
+
+def locate_point(edge: Edge, point: shapely.Point) -> EdgePosition:
+    if edge.line.distance(point) > SNAP_RADIUS_M * compute_units_per_metre(point.y):
+        raise build_no_data_error()
+    fraction = edge.line.project(point, normalized=True)
     return EdgePosition(edge, fraction, edge.line.interpolate(fraction, normalized=True))
 
 
-def build_virtual_edges(start: EdgePosition, end: EdgePosition) -> dict[int, Edge]:
-    """Return, by id, the parts of edges that connect start and end to the stored vertices."""
-
-    def cut_edge(edge: Edge, source: int, target: int, fractions: tuple[float, float]) -> Edge:
-        line = substring(shapely.LineString(edge.line.coords), *fractions, normalized=True)
-        return Edge(source, target, edge.length_m * abs(fractions[1] - fractions[0]), line)
-
+async def find_nearest_positions(session: AsyncSession, points: list[Point]) -> list[EdgePosition]:
+    if any(abs(point.lat) > MAX_LATITUDE for point in points):
+        raise build_no_data_error()
+    projected_points = [shapely.Point(project_point(point.lat, point.lng)) for point in points]
+    parameters = {"points": [point.wkb for point in projected_points]}
     edges = [
-        cut_edge(start.edge, START_VERTEX_ID, start.edge.source, (start.fraction, 0)),
-        cut_edge(start.edge, START_VERTEX_ID, start.edge.target, (start.fraction, 1)),
-        cut_edge(end.edge, end.edge.source, END_VERTEX_ID, (0, end.fraction)),
-        cut_edge(end.edge, end.edge.target, END_VERTEX_ID, (1, end.fraction)),
+        Edge(source, target, length_m, cast(shapely.LineString, shapely.from_wkb(wkb)))
+        for source, target, length_m, wkb in await session.execute(SELECT_NEAREST_EDGES, parameters)
+    ]
+    if not edges:
+        raise build_no_data_error()
+    return list(map(locate_point, edges, projected_points))
+
+
+def build_virtual_edges(start: EdgePosition, end: EdgePosition) -> dict[int, VirtualEdge]:
+    """Return, by id, the edges that connect start and end to the stored vertices."""
+    edges = [
+        VirtualEdge(START_VERTEX_ID, start.edge.source, start.edge, start.fraction, 0),
+        VirtualEdge(START_VERTEX_ID, start.edge.target, start.edge, start.fraction, 1),
+        VirtualEdge(end.edge.source, END_VERTEX_ID, end.edge, 0, end.fraction),
+        VirtualEdge(end.edge.target, END_VERTEX_ID, end.edge, 1, end.fraction),
     ]
     if start.edge == end.edge:
-        fractions = (start.fraction, end.fraction)
-        edges.append(cut_edge(start.edge, START_VERTEX_ID, END_VERTEX_ID, fractions))
+        edges.append(
+            VirtualEdge(START_VERTEX_ID, END_VERTEX_ID, start.edge, start.fraction, end.fraction)
+        )
     return dict(enumerate(edges, start=FIRST_VIRTUAL_EDGE_ID))
 
 
@@ -130,7 +157,7 @@ def build_area_condition(start: shapely.Point, end: shapely.Point, max_length_m:
 
 
 async def search_area(
-    session: AsyncSession, area_condition: str, virtual_edges: dict[int, Edge]
+    session: AsyncSession, area_condition: str, virtual_edges: dict[int, VirtualEdge]
 ) -> WalkingPath | None:
     """Return the shortest path over virtual_edges and the stored edges that meet area_condition."""
     virtual_rows = ", ".join(
@@ -144,20 +171,20 @@ async def search_area(
     steps = (await session.execute(SELECT_PATH_STEPS, {"edges_sql": edges_sql})).all()
     if not steps:
         return None
-    lines = [
-        shapely.from_wkb(step.wkb) if step.wkb else virtual_edges[step.edge_id].line
-        for step in steps
-    ]
+    edge_ids, lengths_m, wkbs = zip(*steps, strict=True)
+    lines = shapely.from_wkb(wkbs)
+    # Exactly the first and the last step are virtual edges.
+    lines[0] = virtual_edges[edge_ids[0]].cut_line()
+    lines[-1] = virtual_edges[edge_ids[-1]].cut_line()
     return WalkingPath(
-        length_m=sum(step.length_m for step in steps),
+        length_m=sum(lengths_m),
         points=[unproject_point(x, y) for x, y in shapely.get_coordinates(lines).tolist()],
     )
 
 
 async def find_walking_path(session: AsyncSession, start: Point, end: Point) -> WalkingPath:
     """Return the shortest path between the points of the network nearest to start and end."""
-    start_position = await find_nearest_position(session, start)
-    end_position = await find_nearest_position(session, end)
+    start_position, end_position = await find_nearest_positions(session, [start, end])
     virtual_edges = build_virtual_edges(start_position, end_position)
     start_point, end_point = start_position.point, end_position.point
 
