@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { RunCreation, RunDetail } from '../../src/api/generated';
 import { callApi, createUniqueName, type TestUser } from './api';
+import { getButton } from './fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -34,4 +36,12 @@ export function createRun(
 
 export function joinRun(user: TestUser, runId: string) {
   return callApi(user, 'PUT', `/runs/${runId}/participation`);
+}
+
+/** Places Plan run's meeting point at the centre of the map. */
+export async function chooseMeetingPoint(page: Page, label: string) {
+  await getButton(page, /^Meeting point/).click();
+  await page.getByRole('group', { name: 'Map' }).click();
+  await page.getByLabel('Name of the spot').fill(label);
+  await getButton(page, 'Meet here').click();
 }

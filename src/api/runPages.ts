@@ -1,13 +1,23 @@
 import {
   generatedApi,
+  type ListOwnRunsApiArg,
   type ListParticipantsApiArg,
   type ParticipantPage,
+  type RunPage,
 } from './generated';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
-export const { useParticipantPagesInfiniteQuery } =
+export const { useOwnRunPagesInfiniteQuery, useParticipantPagesInfiniteQuery } =
   generatedApi.injectEndpoints({
     endpoints: build => ({
+      ownRunPages: build.infiniteQuery<RunPage, ListOwnRunsApiArg, Cursor>({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/me/runs',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        providesTags: ['runs'],
+      }),
       participantPages: build.infiniteQuery<
         ParticipantPage,
         ListParticipantsApiArg,

@@ -45,3 +45,16 @@ export function buildRunDetail(overrides = {}) {
     ...overrides,
   });
 }
+
+export function buildRouteSnapshot(overrides = {}) {
+  return {
+    name: 'Two bridges loop',
+    line: '_sb_Jk}ngAcBkCvA{E',
+    outline: '_sb_Jk}ngAcBkCvA{E',
+    profile: [5, 60, 20],
+    distanceM: 8234,
+    gainM: 64,
+    lossM: 49,
+    ...overrides,
+  };
+}

@@ -1,33 +1,68 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { RunDetail } from '../../api/generated';
 import { useServices } from '../../services';
-import { computeBoundsAround } from '../../utils/mapBounds';
+import type { MapMarker, MapPadding } from '../../services/map';
+import {
+  computeBoundsAround,
+  computeBoundsOfPoints,
+} from '../../utils/mapBounds';
+import { decodeLine, findPointAlongLine } from '../../utils/routeLine';
 import { MapPin } from '../common/MapPin';
+import { RouteDot } from '../routes/RouteDot';
 
-const MEETING_POINT_RADIUS_M = 500;
+export const MEETING_POINT_RADIUS_M = 400;
 
 interface RunMapProps {
   run: RunDetail;
+  padding?: MapPadding;
+  isInteractive: boolean;
+  /** The fraction of the route's length to mark. */
+  markedFraction: number | null;
 }
 
-export function RunMap({ run: { lat, lng, meetingLabel } }: RunMapProps) {
+/** The meeting point and the route. It fills its parent. */
+export function RunMap({
+  run,
+  padding,
+  isInteractive,
+  markedFraction,
+}: RunMapProps) {
   const { MapView } = useServices();
+  const { lat, lng } = run;
+  const line = run.route?.line;
+  const points = useMemo(() => (line ? decodeLine(line) : null), [line]);
   const bounds = useMemo(
-    () => computeBoundsAround({ lat, lng }, MEETING_POINT_RADIUS_M),
-    [lat, lng],
+    () =>
+      points
+        ? computeBoundsOfPoints([...points, { lat, lng }])
+        : computeBoundsAround({ lat, lng }, MEETING_POINT_RADIUS_M),
+    [points, lat, lng],
   );
-  const marker = {
-    id: 'meetingPoint',
-    coordinates: { lat, lng },
-    label: `Meeting point: ${meetingLabel}`,
-    content: <MapPin symbol="flag-variant" />,
-  };
+
+  const markers: MapMarker[] = [
+    {
+      id: points ? 'meetingDot' : 'meetingPin',
+      coordinates: { lat, lng },
+      label: `Meeting point: ${run.meetingLabel}`,
+      content: points ? <RouteDot /> : <MapPin symbol="flag-variant" />,
+    },
+  ];
+  if (points && markedFraction !== null) {
+    markers.push({
+      id: 'markedPoint',
+      coordinates: findPointAlongLine(points, markedFraction),
+      label: 'Selected point on the route',
+      content: <RouteDot isFilled />,
+    });
+  }
+
   return (
-    <View style={styles.map}>
-      <MapView bounds={bounds} markers={[marker]} isInteractive={false} />
-    </View>
+    <MapView
+      bounds={bounds}
+      padding={padding}
+      markers={markers}
+      lines={points ? [{ id: 'route', points }] : []}
+      isInteractive={isInteractive}
+    />
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 220 } });

@@ -1,0 +1,163 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildRouteSnapshot,
+  buildRunDetail,
+} from '../../support/factories/runs';
+import { buildErrorResponse, EMPTY_PAGE } from '../../support/fakeApi';
+import { renderApp } from '../../support/renderApp';
+import { findRequest, pressButton } from '../../support/runs';
+
+const FULL_RUN = { status: 'full', remainingCapacity: 0 };
+const OWN_RUN = { viewerStatus: 'organiser', canManage: true };
+
+function renderRun(overrides = {}, routes = {}) {
+  return renderApp({
+    path: 'runs/run-id',
+    routes: {
+      'GET /runs/run-id': buildRunDetail(overrides),
+      'GET /runs/run-id/comments': EMPTY_PAGE,
+      ...routes,
+    },
+  });
+}
+
+it('estimates the duration from the length and the pace', async () => {
+  renderRun({ distanceM: 8200, paceSecPerKm: 345 });
+
+  expect(await screen.findByText('47 min')).toBeOnTheScreen();
+});
+
+it('shows the weekday of a series', async () => {
+  renderRun({ startsAt: '2099-03-10T18:30:00+01:00', seriesWeekday: 2 });
+
+  expect(await screen.findByText('Every Tuesday')).toBeOnTheScreen();
+});
+
+it('opens the interactive map from the route', async () => {
+  renderRun({ route: buildRouteSnapshot() });
+
+  await pressButton('Open map');
+
+  expect(await screen.findByText('Göteborg')).toBeOnTheScreen();
+});
+
+it('disables the join button when status is full', async () => {
+  renderRun(FULL_RUN);
+
+  expect(
+    await screen.findByRole('button', { name: 'Join run' }),
+  ).toBeDisabled();
+});
+
+it('shows the waitlist position', async () => {
+  renderRun({ ...FULL_RUN, viewerStatus: 'waitlisted', waitlistPosition: 2 });
+
+  expect(
+    await screen.findByText('You’re number 2 on the waitlist'),
+  ).toBeOnTheScreen();
+});
+
+it('shows the cause of a refused join', async () => {
+  renderRun(
+    {},
+    {
+      'PUT /runs/run-id/participation': () =>
+        buildErrorResponse(409, 'run_full'),
+    },
+  );
+
+  await pressButton('Join run');
+
+  expect(
+    await screen.findByText('This run has just filled up.'),
+  ).toBeOnTheScreen();
+});
+
+it('shows the reason instead of the join button when status is cancelled', async () => {
+  renderRun({ status: 'cancelled', cancellationReason: 'Storm warning' });
+
+  expect(await screen.findByText('Cancelled: Storm warning')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join run' })).toBeNull();
+});
+
+it('shares the deep link', async () => {
+  const { services } = renderRun();
+
+  await pressButton('Share run');
+
+  expect(services.share.shareLink).toHaveBeenCalledWith(
+    expect.objectContaining({ url: 'pacefolk://runs/run-id' }),
+  );
+});
+
+it('shares the calendar file', async () => {
+  const file = { fileName: 'run.ics', content: 'BEGIN:VCALENDAR' };
+  const { services } = renderRun(
+    {},
+    { 'GET /runs/run-id/calendar-file': file },
+  );
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() =>
+    expect(services.share.shareFile).toHaveBeenCalledWith({
+      ...file,
+      mimeType: 'text/calendar',
+    }),
+  );
+});
+
+it('opens directions to the meeting point', async () => {
+  const { services } = renderRun({ lat: 57.7, lng: 11.9 });
+
+  await pressButton('Directions');
+
+  expect(services.maps.openDirections).toHaveBeenCalledWith(
+    { lat: 57.7, lng: 11.9 },
+    'Stenpiren',
+  );
+});
+
+it('offers no cancellation to a runner who does not manage the run', async () => {
+  renderRun();
+
+  await pressButton('More actions');
+
+  expect(screen.queryByText('Cancel run')).toBeNull();
+});
+
+it('sends the reason and the scope of a cancellation', async () => {
+  const route = 'POST /runs/run-id/cancellation';
+  const { requests } = renderRun(
+    { ...OWN_RUN, seriesWeekday: 2 },
+    { [route]: null },
+  );
+  await pressButton('More actions');
+  await pressButton('Cancel run');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'This and following' }));
+  fireEvent.changeText(screen.getByLabelText('Reason'), ' Winter break ');
+  await pressButton('Cancel runs');
+
+  await screen.findByText('Runs cancelled');
+  expect(findRequest(requests, route).body).toEqual({
+    reason: 'Winter break',
+    scope: 'this_and_following',
+  });
+});
+
+it('takes over a run after a confirmation', async () => {
+  renderRun({ canTakeOver: true }, { 'PUT /runs/run-id/organiser': null });
+  await pressButton('More actions');
+  await pressButton('Take over as organiser');
+
+  await pressButton('Take over');
+
+  expect(await screen.findByText('You’re now the organiser')).toBeOnTheScreen();
+});
+
+it('shows the not-found state for a hidden run', async () => {
+  renderApp({ path: 'runs/run-id' });
+
+  expect(await screen.findByText('This run isn’t available')).toBeOnTheScreen();
+});

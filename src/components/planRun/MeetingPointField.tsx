@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Modal } from 'react-native';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { PickerField } from '../common/PickerField';
+import { MeetingPointPicker } from './MeetingPointPicker';
+import type { MeetingPoint, RunFormValues } from './formValues';
+
+export function MeetingPointField() {
+  const [isOpen, setIsOpen] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const { field, fieldState } = useController<RunFormValues, 'meetingPoint'>({
+    name: 'meetingPoint',
+  });
+  const route = useWatch<RunFormValues, 'route'>({ name: 'route' });
+  const closePicker = () => setIsOpen(false);
+
+  function handleConfirm(meetingPoint: MeetingPoint): void {
+    field.onChange(meetingPoint);
+    closePicker();
+  }
+
+  return (
+    <>
+      <PickerField
+        label="Meeting point"
+        icon="map-marker-outline"
+        value={field.value?.label}
+        placeholder="Choose on the map"
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      <Modal
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label="Meeting point"
+        animationType={isMotionReduced ? 'none' : 'slide'}
+        visible={isOpen}
+        onRequestClose={closePicker}
+      >
+        <MeetingPointPicker
+          initialValue={field.value}
+          routeLine={route?.snapshot.line}
+          onConfirm={handleConfirm}
+          onClose={closePicker}
+        />
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+import type { RunDetail } from '../../api/generated';
+import { ACTIVITIES } from '../../config/activities';
+import { getLevelLabel } from '../../config/levels';
+import { useUnitFormat } from '../../hooks/useUnitFormat';
+import { layout } from '../../styles/layout';
+import { formatDayName, formatWallTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { FigureRow } from '../common/FigureRow';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { TextButton } from '../common/TextButton';
+import {
+  buildRunFigures,
+  formatRepetition,
+  formatStartDate,
+  isRunOpen,
+  isRunUpcoming,
+} from './runText';
+import { useRunSharing } from './useRunSharing';
+
+interface RunOverviewProps {
+  run: RunDetail;
+}
+
+function RunStatusNotice({ run }: RunOverviewProps) {
+  if (run.status === 'cancelled') {
+    const message = run.cancellationReason
+      ? `Cancelled: ${run.cancellationReason}`
+      : 'This run is cancelled.';
+    return (
+      <Notice tone="error" icon="calendar-remove-outline" message={message} />
+    );
+  }
+  if (run.status === 'past') {
+    return (
+      <Notice
+        tone="neutral"
+        icon="flag-checkered"
+        message="This run has taken place."
+      />
+    );
+  }
+  return isRunUpcoming(run) ? null : (
+    <Notice tone="warning" icon="run-fast" message="This run has started." />
+  );
+}
+
+/** The badges, title, figures, start and meeting point. */
+export function RunOverview({ run }: RunOverviewProps) {
+  const units = useUnitFormat();
+  const { addToCalendar, openDirections } = useRunSharing(run);
+  const figures = buildRunFigures(run, units);
+
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrappingRow}>
+        <Badge {...ACTIVITIES[run.activity]} />
+        <Badge label={getLevelLabel(run.level)} />
+        {run.seriesWeekday !== null && (
+          <Badge icon="repeat" label={formatRepetition(run)} />
+        )}
+        {run.isMembersOnly && <Badge icon="lock" label="Members only" />}
+      </View>
+      <AppText variant="detailTitle" role="heading">
+        {run.title}
+      </AppText>
+      <RunStatusNotice run={run} />
+      {figures.length > 0 && <FigureRow figures={figures} />}
+      <View>
+        <ListRow
+          icon="calendar-blank-outline"
+          title={`${formatDayName(run.startsAt)}, ${formatWallTime(run.startsAt)}`}
+          subtitle={formatStartDate(run)}
+          action={
+            isRunOpen(run) && (
+              <TextButton label="Add to calendar" onPress={addToCalendar} />
+            )
+          }
+        />
+        <ListRow
+          icon="map-marker-outline"
+          title={run.meetingLabel}
+          subtitle={joinDetails(
+            run.townName,
+            units.formatDistanceAway(run.distanceFromOriginM),
+          )}
+          action={<TextButton label="Directions" onPress={openDirections} />}
+        />
+      </View>
+    </View>
+  );
+}

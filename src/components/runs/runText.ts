@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+import type { RunDetail } from '../../api/generated';
+import {
+  formatLongDate,
+  formatWallTime,
+  parseWallTime,
+} from '../../utils/dates';
+import { formatCount, joinDetails } from '../../utils/text';
+import type { UnitFormat } from '../../utils/units';
+import type { Figure } from '../common/FigureRow';
+
+export function isRunOpen({ status }: RunDetail): boolean {
+  return status === 'scheduled' || status === 'full';
+}
+
+export function isRunUpcoming(run: RunDetail): boolean {
+  return isRunOpen(run) && dayjs().isBefore(run.startsAt);
+}
+
+/** "Every Tuesday", or "Weekly" for an occurrence on another day than its series. */
+export function formatRepetition(run: RunDetail): string {
+  const start = parseWallTime(run.startsAt);
+  return start.day() === run.seriesWeekday
+    ? `Every ${start.format('dddd')}`
+    : 'Weekly';
+}
+
+/** "Tuesday 9 March", with "Göteborg time" when the device's clock differs. */
+export function formatStartDate({ startsAt, townName }: RunDetail): string {
+  const isDeviceTime =
+    dayjs(startsAt).format('HH:mm') === formatWallTime(startsAt);
+  return joinDetails(
+    formatLongDate(startsAt),
+    !isDeviceTime && `${townName} time`,
+  );
+}
+
+/** "9 going", or its past form. */
+export function formatParticipantCount(run: RunDetail): string {
+  return `${run.participantCount} ${isRunOpen(run) ? 'going' : 'joined'}`;
+}
+
+/** "3 places left" or "Full · 2 waiting". null if nobody can join or there is no limit. */
+export function formatAvailability(run: RunDetail): string | null {
+  if (run.remainingCapacity === null || !isRunOpen(run)) {
+    return null;
+  }
+  return run.remainingCapacity === 0
+    ? joinDetails(
+        'Full',
+        run.waitlistCount > 0 && `${run.waitlistCount} waiting`,
+      )
+    : `${formatCount(run.remainingCapacity, 'place')} left`;
+}
+
+function buildDurationFigure(distanceM: number, paceSecPerKm: number): Figure {
+  const minuteCount = Math.round(((distanceM / 1000) * paceSecPerKm) / 60);
+  if (minuteCount < 60) {
+    return { label: 'About', value: String(minuteCount), unit: 'min' };
+  }
+  const minutes = String(minuteCount % 60).padStart(2, '0');
+  return {
+    label: 'About',
+    value: `${Math.floor(minuteCount / 60)}:${minutes}`,
+    unit: 'h',
+  };
+}
+
+/** Returns the figures that the run has values for. */
+export function buildRunFigures(
+  { distanceM, paceSecPerKm, gainM }: RunDetail,
+  units: UnitFormat,
+): Figure[] {
+  return [
+    distanceM !== null && { label: 'Distance', ...units.toLength(distanceM) },
+    paceSecPerKm !== null && { label: 'Pace', ...units.toPace(paceSecPerKm) },
+    gainM !== null && { label: 'Climb', ...units.toElevation(gainM) },
+    distanceM !== null &&
+      paceSecPerKm !== null &&
+      buildDurationFigure(distanceM, paceSecPerKm),
+  ].filter(figure => figure !== false);
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  useTakeOverRunMutation,
+  type RunDetail,
+  type SeriesScope,
+} from '../../api/generated';
+import { useRequestFeedback } from '../../hooks/useRequestFeedback';
+import { useDialogs, type MenuAction } from '../common/DialogProvider';
+import { isRunOpen, isRunUpcoming } from './runText';
+import { useRunSharing } from './useRunSharing';
+
+/** Returns the function that opens the menu of what the viewer can do with the run. */
+export function useRunMenu(
+  run: RunDetail,
+  onCancelPress: () => void,
+): () => void {
+  const navigation = useNavigation();
+  const { confirm, showMenu } = useDialogs();
+  const awaitWithFeedback = useRequestFeedback();
+  const { addToCalendar, openDirections } = useRunSharing(run);
+  const [takeOverRun] = useTakeOverRunMutation();
+  const runId = run.id;
+
+  async function confirmTakeover(scope: SeriesScope): Promise<void> {
+    const isConfirmed = await confirm({
+      title:
+        scope === 'this'
+          ? 'Take over this run?'
+          : 'Take over this and the following runs?',
+      message: `You become the organiser instead of ${run.organiser?.displayName ?? 'the current one'} and take a place. If a run is full, you get theirs.`,
+      confirmLabel: 'Take over',
+    });
+    if (isConfirmed) {
+      await awaitWithFeedback(
+        takeOverRun({ runId, runTakeover: { scope } }),
+        'You’re now the organiser',
+      );
+    }
+  }
+
+  const actions: (MenuAction | false)[] = [
+    run.canManage &&
+      isRunUpcoming(run) && {
+        label: 'Edit run',
+        icon: 'pencil-outline',
+        onPress: () => navigation.navigate('PlanRun', { editedRunId: runId }),
+      },
+    run.canManage && {
+      label: 'Duplicate',
+      description: 'Plan a new run with these details',
+      icon: 'content-copy',
+      onPress: () => navigation.navigate('PlanRun', { duplicatedRunId: runId }),
+    },
+    run.canTakeOver && {
+      label: 'Take over as organiser',
+      icon: 'account-switch-outline',
+      onPress: () => confirmTakeover('this'),
+    },
+    run.canTakeOver &&
+      run.seriesWeekday !== null && {
+        label: 'Take over the series',
+        description: 'This run and the following ones',
+        icon: 'repeat',
+        onPress: () => confirmTakeover('this_and_following'),
+      },
+    {
+      label:
+        run.canManage && isRunOpen(run)
+          ? 'Manage participants'
+          : 'Participants',
+      icon: 'account-multiple-outline',
+      onPress: () => navigation.navigate('Participants', { runId }),
+    },
+    isRunOpen(run) && {
+      label: 'Add to calendar',
+      icon: 'calendar-plus-outline',
+      onPress: addToCalendar,
+    },
+    { label: 'Directions', icon: 'directions', onPress: openDirections },
+    run.canManage &&
+      isRunOpen(run) && {
+        label: 'Cancel run',
+        icon: 'calendar-remove-outline',
+        isDestructive: true,
+        onPress: onCancelPress,
+      },
+  ];
+  return () => showMenu(run.title, actions);
+}
