@@ -7,6 +7,7 @@ const CAUSES: Record<TrackFileErrorCode, string> = {
   unsupported_extension:
     'Only .gpx and .tcx files can be imported. Export it in one of those formats.',
   too_large: 'It’s larger than 10 MB. Export a shorter route.',
+  empty: 'It’s empty. Export it again.',
   malformed_xml: 'It’s damaged or incomplete. Export it again.',
   unsupported_root: 'What’s inside isn’t GPX or TCX. Export it again.',
   invalid_coordinates:

@@ -1,6 +1,7 @@
 export type TrackFileErrorCode =
   | 'unsupported_extension'
   | 'too_large'
+  | 'empty'
   | 'malformed_xml'
   | 'unsupported_root'
   | 'invalid_coordinates'

@@ -57,6 +57,9 @@ function buildDefaultNamespaces(xml: string): Record<string, string> {
 export function parseXml(bytes: Uint8Array): Element {
   const encoding = getEncoding(bytes, { defaultEncoding: 'UTF-8' });
   const text = legacyHookDecode(bytes, encoding).trim();
+  if (text === '') {
+    throw new TrackFileError('empty', 'the file has no content');
+  }
   const xml = UNUSED_ELEMENT_NAMES.reduce(removeElements, text);
   const parser = new DOMParser({
     locator: false,

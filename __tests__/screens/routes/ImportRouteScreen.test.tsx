@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildGpx,
+  buildRoute,
+  buildTrackPoint,
+} from '../../support/factories/routes';
+import { buildErrorResponse, EMPTY_PAGE } from '../../support/fakeApi';
+import { renderApp } from '../../support/renderApp';
+
+const FILE = { uri: 'file:///run.gpx', name: 'run.gpx', sizeBytes: 300 };
+const GPX_WITHOUT_ELEVATION = buildGpx(
+  buildTrackPoint(0, '') + buildTrackPoint(1, ''),
+);
+
+const failRequest = () => buildErrorResponse(503, 'service_unavailable');
+
+async function importText(readText, routes = {}) {
+  const { requests } = renderApp({
+    path: 'my-routes',
+    routes: {
+      'GET /me/routes': EMPTY_PAGE,
+      'POST /media': { id: 'upload-id', url: '/media/upload-id' },
+      'POST /routes': buildRoute(),
+      'GET /routes/route-id': buildRoute(),
+      ...routes,
+    },
+    services: {
+      documentPicker: { pickFile: async () => FILE },
+      fileSystem: {
+        readBytes: async () => new TextEncoder().encode(readText()),
+        createUploadBody: async () => new FormData(),
+      },
+    },
+  });
+  fireEvent.press(await screen.findByText('New route'));
+  const importButton = await screen.findByText('Import');
+  await act(async () => fireEvent.press(importButton));
+  return requests;
+}
+
+it('shows the reading state before it reads the file', async () => {
+  let wasStateVisible = false;
+  await importText(() => {
+    wasStateVisible = screen.queryByText('Reading file…') !== null;
+    return buildGpx();
+  });
+
+  await screen.findByText('Save route');
+
+  expect(wasStateVisible).toBe(true);
+});
+
+it('names the cause of an unreadable file', async () => {
+  await importText(() => buildGpx(buildTrackPoint(0)));
+
+  expect(await screen.findByText('File not readable')).toBeVisible();
+  expect(screen.getByText(/fewer than 2 points/)).toBeVisible();
+});
+
+it('saves a private route with the name in the file and its upload', async () => {
+  const requests = await importText(buildGpx);
+
+  fireEvent.press(await screen.findByText('Save route'));
+
+  await screen.findByText('Download GPX');
+  expect(
+    requests.find(({ route }) => route === 'POST /routes').body,
+  ).toMatchObject({
+    name: 'Skatås åttan',
+    isShared: false,
+    originalFileId: 'upload-id',
+  });
+});
+
+it('retries a failed save without uploading again', async () => {
+  const saveRoute = jest
+    .fn(() => buildRoute())
+    .mockImplementationOnce(failRequest);
+  const requests = await importText(buildGpx, { 'POST /routes': saveRoute });
+  fireEvent.press(await screen.findByText('Save route'));
+  await screen.findByText(/having trouble/);
+
+  fireEvent.press(await screen.findByText('Save route'));
+
+  await screen.findByText('Download GPX');
+  expect(requests.filter(({ route }) => route === 'POST /media')).toHaveLength(
+    1,
+  );
+});
+
+it('fetches the elevation of a file that has none', async () => {
+  await importText(() => GPX_WITHOUT_ELEVATION, {
+    'POST /geodata/elevations': ({ body }) => ({
+      elevationsM: body.points.map((_, index) => 10 + index),
+    }),
+  });
+
+  expect(await screen.findByLabelText(/between 10 m and 265 m/)).toBeVisible();
+});
+
+it('offers no save when the elevation lookup fails', async () => {
+  await importText(() => GPX_WITHOUT_ELEVATION, {
+    'POST /geodata/elevations': failRequest,
+  });
+
+  await screen.findByText('Couldn’t look up the elevation');
+
+  expect(screen.queryByText('Save route')).toBeNull();
+});
