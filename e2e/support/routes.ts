@@ -1,28 +1,34 @@
 import type { Page } from '@playwright/test';
-import type { RouteDetail, RouteInput } from '../../src/api/generated';
+import type {
+  Coordinates,
+  RouteDetail,
+  RouteInput,
+} from '../../src/api/generated';
 import { callApi, createUniqueName, type TestUser } from './api';
 import { getButton } from './fixtures';
 
 const METRES_PER_DEGREE = 111_195.08;
-const START = { lat: 57.6843, lng: 11.9445 };
+const SLOTTSSKOGEN = { lat: 57.6843, lng: 11.9445 };
+// Outside the demo users' search area, so that tests do not change their library.
+const LUND = { lat: 55.7058, lng: 13.1932 };
 const SEGMENT_COUNT = 200;
 
-/** Returns a hilly circle that starts in Slottsskogen, Göteborg. */
-export function buildLoopPoints(distanceM: number) {
+/** Returns a hilly circle that starts and ends at start. */
+export function buildLoopPoints(start: Coordinates, distanceM: number) {
   const latRadius = distanceM / (2 * Math.PI) / METRES_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos((START.lat * Math.PI) / 180);
+  const lngRadius = latRadius / Math.cos((start.lat * Math.PI) / 180);
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const angle = (2 * Math.PI * index) / SEGMENT_COUNT;
     return {
-      lat: START.lat + latRadius * Math.sin(angle),
-      lng: START.lng + lngRadius * (1 - Math.cos(angle)),
+      lat: start.lat + latRadius * Math.sin(angle),
+      lng: start.lng + lngRadius * (1 - Math.cos(angle)),
       elevationM: 60 - 30 * Math.cos(angle) + 12 * Math.sin(4 * angle),
     };
   });
 }
 
 export function buildGpxFile(distanceM: number, hasElevation = true) {
-  const points = buildLoopPoints(distanceM).map(
+  const points = buildLoopPoints(SLOTTSSKOGEN, distanceM).map(
     ({ lat, lng, elevationM }) =>
       `<trkpt lat="${lat}" lon="${lng}">${hasElevation ? `<ele>${elevationM}</ele>` : ''}</trkpt>`,
   );
@@ -53,7 +59,7 @@ export async function importFile(
   });
 }
 
-/** Creates a shared route of 8 km. */
+/** Creates a shared route of 8 km in Lund. */
 export function createRoute(
   owner: TestUser,
   overrides: Partial<RouteInput> = {},
@@ -62,7 +68,7 @@ export function createRoute(
     name: createUniqueName('Loop'),
     activity: 'trail',
     isShared: true,
-    points: buildLoopPoints(8000),
+    points: buildLoopPoints(LUND, 8000),
     ...overrides,
   });
 }

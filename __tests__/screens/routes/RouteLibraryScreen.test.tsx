@@ -93,7 +93,7 @@ it('filters by the distance that a screen reader sets', async () => {
   const { requests } = renderLibrary(buildRoute());
   fireEvent.press(await screen.findByRole('button', { name: 'Distance: any' }));
 
-  fireEvent(screen.getByLabelText('Distance minimum'), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText('Distance, minimum'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

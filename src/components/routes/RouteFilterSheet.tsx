@@ -3,14 +3,39 @@ import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { Button } from '../common/Button';
 import { MultiChipGroup } from '../common/ChipGroup';
 import { Field } from '../common/Field';
+import { RangeSlider } from '../common/RangeSlider';
 import { Sheet } from '../common/Sheet';
 import { TextButton } from '../common/TextButton';
-import { RangeSlider } from './RangeSlider';
 import {
+  formatRange,
+  LAST_STOP_INDEX,
   NO_ROUTE_FILTERS,
   RANGE_SCALES,
+  type RangeScale,
   type RouteFilters,
+  type StopRange,
 } from './routeFilters';
+
+interface ScaleSliderProps {
+  label: string;
+  scale: RangeScale;
+  value: StopRange;
+  onChange: (value: StopRange) => void;
+}
+
+function ScaleSlider({ label, scale, value, onChange }: ScaleSliderProps) {
+  return (
+    <RangeSlider
+      label={label}
+      valueText={formatRange(value, scale) ?? 'Any'}
+      steps={scale.stops.map((_, index) => index)}
+      value={{ minimum: value[0], maximum: value[1] }}
+      onChange={({ minimum, maximum }) =>
+        onChange([minimum ?? 0, maximum ?? LAST_STOP_INDEX])
+      }
+    />
+  );
+}
 
 interface RouteFilterSheetProps {
   isVisible: boolean;
@@ -44,13 +69,13 @@ export function RouteFilterSheet({
           onChange={activities => onChange({ ...filters, activities })}
         />
       </Field>
-      <RangeSlider
+      <ScaleSlider
         label="Distance"
         scale={scales.distance}
         value={filters.distance}
         onChange={distance => onChange({ ...filters, distance })}
       />
-      <RangeSlider
+      <ScaleSlider
         label="Climb"
         scale={scales.gain}
         value={filters.gain}

@@ -1,0 +1,100 @@
+import { createUser, signInDemoUser } from '../support/api';
+import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import {
+  buildGpxFile,
+  CORRUPT_TCX_FILE,
+  createRoute,
+  exhaustLibraryQuota,
+  importFile,
+  openRoute,
+} from '../support/routes';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { dragSlider } from '../support/sliders';
+
+test('route library', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/routes' });
+  await expect(getVisibleText(page, /free routes opened/)).toBeVisible();
+  await getButton(page, 'Filters').click();
+  await dragSlider(page, 'Distance, minimum', 2);
+  await dragSlider(page, 'Distance, maximum', 7);
+  await captureScreen(page, 'routes-filters');
+  await getButton(page, 'Show routes').click();
+  await expect(getButton(page, 'Distance: 5–25 km')).toBeVisible();
+  await captureScreen(page, 'routes');
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, /You’re offline/)).toBeVisible();
+  await captureScreen(page, 'routes-offline');
+});
+
+test('route detail', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/routes' });
+  await openRoute(page, 'Skatås soft trails');
+  await page.getByRole('img', { name: /^Elevation profile/ }).click();
+  await captureScreen(page, 'route-detail');
+  await getButton(page, 'Plan a run here').click();
+  await expect(getButton(page, 'Change route')).toBeVisible();
+  await captureScreen(page, 'route-in-plan-run');
+});
+
+test('my routes', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), {
+    path: '/my-routes',
+  });
+  await expect(getVisibleText(page, 'Around Ramberget')).toBeVisible();
+  await captureScreen(page, 'my-routes');
+  await getButton(page, 'Options for Around Ramberget').click();
+  await captureScreen(page, 'route-menu');
+  await getButton(page, 'Rename or edit').click();
+  await captureScreen(page, 'route-edit');
+});
+
+test('route library states', async ({ openApp }) => {
+  const page = await openApp(await createUser({ townName: 'Arjeplog' }), {
+    path: '/routes',
+  });
+  await expect(getVisibleText(page, 'No routes here yet')).toBeVisible();
+  await captureScreen(page, 'routes-empty');
+  await stallRequests(page, /^\/me\/routes/);
+  await page.getByRole('checkbox', { name: 'My routes' }).click();
+  await captureScreen(page, 'routes-loading');
+  await failRequests(page, /^\/me\/routes/);
+  await page.getByRole('searchbox').fill('lake');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'routes-error');
+});
+
+test('route import', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/routes' });
+  await getButton(page, 'New route').click();
+  await captureScreen(page, 'route-new');
+  await importFile(page, CORRUPT_TCX_FILE);
+  await expect(getVisibleText(page, 'File not readable')).toBeVisible();
+  await captureScreen(page, 'route-import-unreadable');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'New route').click();
+  await importFile(page, buildGpxFile(10_000));
+  await expect(getButton(page, 'Save route')).toBeVisible();
+  await captureScreen(page, 'route-import');
+  await getButton(page, 'Close').click();
+  await stallRequests(page, /^\/geodata/);
+  await getButton(page, 'New route').click();
+  await importFile(page, buildGpxFile(10_000, false));
+  await expect(getVisibleText(page, 'Looking up elevation…')).toBeVisible();
+  await captureScreen(page, 'route-import-progress');
+});
+
+test('locked route', async ({ openApp }) => {
+  const [user, owner] = [await createUser(), await createUser()];
+  await exhaustLibraryQuota(user, owner);
+  const route = await createRoute(owner);
+  const page = await openApp(user, { path: `/routes/${route.id}` });
+  await expect(getVisibleText(page, /opened 5\/5 free routes/)).toBeVisible();
+  await captureScreen(page, 'route-locked');
+  await getButton(page, 'Open route').click();
+  await expect(getVisibleText(page, 'Keep exploring')).toBeVisible();
+  await captureScreen(page, 'route-paywall');
+});
