@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useGetLibraryQuotaQuery } from '../../api/generated';
 import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
@@ -9,8 +10,23 @@ interface LockedRouteViewProps {
 
 /** Shown for a link to a locked route, because only the user's tap may spend an unlock. */
 export function LockedRouteView({ routeId }: LockedRouteViewProps) {
+  const navigation = useNavigation();
   const { data: quota } = useGetLibraryQuotaQuery();
   const { requestAccess, pendingRouteId } = useRouteUnlock();
+  if (quota && quota.usedCount >= quota.freeCount) {
+    return (
+      <EmptyView
+        icon="lock-outline"
+        title="This route is locked"
+        message={`You’ve opened all ${quota.freeCount} free routes. Go unlimited to open the rest of the library.`}
+      >
+        <Button
+          label="Go unlimited"
+          onPress={() => navigation.navigate('Paywall', { routeId })}
+        />
+      </EmptyView>
+    );
+  }
   return (
     <EmptyView
       icon="lock-open-variant-outline"

@@ -20,7 +20,7 @@ export function QuotaBanner() {
     return null;
   }
   return (
-    <View style={[layout.row, styles.banner]}>
+    <View style={[layout.wideRow, styles.banner]}>
       <View style={styles.counter}>
         <AppText variant="label">
           {`${quota.usedCount}/${quota.freeCount} free routes opened`}
@@ -39,8 +39,7 @@ const useStyles = defineStyles(colors => ({
   banner: {
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.primaryContainer,

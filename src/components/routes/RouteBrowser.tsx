@@ -12,7 +12,9 @@ import { layout } from '../../styles/layout';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
+import { useDialogs } from '../common/DialogProvider';
 import { EmptyView } from '../common/EmptyView';
+import { FloatingButton } from '../common/FloatingButton';
 import { IconButton } from '../common/IconButton';
 import { PaginatedList } from '../common/PaginatedList';
 import { SearchField } from '../common/SearchField';
@@ -26,6 +28,7 @@ import {
 } from './routeFilters';
 import { RouteFilterSheet } from './RouteFilterSheet';
 import { RouteListItem, RouteListItemSkeleton } from './RouteListItem';
+import { useRouteSources } from './useRouteSources';
 import { useRouteUnlock } from './useRouteUnlock';
 
 const FILTER_CHIPS: { name: RouteFilterName; label: string }[] = [
@@ -37,13 +40,21 @@ const FILTER_CHIPS: { name: RouteFilterName; label: string }[] = [
 interface RouteBrowserProps {
   /** Lists only the user's routes, without the chip that switches to the library. */
   isOwnOnly?: boolean;
+  /** The screen that receives a new route. That screen has its own Draw and Import buttons. */
+  returnTo?: 'PlanRun';
   /** Called for a pressed route once the user has access to it. */
   onOpen: (routeId: string) => void;
 }
 
 /** The searchable, filterable list of shared routes or of the user's own. */
-export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
+export function RouteBrowser({
+  isOwnOnly = false,
+  returnTo,
+  onOpen,
+}: RouteBrowserProps) {
   const { unitSystem } = useUnitFormat();
+  const { showMenu } = useDialogs();
+  const sources = useRouteSources(returnTo);
   const area = useSearchArea();
   const { requestAccess, pendingRouteId } = useRouteUnlock();
   const [searchText, setSearchText] = useState('');
@@ -60,6 +71,8 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
     { skip: isOwnList },
   );
   const ownQuery = useOwnRoutePagesInfiniteQuery(params, { skip: !isOwnList });
+  const query = isOwnList ? ownQuery : libraryQuery;
+  const hasRoutes = Boolean(query.currentData?.pages[0].items.length);
   const filterTexts = formatFilters(filters, unitSystem);
   const filterCount = Object.values(filterTexts).filter(Boolean).length;
 
@@ -67,6 +80,10 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
     if (await requestAccess(route)) {
       onOpen(route.id);
     }
+  }
+
+  function handleNewRoutePress(): void {
+    showMenu('New route', sources);
   }
 
   function handleClearPress(): void {
@@ -91,7 +108,9 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
         icon="map-marker-path"
         title="You have no routes yet"
         message="Draw one on the map, or import a GPX or TCX file. Your own routes are always free."
-      />
+      >
+        <Button label="New route" onPress={handleNewRoutePress} />
+      </EmptyView>
     ) : (
       <EmptyView
         icon="map-search-outline"
@@ -99,6 +118,11 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
         message="Look a little farther out, or be the first to share one."
       >
         <WidenAreaButton />
+        <Button
+          variant="secondary"
+          label="New route"
+          onPress={handleNewRoutePress}
+        />
       </EmptyView>
     );
   }
@@ -140,8 +164,8 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
         )}
       </ChipRow>
       <PaginatedList
-        query={isOwnList ? ownQuery : libraryQuery}
-        header={isOwnList ? null : <QuotaBanner />}
+        query={query}
+        header={hasRoutes && !isOwnList ? <QuotaBanner /> : null}
         ItemSkeleton={RouteListItemSkeleton}
         emptyView={renderEmptyView()}
         renderItem={route => (
@@ -152,6 +176,9 @@ export function RouteBrowser({ isOwnOnly = false, onOpen }: RouteBrowserProps) {
           />
         )}
       />
+      {hasRoutes && !returnTo && (
+        <FloatingButton label="New route" onPress={handleNewRoutePress} />
+      )}
       <RouteFilterSheet
         isVisible={isSheetVisible}
         filters={filters}

@@ -19,6 +19,8 @@ export function LibraryRouteScreen({
 }: ScreenProps<'LibraryRoute'>) {
   const query = useGetRouteQuery({ routeId });
   const loadedRoute = getVisibleData(query);
+  const isLocked =
+    getErrorCode(query.error) === 'route_locked' && !query.isFetching;
 
   function handlePlanPress(): void {
     // pop returns to a Plan run form that is already open, with what it holds.
@@ -32,7 +34,7 @@ export function LibraryRouteScreen({
           <RouteMenuButton route={loadedRoute} onDeleted={navigation.goBack} />
         )}
       </ScreenHeader>
-      {getErrorCode(query.error) === 'route_locked' ? (
+      {isLocked ? (
         <LockedRouteView routeId={routeId} />
       ) : (
         <QueryView query={query} notFoundTitle="This route isn’t available">

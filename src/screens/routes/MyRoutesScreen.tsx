@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { NewRouteButton } from '../../components/routes/NewRouteButton';
 import { RouteBrowser } from '../../components/routes/RouteBrowser';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
@@ -17,7 +16,6 @@ export function MyRoutesScreen({ navigation }: ScreenProps<'MyRoutes'>) {
           isOwnOnly
           onOpen={routeId => navigation.navigate('LibraryRoute', { routeId })}
         />
-        <NewRouteButton />
       </View>
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/common/Screen';
-import { NewRouteButton } from '../../components/routes/NewRouteButton';
 import { RouteBrowser } from '../../components/routes/RouteBrowser';
 import { TabHeader } from '../../components/shell/TabHeader';
 
@@ -12,7 +11,6 @@ export function RouteLibraryScreen() {
       <RouteBrowser
         onOpen={routeId => navigation.navigate('LibraryRoute', { routeId })}
       />
-      <NewRouteButton />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ export function RoutePickerScreen({ navigation }: ScreenProps<'RoutePicker'>) {
     <Screen>
       <ScreenHeader isModal title="Choose a route" />
       <RouteBrowser
+        returnTo="PlanRun"
         onOpen={routeId =>
           navigation.popTo('PlanRun', { routeId }, { merge: true })
         }
