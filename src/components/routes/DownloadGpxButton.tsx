@@ -11,8 +11,8 @@ const UNSAFE_FILE_NAME_CHARACTERS = /[\s/\\:*?"<>|#%.]+/g;
 const MAX_FILE_NAME_LENGTH = 60;
 
 function buildFileName(routeName: string): string {
-  const words = routeName.split(UNSAFE_FILE_NAME_CHARACTERS).filter(Boolean);
-  const stem = [...words.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  const parts = routeName.split(UNSAFE_FILE_NAME_CHARACTERS).filter(Boolean);
+  const stem = [...parts.join('-')].slice(0, MAX_FILE_NAME_LENGTH).join('');
   return `${stem || 'route'}.gpx`;
 }
 

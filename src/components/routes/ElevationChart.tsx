@@ -117,7 +117,7 @@ export function ElevationChart({
           testID="elevation-plot"
           style={styles.plot}
           onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
-          onStartShouldSetResponder={() => plotWidth > 0}
+          onStartShouldSetResponder={() => true}
           onResponderGrant={handleTouch}
           onResponderMove={handleTouch}
           onResponderTerminate={() => moveCursor(null)}
