@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from pacefolk.core.clock import get_current_time
+from pacefolk.run_search import name_search
 from tests.factories.groups import create_group
 from tests.factories.runs import create_run
 from tests.factories.towns import build_point_north
@@ -23,6 +24,8 @@ async def search_names(client, database, query):
         "vatlefjall",
         "vattlefjell",
         "trial",
+        "traill",
+        "vatlefjal",
         "fjäll",
         " trail   vättlefjäll ",
     ],
@@ -85,6 +88,17 @@ async def test_search_ranks_exact_then_nearby_matches_first(client, database):
 
     expected_ids = [str(run.id) for run in (nearby_run, distant_run, similar_run)]
     assert get_ids(response, "groupRuns") == expected_ids
+
+
+async def test_search_finds_the_nearby_run_among_many_matches(client, database, monkeypatch):
+    monkeypatch.setattr(name_search, "MAX_CANDIDATE_COUNT", 2)
+    for _ in range(3):
+        await create_run(database, **build_point_north(-300))
+    nearby_run = await create_run(database)
+
+    response = await search_names(client, database, "riverside")
+
+    assert get_ids(response, "groupRuns")[0] == str(nearby_run.id)
 
 
 async def test_search_excludes_started_cancelled_and_members_only_runs(client, database):

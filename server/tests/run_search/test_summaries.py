@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 from pacefolk.runs.models import WaitlistEntry
 from tests.factories.runs import create_run
 from tests.factories.users import create_block, create_user
@@ -27,3 +29,12 @@ async def test_preview_has_the_first_three_participants_who_are_not_blocked(clie
     [item] = (await list_runs(client, database, viewer=viewer)).json()["items"]
 
     assert [user["displayName"] for user in item["participantPreview"]] == ["A", "C", "D"]
+
+
+async def test_list_has_the_start_in_the_local_time_of_the_run(client, database):
+    starts_at = datetime(2099, 3, 10, 5, 30, tzinfo=UTC)
+    await create_run(database, starts_at=starts_at, time_zone="Asia/Tokyo")
+
+    [item] = (await list_runs(client, database)).json()["items"]
+
+    assert item["startsAt"] == "2099-03-10T14:30:00+09:00"

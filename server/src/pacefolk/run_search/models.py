@@ -46,3 +46,12 @@ Index(
     postgresql_ops={"search_name": "gin_trgm_ops"},
     postgresql_where=text(LISTED_RUN_PREDICATE),
 )
+
+# Races and events are a small part of the rows that match a common word.
+Index(
+    "ix_runs_event_name_search",
+    Run.search_name,
+    postgresql_using="gin",
+    postgresql_ops={"search_name": "gin_trgm_ops"},
+    postgresql_where=text(f"{LISTED_RUN_PREDICATE} AND type <> 'group_run'"),
+)

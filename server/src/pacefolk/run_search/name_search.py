@@ -1,11 +1,16 @@
 """The name search of Runs & Events. A section is one function here and a NameSearchResult field."""
 
-from sqlalchemy import ColumnElement, select, text, union
+from sqlalchemy import ColumnElement, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.geography import Point, build_distance_m, is_within_radius
-from pacefolk.core.text_search import build_name_rank, contains_text, matches_name
+from pacefolk.core.text_search import (
+    MIN_TYPO_QUERY_LENGTH,
+    build_name_rank,
+    contains_text,
+    matches_name,
+)
 from pacefolk.groups.models import Group
 from pacefolk.groups.schemas import GroupSummary
 from pacefolk.groups.summaries import load_group_summaries
@@ -41,13 +46,21 @@ async def search_runs(
         )
         .limit(MAX_CANDIDATE_COUNT)
     )
-    contains_query = contains_text(Run.search_name, query)
-    is_in_nearby_cell = Run.grid_cell.in_(compute_covering_cells(origin, NEARBY_RADIUS_M))
-    candidate_ids = union(
-        searchable_ids.where(contains_query, is_in_nearby_cell).order_by(Run.starts_at),
-        searchable_ids.where(contains_query),
-        searchable_ids.where(matches_name(Run.search_name, query)),
-    )
+    exact_match_ids = searchable_ids.where(contains_text(Run.search_name, query))
+    candidate_ids = list(await session.scalars(exact_match_ids))
+    if len(candidate_ids) == MAX_CANDIDATE_COUNT:
+        # The candidates are an arbitrary part of the matches, so add the soonest nearby ones.
+        is_in_nearby_cell = Run.grid_cell.in_(compute_covering_cells(origin, NEARBY_RADIUS_M))
+        candidate_ids += await session.scalars(
+            exact_match_ids.where(is_in_nearby_cell).order_by(Run.starts_at)
+        )
+    elif len(candidate_ids) < SECTION_SIZE and len(query) >= MIN_TYPO_QUERY_LENGTH:
+        candidate_ids += await session.scalars(
+            searchable_ids.where(matches_name(Run.search_name, query))
+        )
+    if not candidate_ids:
+        return []
+
     run_ids = await session.scalars(
         select(Run.id)
         .where(Run.id.in_(candidate_ids))

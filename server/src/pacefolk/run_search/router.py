@@ -10,15 +10,24 @@ from pacefolk.run_search import name_search, service
 from pacefolk.run_search.filters import RequestedFilters
 from pacefolk.run_search.queries import RunQuery
 from pacefolk.run_search.schemas import NameSearchResult, RunCount, RunSearchPage
-from pacefolk.towns.search_area import CurrentPosition, RequestedArea
+from pacefolk.towns.schemas import TownId
+from pacefolk.towns.search_area import CurrentPosition, RadiusKm, RequestedArea, get_search_area
 
 # Memberships decide which runs are visible, so a change to a group invalidates these results.
 router = APIRouter(tags=["runs", "groups"])
 
 
 async def get_run_query(
-    viewer: Viewer, position: CurrentPosition, area: RequestedArea, filters: RequestedFilters
+    session: DatabaseSession,
+    viewer: Viewer,
+    position: CurrentPosition,
+    filters: RequestedFilters,
+    town_id: Annotated[TownId | None, Query(alias="townId")] = None,
+    is_around_me: Annotated[bool, Query(alias="isAroundMe")] = False,
+    radius_km: Annotated[RadiusKm, Query(alias="radiusKm")] = RadiusKm.KM_25,
 ) -> RunQuery:
+    # RequestedArea would make FastAPI walk the viewer's dependency tree a second time.
+    area = await get_search_area(session, viewer, position, town_id, is_around_me, radius_km)
     return RunQuery(viewer, position, area, filters)
 
 

@@ -8,7 +8,6 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
     ColumnElement,
-    Row,
     Select,
     Uuid,
     any_,
@@ -23,13 +22,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point, compute_distance_m
 from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant
+from pacefolk.core.schemas import Coordinates
 from pacefolk.groups.models import Group
 from pacefolk.media.schemas import Photo
 from pacefolk.organisations.models import Organisation
 from pacefolk.runs.models import Participation, Run, WaitlistEntry, compute_current_status
 from pacefolk.runs.schemas import RunHost, RunSummary, ViewerRunStatus
 from pacefolk.users.models import User
-from pacefolk.users.schemas import UserReference
 from pacefolk.users.visibility import is_visible_user
 
 LIST_PREVIEW_SIZE = 3
@@ -72,7 +71,10 @@ def select_summary_rows(preview_size: int) -> Select[*tuple[Any, ...]]:
     """Select the summary columns of the parameter run_ids, for the parameter viewer_id."""
     group_name = select(Group.name).where(Group.id == Run.group_id, Group.removed_at.is_(None))
     organisation_name = select(Organisation.name).where(
-        Organisation.id == Run.organisation_id, Organisation.removed_at.is_(None)
+        # Spares most runs the lookup, which is a sequential scan while the table is small.
+        Run.organisation_id.is_not(None),
+        Organisation.id == Run.organisation_id,
+        Organisation.removed_at.is_(None),
     )
     return select(
         Run.id,
@@ -107,33 +109,21 @@ def build_host(host_id: UUID | None, name: str | None) -> RunHost | None:
     return RunHost(id=host_id, name=name) if host_id and name else None
 
 
-def build_run_summary(row: Row[*tuple[Any, ...]], origin: Point) -> RunSummary:
-    return RunSummary(
-        id=row.id,
-        type=row.type,
-        status=compute_current_status(row.status, row.starts_at),
-        title=row.title,
-        activity=row.activity,
-        level=row.level,
-        starts_at=row.starts_at.astimezone(ZoneInfo(row.time_zone)),
-        meeting_label=row.meeting_label,
-        town_name=row.town_name,
-        distance_from_origin_m=round(compute_distance_m(origin, row)),
-        distance_m=row.distance_m,
-        gain_m=row.gain_m,
-        pace_sec_per_km=row.pace_sec_per_km,
-        route_outline=row.route_outline,
-        is_members_only=row.is_members_only,
-        group=build_host(row.group_id, row.group_name),
-        organisation=build_host(row.organisation_id, row.organisation_name),
-        participant_count=row.participant_count,
-        remaining_capacity=row.remaining_capacity,
-        participant_preview=[
-            UserReference(id=user_id, display_name=display_name, photo=Photo.from_id(photo_id))
-            for user_id, display_name, photo_id in row.participant_preview
+def build_run_summary(row: dict[str, Any], origin: Point) -> RunSummary:
+    """Validate the row in one call. A column fills the RunSummary field of the same name."""
+    meeting_point = Coordinates(lat=row["lat"], lng=row["lng"])
+    derived_fields = {
+        "status": compute_current_status(row["status"], row["starts_at"]),
+        "starts_at": row["starts_at"].astimezone(ZoneInfo(row["time_zone"])),
+        "distance_from_origin_m": round(compute_distance_m(origin, meeting_point)),
+        "group": build_host(row["group_id"], row["group_name"]),
+        "organisation": build_host(row["organisation_id"], row["organisation_name"]),
+        "participant_preview": [
+            {"id": user_id, "display_name": display_name, "photo": Photo.from_id(photo_id)}
+            for user_id, display_name, photo_id in row["participant_preview"]
         ],
-        viewer_status=row.viewer_status,
-    )
+    }
+    return RunSummary.model_validate(row | derived_fields, by_alias=False, by_name=True)
 
 
 async def load_run_summaries(
@@ -146,8 +136,11 @@ async def load_run_summaries(
     """Return a summary for each of run_ids, in order. The ids must come from is_visible_run."""
     if not run_ids:
         return []
-    rows = await session.execute(
+    result = await session.execute(
         select_summary_rows(preview_size), {"viewer_id": viewer.id, "run_ids": run_ids}
     )
-    summaries = {row.id: build_run_summary(row, origin) for row in rows}
+    # Reading a column of a Row is several times slower than reading a dict.
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
+    summaries = {row["id"]: build_run_summary(row, origin) for row in rows}
     return [summaries[run_id] for run_id in run_ids if run_id in summaries]
