@@ -10,12 +10,9 @@ import { RangeSlider } from '../common/RangeSlider';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateFilter } from './DateFilter';
 import { FILTER_TITLES, formatFilterValue } from './filterLabels';
-import {
-  RUN_TYPE_OPTIONS,
-  TIME_OF_DAY_OPTIONS,
-  WEEKDAY_OPTIONS,
-} from './filterOptions';
+import { RUN_TYPE_OPTIONS, TIME_OF_DAY_OPTIONS } from './filterOptions';
 import { buildLengthSteps, buildPaceSteps } from './rangeSteps';
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface FilterControlProps {
   name: RunFilterName;
@@ -53,9 +50,14 @@ export function FilterControl({
     case 'dates':
       return <DateFilter label={label} filters={filters} onChange={onChange} />;
     case 'weekdays':
-      return renderChips(WEEKDAY_OPTIONS, filters.weekdays, weekdays => ({
-        weekdays,
-      }));
+      return (
+        <Field label={label}>
+          <WeekdayPicker
+            values={filters.weekdays ?? []}
+            onChange={weekdays => onChange({ weekdays })}
+          />
+        </Field>
+      );
     case 'times_of_day':
       return renderChips(
         TIME_OF_DAY_OPTIONS,

@@ -20,7 +20,7 @@ export function MyRunsLink() {
         My runs
       </AppText>
       <AppText variant="secondary" numberOfLines={1} style={layout.fill}>
-        Going, organising and past
+        Upcoming and past
       </AppText>
       <Icon name="chevron-right" size={20} color="accentForeground" />
     </Touchable>

@@ -9,20 +9,22 @@ import { FILTER_TITLES, formatFilterValue } from './filterLabels';
 import { updateFilters } from './filterValues';
 import type { FilterSheetContent } from './RunFilterSheet';
 
-interface QuickFilter {
-  /** The first name gives the chip its title. */
-  names: RunFilterName[];
-  /** The boolean that the chip toggles. Other chips open a sheet. */
-  toggledField?: 'hasRemainingCapacity' | 'isFromOwnGroups';
-}
+/** A chip opens a sheet or toggles a boolean. The first of its names gives it its title. */
+type QuickFilter = { names: RunFilterName[] } & (
+  | { sheetTitle: string }
+  | { toggledField: 'hasRemainingCapacity' | 'isFromOwnGroups' }
+);
 
 const QUICK_FILTERS: QuickFilter[] = [
-  { names: ['dates', 'weekdays', 'times_of_day'] },
-  { names: ['activities'] },
-  { names: ['levels'] },
-  { names: ['types'] },
-  { names: ['pace'] },
-  { names: ['distance'] },
+  {
+    names: ['dates', 'weekdays', 'times_of_day'],
+    sheetTitle: 'What suits you?',
+  },
+  { names: ['activities'], sheetTitle: 'What do you like?' },
+  { names: ['levels'], sheetTitle: 'How hard?' },
+  { names: ['types'], sheetTitle: 'What kind of run?' },
+  { names: ['pace'], sheetTitle: 'How fast?' },
+  { names: ['distance'], sheetTitle: 'How far?' },
   { names: ['remaining_capacity'], toggledField: 'hasRemainingCapacity' },
   { names: ['own_groups'], toggledField: 'isFromOwnGroups' },
 ];
@@ -50,8 +52,8 @@ export function QuickFilterChips({ onOpenSheet }: QuickFilterChipsProps) {
     // The key scrolls the row back to the active chips when their number changes.
     <ChipRow key={activeChips.length}>
       {[...activeChips, ...inactiveChips].map(
-        ({ names, toggledField, title, value }) =>
-          toggledField ? (
+        ({ names, title, value, ...chip }) =>
+          'toggledField' in chip ? (
             <Chip
               key={title}
               label={title}
@@ -59,7 +61,9 @@ export function QuickFilterChips({ onOpenSheet }: QuickFilterChipsProps) {
               onPress={() =>
                 dispatch(
                   runFiltersApplied(
-                    updateFilters(filters, { [toggledField]: value === '' }),
+                    updateFilters(filters, {
+                      [chip.toggledField]: value === '',
+                    }),
                   ),
                 )
               }
@@ -71,7 +75,9 @@ export function QuickFilterChips({ onOpenSheet }: QuickFilterChipsProps) {
               label={value || title}
               accessibilityLabel={`${title}: ${value || 'Any'}`}
               isSelected={value !== ''}
-              onPress={() => onOpenSheet({ title, controls: names })}
+              onPress={() =>
+                onOpenSheet({ title: chip.sheetTitle, controls: names })
+              }
             />
           ),
       )}

@@ -4,7 +4,7 @@ import { LEVEL_OPTIONS } from '../../config/levels';
 import type { RunFilters } from '../../store/runFiltersSlice';
 import { parseWallTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import type { UnitFormat } from '../../utils/units';
+import { formatMinutesAndSeconds, type UnitFormat } from '../../utils/units';
 import type { Option } from '../common/ChipGroup';
 import {
   DATE_PRESET_OPTIONS,
@@ -14,6 +14,7 @@ import {
 } from './filterOptions';
 
 const MAX_LISTED_OPTION_COUNT = 2;
+const PACE_PRECISION_SEC = 5;
 
 export const FILTER_TITLES: Record<RunFilterName, string> = {
   dates: 'When',
@@ -58,14 +59,23 @@ function formatDates({ datePreset, fromDate, toDate }: RunFilters): string {
 }
 
 function formatPaceRange(filters: RunFilters, units: UnitFormat): string {
-  const { minPaceSecPerKm: minimum, maxPaceSecPerKm: maximum } = filters;
+  // Whole seconds per kilometre turn 7:30 per mile into 7:31, so the label is rounded.
+  const [minimum, maximum] = [
+    filters.minPaceSecPerKm,
+    filters.maxPaceSecPerKm,
+  ].map(paceSecPerKm => {
+    const paceSec = ((paceSecPerKm ?? 0) * units.metresPerLengthUnit) / 1000;
+    const roundedSec =
+      Math.round(paceSec / PACE_PRECISION_SEC) * PACE_PRECISION_SEC;
+    return paceSecPerKm && formatMinutesAndSeconds(roundedSec);
+  });
   if (minimum && maximum) {
-    return `${units.toPace(minimum).value}–${units.formatPace(maximum)}`;
+    return `${minimum}–${maximum} /${units.lengthUnit}`;
   }
   if (minimum) {
-    return `${units.formatPace(minimum)} or slower`;
+    return `${minimum} /${units.lengthUnit} or slower`;
   }
-  return maximum ? `${units.formatPace(maximum)} or faster` : '';
+  return maximum ? `${maximum} /${units.lengthUnit} or faster` : '';
 }
 
 function formatLengthRange(filters: RunFilters, units: UnitFormat): string {

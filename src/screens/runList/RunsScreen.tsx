@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
@@ -18,6 +18,8 @@ import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 350;
+
 export function RunsScreen() {
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
@@ -27,6 +29,8 @@ export function RunsScreen() {
   const activeFilterCount = useAppSelector(
     state => listActiveFilters(state.runFilters).length,
   );
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   const isSearching = searchText.trim() !== '';
 
   return (
@@ -34,7 +38,9 @@ export function RunsScreen() {
       <TabHeader title="Runs & Events" hasSearchArea />
       <View style={[layout.row, styles.searchBar]}>
         <SearchField
-          placeholder="Search runs, races and clubs"
+          placeholder={
+            isNarrow ? 'Search runs and clubs' : 'Search runs, races and clubs'
+          }
           value={searchText}
           onChangeText={setSearchText}
           style={layout.fill}

@@ -1013,6 +1013,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
     )
     op.create_index(
+        "ix_runs_event_name_search",
+        "runs",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text(
+            "status IN ('scheduled', 'full') AND removed_at IS NULL AND type <> 'group_run'"
+        ),
+    )
+    op.create_index(
         op.f("ix_runs_group_id_starts_at"), "runs", ["group_id", "starts_at"], unique=False
     )
     op.create_index(

@@ -1,0 +1,13 @@
+export function buildRunSearchPage(items, overrides = {}) {
+  return {
+    items,
+    nextCursor: null,
+    promotedItems: [],
+    suggestion: null,
+    ...overrides,
+  };
+}
+
+export function buildNameSearchResult(overrides = {}) {
+  return { events: [], groupRuns: [], groups: [], ...overrides };
+}
