@@ -60,3 +60,12 @@ body {
 .date-time-input.dark {
   color-scheme: dark;
 }
+
+/*
+ * A phone keeps the layout of the screens below the top one. The browser's stack removes it with
+ * display: none, which collapses a virtualized list and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
