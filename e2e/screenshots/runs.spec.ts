@@ -50,7 +50,7 @@ test('run detail', async ({ openApp }) => {
   await captureWhenVisible(page, 'Join run', 'run-detail');
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'run-detail-scrolled');
+  await captureWhenVisible(page, 'Comments', 'run-detail-scrolled');
   await getButton(page, 'See all participants').click();
   await captureWhenVisible(page, /^Organiser/, 'run-participants');
   await getButton(page, 'Back').click();
@@ -118,6 +118,20 @@ test('organising a run', async ({ openApp }) => {
   await captureWhenVisible(page, 'Runs to change', 'run-edit');
 });
 
+test('run detail without a route', async ({ openApp }) => {
+  const greta = await signInDemoUser('greta');
+  const path = await findRunPath(
+    greta,
+    'past',
+    run => run.routeOutline === null && run.viewerStatus === 'organiser',
+  );
+  await captureWhenVisible(
+    await openApp(greta, { path }),
+    'Plan it again',
+    'run-detail-past',
+  );
+});
+
 test('plan run', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('oskar'), {
     path: '/plan-run',
@@ -143,6 +157,10 @@ test('my runs', async ({ openApp }) => {
   await captureWhenVisible(page, 'Majorna coffee loop', 'my-runs-organising');
   await page.getByRole('radio', { name: 'Past' }).click();
   await captureWhenVisible(page, 'Friday bun run', 'my-runs-past');
+
+  await failRequests(page, /^\/me\/runs/);
+  await page.getByRole('radio', { name: 'Waitlisted' }).click();
+  await captureWhenVisible(page, 'Try again', 'my-runs-error');
 
   const emptyPage = await openApp(await createUser(), { path: '/me/runs' });
   await captureWhenVisible(emptyPage, 'No runs coming up', 'my-runs-empty');

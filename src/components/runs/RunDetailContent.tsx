@@ -6,6 +6,7 @@ import type { RunDetail } from '../../api/generated';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
+import { RunComments } from '../comments/RunComments';
 import { SectionHeader } from '../common/SectionHeader';
 import { Touchable } from '../common/Touchable';
 import { ElevationChart } from '../routes/ElevationChart';
@@ -16,7 +17,7 @@ import { RunMap } from './RunMap';
 import { RunOverview } from './RunOverview';
 import { RunToolbar, TOOLBAR_HEIGHT } from './RunToolbar';
 
-export const MAP_HEIGHT = 230;
+export const MAP_HEIGHT = 250;
 const PANEL_OVERLAP = radii.sheet;
 
 interface RunDetailContentProps {
@@ -51,7 +52,7 @@ export function RunDetailContent({ run, isEdgeToEdge }: RunDetailContentProps) {
             isInteractive={false}
             markedFraction={markedFraction}
             padding={{
-              top: topInset + spacing.xxl,
+              top: topInset + TOOLBAR_HEIGHT,
               right: 0,
               bottom: PANEL_OVERLAP,
               left: 0,
@@ -79,6 +80,7 @@ export function RunDetailContent({ run, isEdgeToEdge }: RunDetailContentProps) {
           )}
           <ParticipantPreview run={run} />
           <RunAbout run={run} />
+          <RunComments run={run} />
         </View>
       </ScrollView>
       <ParticipationBar run={run} />

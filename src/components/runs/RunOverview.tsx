@@ -4,7 +4,6 @@ import { ACTIVITIES } from '../../config/activities';
 import { getLevelLabel } from '../../config/levels';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
-import { formatDayName, formatWallTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -15,7 +14,7 @@ import { TextButton } from '../common/TextButton';
 import {
   buildRunFigures,
   formatRepetition,
-  formatStartDate,
+  formatStart,
   isRunOpen,
   isRunUpcoming,
 } from './runText';
@@ -72,8 +71,7 @@ export function RunOverview({ run }: RunOverviewProps) {
       <View>
         <ListRow
           icon="calendar-blank-outline"
-          title={`${formatDayName(run.startsAt)}, ${formatWallTime(run.startsAt)}`}
-          subtitle={formatStartDate(run)}
+          {...formatStart(run)}
           action={
             isRunOpen(run) && (
               <TextButton label="Add to calendar" onPress={addToCalendar} />

@@ -1,7 +1,10 @@
 import dayjs from 'dayjs';
 import type { RunDetail } from '../../api/generated';
 import {
+  countDaysFromToday,
+  formatDayName,
   formatLongDate,
+  formatShortDate,
   formatWallTime,
   parseWallTime,
 } from '../../utils/dates';
@@ -25,14 +28,27 @@ export function formatRepetition(run: RunDetail): string {
     : 'Weekly';
 }
 
-/** "Tuesday 9 March", with "Göteborg time" when the device's clock differs. */
-export function formatStartDate({ startsAt, townName }: RunDetail): string {
-  const isDeviceTime =
-    dayjs(startsAt).format('HH:mm') === formatWallTime(startsAt);
-  return joinDetails(
-    formatLongDate(startsAt),
-    !isDeviceTime && `${townName} time`,
-  );
+/**
+ * "Today, 18:30" over "Tuesday 9 March", or "Fri 12 Mar, 18:30" over "In 3 days". The subtitle
+ * adds "Göteborg time" when the device's clock differs.
+ */
+export function formatStart({ startsAt, townName }: RunDetail): {
+  title: string;
+  subtitle: string;
+} {
+  const wallTime = formatWallTime(startsAt);
+  const dayCount = countDaysFromToday(startsAt);
+  const dayOffset =
+    dayCount > 0 ? `In ${dayCount} days` : `${-dayCount} days ago`;
+  const [day, detail] =
+    Math.abs(dayCount) <= 1
+      ? [formatDayName(startsAt), formatLongDate(startsAt)]
+      : [formatShortDate(startsAt), dayOffset];
+  const isDeviceTime = dayjs(startsAt).format('HH:mm') === wallTime;
+  return {
+    title: `${day}, ${wallTime}`,
+    subtitle: joinDetails(detail, !isDeviceTime && `${townName} time`),
+  };
 }
 
 /** "9 going", or its past form. */

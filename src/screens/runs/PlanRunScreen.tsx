@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useGetOwnProfileQuery, useGetRunQuery } from '../../api/generated';
 import {
   getVisibleData,
@@ -8,6 +8,7 @@ import {
 } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { DetailSkeleton } from '../../components/common/Skeleton';
 import { RunForm } from '../../components/planRun/RunForm';
 import {
   buildNewRunValues,
@@ -22,17 +23,24 @@ interface FormLoaderProps<Data> {
   renderForm: (data: Data) => ReactElement;
 }
 
-/** Shows the states of query under a header until it has the data that the form starts from. */
+/**
+ * Shows the states of query until it has the data that the form starts from. It waits for a running
+ * refresh, because saving a form that started from a cached copy would revert newer changes.
+ */
 function FormLoader<Data>({ title, query, renderForm }: FormLoaderProps<Data>) {
   const data = getVisibleData(query);
-  if (data !== undefined) {
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && data !== undefined && !query.isFetching) {
+    setIsReady(true);
+  }
+  if (isReady && data !== undefined) {
     return renderForm(data);
   }
   return (
     <Screen>
       <ScreenHeader isModal title={title} />
       <QueryView query={query} notFoundTitle="This run isn’t available">
-        {() => null}
+        {() => <DetailSkeleton />}
       </QueryView>
     </Screen>
   );
