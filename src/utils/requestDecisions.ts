@@ -6,7 +6,11 @@ import type {
 } from '../api/generated';
 import { formatCount } from './text';
 
-const DECISION_VERBS = { approve: 'Approved', reject: 'Rejected' };
+const DECISION_VERBS = {
+  approve: 'Approved',
+  reject: 'Rejected',
+  ban: 'Banned',
+};
 const STATUS_VERBS = {
   member: 'approved',
   rejected: 'rejected',

@@ -64,6 +64,16 @@ it('shows the decision that another admin made first', async () => {
   ).toBeOnTheScreen();
 });
 
+it('bans a requester as a decision on the request', async () => {
+  renderAsAdmin('pending', {
+    [DECISION_ROUTE]: { decidedCount: 1, conflicts: [] },
+  });
+
+  await pressButtons('Reject Inès', /Reject and ban/);
+
+  expect(await screen.findByText('Banned Inès')).toBeOnTheScreen();
+});
+
 it('enables "Approve" again after a failure', async () => {
   renderAsAdmin('pending', {
     [DECISION_ROUTE]: () => buildErrorResponse(503, 'service_unavailable'),

@@ -70,6 +70,10 @@ async def test_member_search_ignores_case_and_accents(api, admin, member, create
     assert await api.list_member_names(admin, "?query=INES") == ["Inès Moreau"]
 
 
+async def test_member_search_matches_words_in_any_order(api, admin, member):
+    assert await api.list_member_names(admin, "?query=dahl  carl") == ["Carl Dahlgren"]
+
+
 async def test_member_list_continues_after_the_cursor(api, admin, member):
     first_page = (await api.send_group_request(admin, "GET", "/members?limit=1")).json()
 
@@ -120,9 +124,7 @@ async def test_banned_user_cannot_join_an_open_group(api, admin, member):
 
 
 async def test_banned_requester_is_in_the_ban_list(api, admin, non_member):
-    await api.join_group(non_member)
-
-    await api.ban_user(admin, non_member)
+    await api.decide_requests(admin, "ban", await api.submit_request(non_member))
 
     assert get_item_ids(await api.send_group_request(admin, "GET", "/bans")) == [str(non_member.id)]
 

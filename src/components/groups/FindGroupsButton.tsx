@@ -9,7 +9,12 @@ export function FindGroupsButton(buttonProps: FindGroupsButtonProps) {
     <Button
       {...buttonProps}
       onPress={() =>
-        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Discover' }))
+        navigation.dispatch(
+          StackActions.popTo('Tabs', {
+            screen: 'Discover',
+            params: { segment: 'groups' },
+          }),
+        )
       }
     />
   );

@@ -76,10 +76,7 @@ export function GroupMembersTab({
           )}
         </View>
       ) : (
-        <Notice
-          icon="lock-outline"
-          message="Only members see the full list. These are the admins."
-        />
+        <Notice icon="lock-outline" message="Only members see the full list." />
       )}
     </GroupTabList>
   );

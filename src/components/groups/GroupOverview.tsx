@@ -13,8 +13,9 @@ import { GroupStatusBadge } from './GroupStatusBadge';
 import { GroupTile } from './GroupTile';
 import { MembershipStatusPanel } from './MembershipStatusPanel';
 
-export const GROUP_TILE_SIZE = 68;
+export const GROUP_TILE_SIZE = 72;
 const MAX_ADMIN_AVATAR_COUNT = 3;
+const LONG_NAME_LENGTH = 20;
 const LONG_DESCRIPTION_LENGTH = 220;
 const COLLAPSED_LINE_COUNT = 4;
 
@@ -40,10 +41,15 @@ export function GroupOverview({ group }: GroupOverviewProps) {
     !isExpanded && group.description.length > LONG_DESCRIPTION_LENGTH;
   return (
     <View style={styles.overview}>
-      <View style={layout.wideRow}>
+      <View style={styles.identity}>
         <GroupTile group={group} size={GROUP_TILE_SIZE} />
         <View style={styles.titles}>
-          <AppText variant="detailTitle" role="heading">
+          <AppText
+            variant={
+              group.name.length > LONG_NAME_LENGTH ? 'figure' : 'detailTitle'
+            }
+            role="heading"
+          >
             {group.name}
           </AppText>
           <AppText variant="secondary">{formatGroupDetails(group)}</AppText>
@@ -80,6 +86,7 @@ export function GroupOverview({ group }: GroupOverviewProps) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
+  identity: { flexDirection: 'row', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
   badges: { marginTop: spacing.xs },
   description: { alignItems: 'flex-start' },

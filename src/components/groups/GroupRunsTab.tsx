@@ -12,8 +12,8 @@ function getEmptyMessage({ viewerStatus, isMuted }: GroupDetail): string {
     return 'Plan a run, once or every week, and the members hear about it.';
   }
   return viewerStatus === 'member' && !isMuted
-    ? 'We’ll let you know when an admin plans the next one.'
-    : 'New runs appear here when an admin plans them.';
+    ? 'We’ll tell you about the next one.'
+    : 'New runs appear here.';
 }
 
 export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
@@ -39,7 +39,7 @@ export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
         {!isMember && (
           <Notice
             icon="lock-outline"
-            message="Members see more runs. Only public ones show here."
+            message="Members see more runs than guests."
           />
         )}
       </GroupTabList>

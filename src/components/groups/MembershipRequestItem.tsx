@@ -1,11 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import {
-  useBanFromGroupMutation,
-  type MembershipRequest,
-} from '../../api/generated';
+import type { MembershipRequest } from '../../api/generated';
 import { getLevelLabel } from '../../config/levels';
 import { useRequestDecision } from '../../hooks/useRequestDecision';
-import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { formatElapsedTime } from '../../utils/dates';
@@ -16,6 +13,7 @@ import { Button } from '../common/Button';
 import { useDialogs } from '../common/DialogProvider';
 import { LevelBars } from '../common/LevelBars';
 import { Surface } from '../common/Surface';
+import { Touchable } from '../common/Touchable';
 
 interface MembershipRequestItemProps {
   groupId: string;
@@ -27,10 +25,11 @@ export function MembershipRequestItem({
   request,
 }: MembershipRequestItemProps) {
   const { user } = request;
+  const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const { decideRequests, sentDecision } = useRequestDecision(groupId);
-  const [banFromGroup] = useBanFromGroupMutation();
-  const awaitWithFeedback = useRequestFeedback();
+  const isApproving = sentDecision === 'approve';
+  const isRejecting = sentDecision !== undefined && !isApproving;
 
   function handleReject(): void {
     showMenu(`Reject ${user.displayName}?`, [
@@ -45,18 +44,17 @@ export function MembershipRequestItem({
         description: 'They can’t ask again until an admin lifts the ban',
         icon: 'cancel',
         isDestructive: true,
-        onPress: () =>
-          awaitWithFeedback(
-            banFromGroup({ groupId, userId: user.id }),
-            `${user.displayName} was banned`,
-          ),
+        onPress: () => decideRequests([request], 'ban'),
       },
     ]);
   }
 
   return (
     <Surface style={styles.item}>
-      <View style={layout.wideRow}>
+      <Touchable
+        onPress={() => navigation.navigate('Profile', { userId: user.id })}
+        style={layout.wideRow}
+      >
         <Avatar user={user} />
         <View style={layout.fill}>
           <AppText variant="itemTitle" numberOfLines={2}>
@@ -73,7 +71,7 @@ export function MembershipRequestItem({
             </AppText>
           </View>
         </View>
-      </View>
+      </Touchable>
       {request.answer !== '' && <AppText>{request.answer}</AppText>}
       <View style={layout.row}>
         <Button
@@ -81,8 +79,8 @@ export function MembershipRequestItem({
           variant="secondary"
           label="Reject"
           accessibilityLabel={`Reject ${user.displayName}`}
-          isBusy={sentDecision === 'reject'}
-          isDisabled={sentDecision === 'approve'}
+          isBusy={isRejecting}
+          isDisabled={isApproving}
           onPress={handleReject}
           style={layout.fill}
         />
@@ -90,8 +88,8 @@ export function MembershipRequestItem({
           isCompact
           label="Approve"
           accessibilityLabel={`Approve ${user.displayName}`}
-          isBusy={sentDecision === 'approve'}
-          isDisabled={sentDecision === 'reject'}
+          isBusy={isApproving}
+          isDisabled={isRejecting}
           onPress={() => decideRequests([request], 'approve')}
           style={layout.fill}
         />

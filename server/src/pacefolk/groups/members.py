@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
-from pacefolk.core.text_search import matches_name
+from pacefolk.core.text_search import contains_text
 from pacefolk.groups import succession
 from pacefolk.groups.details import SECTION_NAME_CURSOR, is_member_list_visible
 from pacefolk.groups.models import Group, Membership, MembershipStatus
@@ -63,7 +63,9 @@ async def list_members(
     if membership is None or not membership.is_admin:
         statement = statement.where(is_visible_user(viewer, User.id))
     if query is not None:
-        statement = statement.where(matches_name(User.search_name, query))
+        statement = statement.where(
+            *(contains_text(User.search_name, word) for word in query.split())
+        )
     return await fetch_member_page(session, statement, page)
 
 
@@ -75,16 +77,12 @@ async def list_banned_users(
     return await fetch_member_page(session, statement, page)
 
 
-def build_not_member_error(group: Group, user_id: UUID) -> ConflictError:
-    return ConflictError(
-        f"user_id={user_id} is not a member of group_id={group.id}", ErrorCode.NOT_GROUP_MEMBER
-    )
-
-
 async def get_active_membership(session: AsyncSession, group: Group, user_id: UUID) -> Membership:
     membership = await find_membership(session, group, user_id)
     if membership is None or membership.status != MembershipStatus.MEMBER:
-        raise build_not_member_error(group, user_id)
+        raise ConflictError(
+            f"user_id={user_id} is not a member of group_id={group.id}", ErrorCode.NOT_GROUP_MEMBER
+        )
     return membership
 
 
@@ -132,18 +130,14 @@ async def remove_member(session: AsyncSession, viewer: User, group_id: UUID, use
     )
 
 
-async def ban_user(session: AsyncSession, viewer: User, group_id: UUID, user_id: UUID) -> None:
-    """Ban a member or a requester. Only a member is notified. Idempotent."""
+async def ban_member(session: AsyncSession, viewer: User, group_id: UUID, user_id: UUID) -> None:
     group = await lock_administered_group(session, viewer, group_id)
-    membership = await find_membership(session, group, user_id)
-    if membership is None:
-        raise build_not_member_error(group, user_id)
-    if membership.status == MembershipStatus.MEMBER:
-        await succession.revoke_member_access(session, group, membership)
-        await create_notifications(
-            session, NotificationKind.REMOVED_FROM_GROUP, [user_id], actor_id=viewer.id, group=group
-        )
+    membership = await get_active_membership(session, group, user_id)
+    await succession.revoke_member_access(session, group, membership)
     membership.set_decision(MembershipStatus.BANNED, viewer.id)
+    await create_notifications(
+        session, NotificationKind.REMOVED_FROM_GROUP, [user_id], actor_id=viewer.id, group=group
+    )
 
 
 async def unban_user(session: AsyncSession, viewer: User, group_id: UUID, user_id: UUID) -> None:

@@ -101,7 +101,7 @@ async def list_group_bans(
 async def ban_from_group(
     session: DatabaseSession, viewer: Viewer, group_id: UUID, user_id: UUID
 ) -> None:
-    await members.ban_user(session, viewer, group_id, user_id)
+    await members.ban_member(session, viewer, group_id, user_id)
 
 
 @router.delete("/bans/{user_id}", status_code=204)

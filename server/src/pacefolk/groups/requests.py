@@ -39,6 +39,7 @@ REQUEST_KEYSET = Keyset(
 DECISION_EFFECTS = {
     RequestDecision.APPROVE: (MembershipStatus.MEMBER, NotificationKind.MEMBERSHIP_APPROVED),
     RequestDecision.REJECT: (MembershipStatus.REJECTED, NotificationKind.MEMBERSHIP_REJECTED),
+    RequestDecision.BAN: (MembershipStatus.BANNED, NotificationKind.MEMBERSHIP_REJECTED),
 }
 
 

@@ -114,6 +114,7 @@ class MembershipRequestPage(Page[MembershipRequest]):
 class RequestDecision(StrEnum):
     APPROVE = auto()
     REJECT = auto()
+    BAN = auto()
 
 
 class DecisionInput(ApiModel):
