@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import {
   generatedApi,
-  useListOwnRunsQuery,
   type OwnRunCategory,
   type RunSummary,
 } from '../api/generated';
+import { useOwnRunPagesInfiniteQuery } from '../api/runPages';
 import { useAppDispatch } from '../store/hooks';
 
 /** Returns a value that changes with the run, but not with the viewer's position. */
@@ -15,10 +15,10 @@ function buildFingerprint(run: RunSummary): string {
 /** Keeps the first page of a My runs category, and each of its runs' details, in the cache. */
 export function useJoinedRunPrefetch(category: OwnRunCategory): void {
   const dispatch = useAppDispatch();
-  const { currentData, isFetching, isError } = useListOwnRunsQuery({
+  const { currentData, isFetching, isError } = useOwnRunPagesInfiniteQuery({
     category,
   });
-  const runs = isFetching || isError ? undefined : currentData?.items;
+  const runs = isFetching || isError ? undefined : currentData?.pages[0].items;
   const fingerprintsByRunId = useRef(new Map<string, string>()).current;
 
   useEffect(() => {

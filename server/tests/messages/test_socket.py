@@ -54,6 +54,19 @@ async def test_ack_names_a_committed_message(database, sender_socket, recipient)
     assert (reply["type"], reply["message"]["id"]) == ("message.ack", str(message.id))
 
 
+async def test_events_carry_the_message_as_the_thread_lists_it(
+    client, database, sender, sender_socket, recipient, recipient_socket
+):
+    ack = await send_frame(sender_socket, build_send_event(recipient))
+    event = await receive_event(recipient_socket, "message.new")
+
+    response = await client.get(
+        f"/conversations/{recipient.id}/messages",
+        headers=await build_auth_headers(database, sender),
+    )
+    assert [ack["message"], event["message"]] == response.json()["items"] * 2
+
+
 async def test_recipient_receives_message(sender_socket, recipient_socket, recipient):
     await send_frame(sender_socket, build_send_event(recipient, text=" Hej 🏃 "))
 

@@ -4,11 +4,12 @@ import type { UserSummary } from '../../api/generated';
 import { getLevelLabel } from '../../config/levels';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
 
 interface ThreadHeaderProps {
   peer: UserSummary | undefined;
@@ -25,7 +26,11 @@ export function ThreadHeader({ peer }: ThreadHeaderProps) {
         onPress={navigation.goBack}
       />
       {peer && (
-        <View style={[layout.row, layout.fill]}>
+        <Touchable
+          accessibilityHint="Opens the profile"
+          onPress={() => navigation.navigate('Profile', { userId: peer.id })}
+          style={[layout.row, styles.peer]}
+        >
           <Avatar user={peer} size={40} />
           <View style={layout.fill}>
             <AppText variant="itemTitle" role="heading" numberOfLines={1}>
@@ -35,13 +40,14 @@ export function ThreadHeader({ peer }: ThreadHeaderProps) {
               {joinDetails(peer.homeTownName, getLevelLabel(peer.level))}
             </AppText>
           </View>
-        </View>
+        </Touchable>
       )}
     </View>
   );
 }
 
 const useStyles = defineStyles(colors => ({
+  peer: { flex: 1, minHeight: sizes.touchTarget },
   header: {
     minHeight: 56,
     paddingLeft: spacing.xs,

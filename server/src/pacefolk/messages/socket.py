@@ -68,7 +68,7 @@ class ChatSocket:
             if message["type"] == "websocket.disconnect":
                 raise WebSocketDisconnect(message["code"])
             reply = await self.handle_frame(message.get("text"))
-            await self.websocket.send_text(reply.model_dump_json())
+            await self.websocket.send_text(reply.serialize_frame())
 
     async def deliver_events(self, subscription: Subscription) -> None:
         while True:

@@ -12,9 +12,10 @@ from pacefolk.core.schemas import ApiModel
 class SocketEvent(ApiModel):
     """A JSON text frame. Each subclass has a literal type field."""
 
-    model_config = ConfigDict(
-        serialize_by_alias=True, json_schema_serialization_defaults_required=True
-    )
+    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+    def serialize_frame(self) -> str:
+        return self.model_dump_json(by_alias=True)
 
 
 class NotificationNewEvent(SocketEvent):

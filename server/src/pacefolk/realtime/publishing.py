@@ -29,7 +29,7 @@ def queue_event(session: AsyncSession, user_id: UUID, event: SocketEvent) -> Non
 
     Delivery is best effort: an app refetches whenever its socket reconnects.
     """
-    envelope = EventEnvelope(user_id=user_id, frame=event.model_dump_json())
+    envelope = EventEnvelope(user_id=user_id, frame=event.serialize_frame())
     session.info.setdefault(UNCOMMITTED_EVENTS_KEY, []).append(envelope)
 
 
