@@ -57,3 +57,26 @@ test('outside the imported region the editor offers a straight leg without eleva
   ).toBeVisible();
   await expect(getButton(page, 'Save route')).toBeEnabled();
 });
+
+test('a route drawn from Plan run returns to the form, which keeps its title', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), {
+    path: '/plan-run',
+    fakeSettings: { Location: 'denied' },
+  });
+  await page.getByLabel('Title').fill('Moat at dusk');
+  await getButton(page, /^Draw/).click();
+  await expect(
+    getVisibleText(page, 'Tap the map to set your start'),
+  ).toBeVisible();
+  await tapEditorMap(page, [200, 280], [290, 400]);
+  await getButton(page, 'Save route').click();
+  await page.getByLabel('Route name').fill('Along the moat');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Change route')).toBeVisible();
+  await expect(getVisibleText(page, /^Along the moat$/)).toBeVisible();
+  await expect(page.getByLabel('Title')).toHaveValue('Moat at dusk');
+});
