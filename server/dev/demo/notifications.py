@@ -31,7 +31,6 @@ DEMO_NOTIFICATIONS = [
     DemoNotification("maja", 0.3, Kind.RUN_COMMENT, "anais", 0),
     DemoNotification("maja", 2, Kind.WAITLIST_PROMOTED, None, 1),
     DemoNotification("maja", 5, Kind.RUN_CHANGED, None, 2),
-    DemoNotification("maja", 27, Kind.GROUP_RUN_PLANNED, None, 3),
     DemoNotification("maja", 31, Kind.RUN_COMMENT, "lars", 1),
     DemoNotification("maja", 50, Kind.MEMBERSHIP_REJECTED, None, "track"),
     DemoNotification("maja", 220, Kind.MEMBERSHIP_APPROVED, None, "riverside"),

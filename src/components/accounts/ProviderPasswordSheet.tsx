@@ -71,8 +71,8 @@ export function ProviderPasswordSheet({
       }
     >
       <AppText color="onSurfaceVariant">
-        There’s already a Pacefolk account with this e-mail. Enter its password
-        once to connect {PROVIDER_NAMES[input.provider]}.
+        This e-mail already has a Pacefolk account. Enter its password once to
+        connect {PROVIDER_NAMES[input.provider]}.
       </AppText>
       <CurrentPasswordField
         control={control}

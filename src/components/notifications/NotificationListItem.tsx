@@ -9,6 +9,7 @@ import { formatElapsedTime } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconTile } from '../common/IconTile';
+import { RowSkeleton } from '../common/Skeleton';
 import { Surface } from '../common/Surface';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
@@ -53,6 +54,14 @@ export function NotificationListItem({
         </AppText>
       </View>
       {!isRead && <View role="img" aria-label="Unread" style={styles.dot} />}
+    </Surface>
+  );
+}
+
+export function NotificationSkeleton() {
+  return (
+    <Surface>
+      <RowSkeleton />
     </Surface>
   );
 }

@@ -31,7 +31,7 @@ const SECTIONS: Record<string, OptionalKind[]> = {
     {
       kind: 'run_changed',
       title: 'Changes of plan',
-      subtitle: 'A new time or meeting point, also by e-mail',
+      subtitle: 'A new time or meeting point',
     },
     {
       kind: 'run_comment',

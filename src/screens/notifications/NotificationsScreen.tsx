@@ -13,8 +13,10 @@ import { PaginatedList } from '../../components/common/PaginatedList';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { RowSkeleton } from '../../components/common/Skeleton';
-import { NotificationListItem } from '../../components/notifications/NotificationListItem';
+import {
+  NotificationListItem,
+  NotificationSkeleton,
+} from '../../components/notifications/NotificationListItem';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/tokens';
 
@@ -64,7 +66,7 @@ export function NotificationsScreen({
       <PaginatedList
         query={query}
         renderItem={renderNotification}
-        ItemSkeleton={RowSkeleton}
+        ItemSkeleton={NotificationSkeleton}
         itemSpacing={spacing.sm}
         emptyView={
           <EmptyView
