@@ -11,6 +11,7 @@ from pacefolk.core.commands import load_settings
 from pacefolk.core.settings import DatabaseSettings, Settings
 from pacefolk.geodata.commands import commands as geodata_commands
 from pacefolk.migrations.runner import upgrade_database
+from pacefolk.safety.commands import commands as safety_commands
 from pacefolk.server import run_server
 from pacefolk.towns.commands import commands as town_commands
 from pacefolk.worker import create_worker, run_worker
@@ -18,6 +19,7 @@ from pacefolk.worker import create_worker, run_worker
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_completion=False)
 cli.add_typer(town_commands)
 cli.add_typer(geodata_commands)
+cli.add_typer(safety_commands)
 
 
 @cli.command("serve")

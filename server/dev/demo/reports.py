@@ -1,0 +1,7 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.core.settings import Settings
+
+
+async def load_reports(session: AsyncSession, settings: Settings) -> None:
+    """Add the demo's reports."""
