@@ -16,10 +16,18 @@ import { dragSlider } from '../support/sliders';
 
 const SHOW_RUNS = /^Show \d+\+? runs?$/;
 
-test('run list and filters', async ({ openApp }) => {
+test('run list', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
   await expect(getRunCards(page).first()).toBeVisible();
   await captureScreen(page, 'runs');
+
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, /offline/)).toBeVisible();
+  await captureScreen(page, 'runs-offline');
+});
+
+test('run filter sheet', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
 
   await getButton(page, 'Filters').click();
   for (const name of ['Road', 'Trail', 'Easy', 'Steady']) {
@@ -33,19 +41,19 @@ test('run list and filters', async ({ openApp }) => {
   await dragSlider(page, 'Pace, minimum', 7);
   await page.getByRole('switch', { name: 'My groups' }).hover();
   await captureScreen(page, 'runs-filters-ranges');
-  await getButton(page, SHOW_RUNS).click();
+});
+
+test('run quick filter', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
 
   await getButton(page, /^When/).click();
   await getCheckbox(page, 'Dates').click();
+  await getCheckbox(page, 'Evening').click();
   await expect(getButton(page, SHOW_RUNS)).toBeVisible();
   await captureScreen(page, 'runs-filter-when');
   await getButton(page, SHOW_RUNS).click();
   await expect(getRunCards(page).first()).toBeVisible();
   await captureScreen(page, 'runs-filtered');
-
-  await page.context().setOffline(true);
-  await expect(getVisibleText(page, /offline/)).toBeVisible();
-  await captureScreen(page, 'runs-offline');
 });
 
 test('run name search', async ({ openApp }) => {

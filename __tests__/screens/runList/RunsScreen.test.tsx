@@ -27,7 +27,7 @@ function renderRunList(
   };
 }
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -103,10 +103,10 @@ describe('list', () => {
 describe('filters', () => {
   it('updates the count as the draft changes', async () => {
     renderRunList();
-    await press('button', 'Filters');
+    await pressControl('button', 'Filters');
     await screen.findByRole('button', { name: 'Show 99+ runs' });
 
-    await press('checkbox', 'Easy');
+    await pressControl('checkbox', 'Easy');
 
     expect(
       await screen.findByRole('button', { name: 'Show 4 runs' }),
@@ -115,11 +115,11 @@ describe('filters', () => {
 
   it('sends the applied filter and shows it on its chip', async () => {
     const { getLastParams } = renderRunList();
-    await press('button', 'Level: Any');
-    await press('checkbox', 'Easy');
-    await press('checkbox', 'Steady');
+    await pressControl('button', 'Level: Any');
+    await pressControl('checkbox', 'Easy');
+    await pressControl('checkbox', 'Steady');
 
-    await press('button', /^Show/);
+    await pressControl('button', /^Show/);
 
     expect(
       await screen.findByRole('button', { name: 'Level: Easy, Steady' }),
@@ -131,10 +131,10 @@ describe('filters', () => {
 
   it('discards the draft when the sheet is closed', async () => {
     renderRunList();
-    await press('button', 'Level: Any');
-    await press('checkbox', 'Easy');
+    await pressControl('button', 'Level: Any');
+    await pressControl('checkbox', 'Easy');
 
-    await press('button', 'Close');
+    await pressControl('button', 'Close');
 
     expect(
       await screen.findByRole('button', { name: 'Level: Any' }),
@@ -143,11 +143,11 @@ describe('filters', () => {
 
   it('resets every filter', async () => {
     renderRunList();
-    await press('checkbox', 'My groups');
-    await press('button', 'Filters, 1 active');
-    await press('button', 'Reset');
+    await pressControl('checkbox', 'My groups');
+    await pressControl('button', 'Filters, 1 active');
+    await pressControl('button', 'Reset');
 
-    await press('button', /^Show/);
+    await pressControl('button', /^Show/);
 
     expect(
       await screen.findByRole('checkbox', { name: 'My groups' }),
@@ -156,16 +156,16 @@ describe('filters', () => {
 
   it('moves the end of a date range with a later start', async () => {
     const { getLastParams } = renderRunList();
-    await press('button', 'When: Any');
-    await press('checkbox', 'Dates');
-    await press('button', /^From/);
+    await pressControl('button', 'When: Any');
+    await pressControl('checkbox', 'Dates');
+    await pressControl('button', /^From/);
     fireEvent(
       screen.getByLabelText('Picker'),
       'confirm',
       new Date(2099, 2, 10),
     );
 
-    await press('button', /^Show/);
+    await pressControl('button', /^Show/);
 
     await waitFor(() =>
       expect(getLastParams().get('toDate')).toBe('2099-03-10'),
@@ -174,7 +174,7 @@ describe('filters', () => {
 
   it('adjusts a range with a screen reader', async () => {
     const { getLastParams } = renderRunList();
-    await press('button', 'Length: Any');
+    await pressControl('button', 'Length: Any');
     fireEvent(
       screen.getByRole('slider', { name: 'Length, maximum' }),
       'accessibilityAction',
@@ -183,7 +183,7 @@ describe('filters', () => {
       },
     );
 
-    await press('button', /^Show/);
+    await pressControl('button', /^Show/);
 
     await waitFor(() =>
       expect(getLastParams().get('maxDistanceM')).toBe('50000'),
@@ -194,10 +194,10 @@ describe('filters', () => {
     const { getLastParams } = renderRunList(undefined, {
       'GET /run-count': () => buildErrorResponse(503, 'service_unavailable'),
     });
-    await press('button', 'When: Any');
-    await press('checkbox', 'Today');
+    await pressControl('button', 'When: Any');
+    await pressControl('checkbox', 'Today');
 
-    await press('button', 'Show runs');
+    await pressControl('button', 'Show runs');
 
     await waitFor(() =>
       expect(getLastParams().get('datePreset')).toBe('today'),
@@ -209,17 +209,17 @@ describe('empty list', () => {
   it('applies a suggested radius', async () => {
     const { getLastParams } = renderRunList(buildEmptyPage(50, []));
 
-    await press('button', 'Search within 50 km');
+    await pressControl('button', 'Search within 50 km');
 
     await waitFor(() => expect(getLastParams().get('radiusKm')).toBe('50'));
   });
 
   it('removes only the suggested filter', async () => {
     renderRunList(buildEmptyPage(25, ['own_groups']));
-    await press('checkbox', 'My groups');
-    await press('checkbox', 'Has places left');
+    await pressControl('checkbox', 'My groups');
+    await pressControl('checkbox', 'Has places left');
 
-    await press('button', 'Remove “My groups”');
+    await pressControl('button', 'Remove “My groups”');
 
     expect(
       await screen.findByRole('checkbox', { name: 'My groups' }),

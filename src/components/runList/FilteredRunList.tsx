@@ -20,7 +20,8 @@ export const FilteredRunList = memo(function FilteredRunList() {
   const params = { ...useSearchArea().params, ...filters };
   const query = useRunPagesInfiniteQuery(params);
   const firstPage = query.currentData?.pages[0];
-  const isEmpty = firstPage?.items.length === 0;
+  // The empty and error states have their own primary button.
+  const hasPlanButton = firstPage ? firstPage.items.length > 0 : !query.isError;
 
   return (
     <>
@@ -45,7 +46,7 @@ export const FilteredRunList = memo(function FilteredRunList() {
           />
         }
       />
-      {!isEmpty && (
+      {hasPlanButton && (
         <FloatingButton
           label="Plan run"
           onPress={() => navigation.navigate('PlanRun')}
