@@ -1,4 +1,5 @@
 import { callApi, createUser } from './support/api';
+import { API_URL } from './support/environment';
 import {
   expect,
   getButton,
@@ -31,7 +32,7 @@ test('acceptance 11: an offline message shows as pending and is delivered on rec
   });
 
   await goOffline(page);
-  await expect(getVisibleText(page, /^You’re offline/)).toBeVisible();
+  await expect(page.getByRole('status')).toContainText('You’re offline');
   await conversation.click();
   await sendText(page, 'Message', 'In the metro');
   await sendText(page, 'Message', 'Two minutes late');
@@ -114,20 +115,20 @@ test('a joined run that was never opened shows after an offline cold start', asy
   await expect(getVisibleText(page, /^You’re offline/)).toBeVisible();
 });
 
-test('an offline comment survives a restart and is posted on reconnect', async ({
+test('an unsent comment survives a restart and is posted on reconnect', async ({
   openApp,
 }) => {
   const [runner, organiser] = await Promise.all([createUser(), createUser()]);
   const run = await createRun(organiser);
   const page = await openApp(runner, { path: `/runs/${run.id}` });
   await getButton(page, 'Add a comment').click();
-  await goOffline(page);
+  await page.route(`${API_URL}/**`, route => route.abort());
   await sendText(page, 'Add a comment', 'Can I bring my dog?');
   await expect.poll(() => readStorage(page)).toContain('Can I bring my dog?');
   await page.reload();
   await expect(getVisibleText(page, 'Pending')).toBeVisible();
 
-  await goOnline(page);
+  await page.unrouteAll();
 
   await expect(getVisibleText(page, 'Pending')).toHaveCount(0);
   const { items } = await callApi(organiser, 'GET', `/runs/${run.id}/comments`);
