@@ -2,7 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The block discards the handler's promise, which can be waiting for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function fillField(label, text) {
