@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GroupDetail } from '../../api/generated';
 import { useGroupRunPagesInfiniteQuery } from '../../api/groupPages';
+import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
 import { FloatingButton } from '../common/FloatingButton';
 import { Notice } from '../common/Notice';
@@ -21,6 +22,9 @@ export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
   const query = useGroupRunPagesInfiniteQuery({ groupId: group.id });
   const isAdmin = group.viewerStatus === 'admin';
   const isMember = isAdmin || group.viewerStatus === 'member';
+  const hasRuns = Boolean(query.currentData?.pages[0]?.items.length);
+  const openPlanRun = () =>
+    navigation.navigate('PlanRun', { groupId: group.id });
   return (
     <>
       <GroupTabList
@@ -32,7 +36,11 @@ export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
             icon="calendar-blank-outline"
             title={isMember ? 'No upcoming runs' : 'No public runs coming up'}
             message={getEmptyMessage(group)}
-          />
+          >
+            {isAdmin && (
+              <Button icon="plus" label="Plan run" onPress={openPlanRun} />
+            )}
+          </EmptyView>
         }
       >
         {header}
@@ -43,11 +51,8 @@ export function GroupRunsTab({ group, header, refetchGroup }: GroupTabProps) {
           />
         )}
       </GroupTabList>
-      {isAdmin && (
-        <FloatingButton
-          label="Plan run"
-          onPress={() => navigation.navigate('PlanRun', { groupId: group.id })}
-        />
+      {isAdmin && hasRuns && (
+        <FloatingButton label="Plan run" onPress={openPlanRun} />
       )}
     </>
   );
