@@ -427,6 +427,83 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "classified_ads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title || ' ' || description)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "shoes",
+                "clothing",
+                "electronics",
+                "packs",
+                "accessories",
+                "race_entries",
+                "other",
+                name="classifiedcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum(
+                "EUR",
+                "SEK",
+                "NOK",
+                "DKK",
+                "GBP",
+                "CHF",
+                "PLN",
+                "CZK",
+                "USD",
+                "CAD",
+                "AUD",
+                "NZD",
+                name="currency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("town_id", sa.Integer(), nullable=False),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("price_cents >= 0", name=op.f("ck_classified_ads_price_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["seller_id"],
+            ["users.id"],
+            name=op.f("fk_classified_ads_seller_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["town_id"], ["towns.id"], name=op.f("fk_classified_ads_town_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_classified_ads")),
+    )
+    op.create_index(
+        op.f("ix_classified_ads_seller_id_created_at_id"),
+        "classified_ads",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_classified_ads_town_id_created_at_id"),
+        "classified_ads",
+        ["town_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="sold_at IS NULL",
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("first_user_id", sa.Uuid(), nullable=False),
@@ -673,6 +750,44 @@ def upgrade() -> None:
         op.f("ix_organisation_managers_user_id"), "organisation_managers", ["user_id"], unique=False
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_posts_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["media.id"], name=op.f("fk_posts_photo_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["organisation_id", "removed_at"],
+    )
+    op.create_index(
+        op.f("ix_posts_organisation_id_created_at_id"),
+        "posts",
+        ["organisation_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="organisation_id IS NOT NULL",
+    )
+    op.create_index(op.f("ix_posts_photo_id"), "posts", ["photo_id"], unique=False)
+    op.create_table(
         "push_devices",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -858,6 +973,31 @@ def upgrade() -> None:
     op.create_index(op.f("ix_run_series_group_id"), "run_series", ["group_id"], unique=False)
     op.create_index(
         op.f("ix_run_series_organiser_id"), "run_series", ["organiser_id"], unique=False
+    )
+    op.create_table(
+        "classified_ad_photos",
+        sa.Column("ad_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "sort_index BETWEEN 0 AND 3", name=op.f("ck_classified_ad_photos_sort_index_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ad_id"],
+            ["classified_ads.id"],
+            name=op.f("fk_classified_ad_photos_ad_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media.id"],
+            name=op.f("fk_classified_ad_photos_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("ad_id", "sort_index", name=op.f("pk_classified_ad_photos")),
+    )
+    op.create_index(
+        op.f("ix_classified_ad_photos_media_id"), "classified_ad_photos", ["media_id"], unique=False
     )
     op.create_table(
         "library_unlocks",
