@@ -1,4 +1,9 @@
-from pacefolk.organisations.models import Organisation, OrganisationKind, OrganisationManager
+from pacefolk.organisations.models import (
+    Organisation,
+    OrganisationKind,
+    OrganisationManager,
+    VerificationRequest,
+)
 from tests.factories.towns import GOTHENBURG
 
 
@@ -16,3 +21,8 @@ async def create_organisation(database, *, manager=None, **overrides):
     if manager is not None:
         await database.add(OrganisationManager(organisation_id=organisation.id, user_id=manager.id))
     return organisation
+
+
+async def create_verification_request(database, organisation, **overrides):
+    defaults = {"organisation_id": organisation.id, "registration_number": "802400-1234"}
+    return await database.add(VerificationRequest(**defaults | overrides))

@@ -106,6 +106,7 @@ class Run(IdentityMixin, RunPlanMixin, ModerationMixin, Base):
     )
     # Independent of group_id, so a run whose group is deleted stays hidden.
     is_members_only: Mapped[bool] = mapped_column(default=False)
+    registration_url: Mapped[str | None]
     promoted_until: Mapped[datetime | None]
     cancellation_reason: Mapped[str | None]
 

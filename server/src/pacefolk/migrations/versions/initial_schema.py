@@ -324,6 +324,9 @@ def upgrade() -> None:
         sa.Column("logo_id", sa.Uuid(), nullable=True),
         sa.Column("town_id", sa.Integer(), nullable=False),
         sa.Column("town_name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("website_url", sa.Text(), nullable=True),
+        sa.Column("is_verified", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -342,6 +345,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "NOT is_verified OR kind = 'association'",
+            name=op.f("ck_organisations_only_associations_are_verified"),
+        ),
         sa.ForeignKeyConstraint(
             ["logo_id"], ["media.id"], name=op.f("fk_organisations_logo_id"), ondelete="SET NULL"
         ),
@@ -356,6 +363,14 @@ def upgrade() -> None:
         postgresql_using="gist",
     )
     op.create_index(op.f("ix_organisations_logo_id"), "organisations", ["logo_id"], unique=False)
+    op.create_index(
+        op.f("ix_organisations_search_name"),
+        "organisations",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_organisations_town_id"), "organisations", ["town_id"], unique=False)
     op.create_table(
         "users",
@@ -403,6 +418,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
     op.create_index(op.f("ix_users_home_town_id_id"), "users", ["home_town_id", "id"], unique=False)
+    op.create_index(
+        "ix_users_name_search",
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
     op.create_index(
         op.f("ix_users_suspended_at"),
@@ -975,6 +998,66 @@ def upgrade() -> None:
         op.f("ix_run_series_organiser_id"), "run_series", ["organiser_id"], unique=False
     )
     op.create_table(
+        "verification_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("registration_number", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="verificationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["users.id"],
+            name=op.f("fk_verification_requests_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_verification_requests_organisation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_decided_by_id"),
+        "verification_requests",
+        ["decided_by_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_requests_organisation_id"),
+        "verification_requests",
+        ["organisation_id"],
+        unique=True,
+        postgresql_where="status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_verification_requests_organisation_id_created_at"),
+        "verification_requests",
+        ["organisation_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_requests_status_created_at_id"),
+        "verification_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "classified_ad_photos",
         sa.Column("ad_id", sa.Uuid(), nullable=False),
         sa.Column("sort_index", sa.Integer(), nullable=False),
@@ -1060,6 +1143,7 @@ def upgrade() -> None:
         sa.Column("group_id", sa.Uuid(), nullable=True),
         sa.Column("organisation_id", sa.Uuid(), nullable=True),
         sa.Column("is_members_only", sa.Boolean(), nullable=False),
+        sa.Column("registration_url", sa.Text(), nullable=True),
         sa.Column("promoted_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column("series_id", sa.Uuid(), nullable=True),
