@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOwnProfile } from '../../hooks/useOwnProfile';
 import { layout } from '../../styles/layout';
 import { sizes, spacing } from '../../styles/tokens';
@@ -10,6 +10,8 @@ import { Touchable } from '../common/Touchable';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { SearchAreaButton } from '../towns/SearchAreaButton';
 
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
+
 interface TabHeaderProps {
   title: string;
   hasSearchArea?: boolean;
@@ -18,11 +20,12 @@ interface TabHeaderProps {
 export function TabHeader({ title, hasSearchArea = false }: TabHeaderProps) {
   const navigation = useNavigation();
   const profile = useOwnProfile();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_TITLE;
   return (
     <View style={[layout.tightRow, styles.header]}>
       <View style={layout.fill}>
         <AppText
-          variant="screenTitle"
+          variant={isNarrow ? 'detailTitle' : 'screenTitle'}
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
