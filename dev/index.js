@@ -3,6 +3,8 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native';
 import { resolveDevelopmentApiUrl } from './developmentApiUrl';
+import { FakeAdSlot } from './fakes/FakeAdSlot';
+import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakePush } from './fakes/fakePush';
 import { createFakeSocialSignIn } from './fakes/fakeSocialSignIn';
 import { DevelopmentApp } from './panel/DevelopmentApp';
@@ -14,6 +16,8 @@ const services = {
   config: { apiUrl },
   push: createFakePush(nativeServices.push),
   socialSignIn: createFakeSocialSignIn(apiUrl),
+  billing: createFakeBilling(apiUrl, nativeServices.keyValueStorage),
+  AdSlot: FakeAdSlot,
 };
 
 function Root() {

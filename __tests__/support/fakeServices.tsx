@@ -66,6 +66,8 @@ export function createFakeServices(overrides = {}) {
     },
     socialSignIn: { providers: [], signIn: jest.fn(async () => null) },
     crashReporter: { reportError: jest.fn() },
+    billing: null,
+    AdSlot: null,
     ...overrides,
   };
 }

@@ -1,6 +1,8 @@
 import type { Services } from '../../src/services';
 import type { NetworkStatus } from '../../src/services/networkStatus';
 import type { KeyValueStorage } from '../../src/services/storage';
+import { FakeAdSlot } from '../fakes/FakeAdSlot';
+import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakePush } from '../fakes/fakePush';
 import { createFakeSocialSignIn } from '../fakes/fakeSocialSignIn';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -53,6 +55,8 @@ export const browserServices: Services = {
   }),
   socialSignIn: createFakeSocialSignIn(apiUrl),
   crashReporter: { reportError: error => console.error(error) },
+  billing: createFakeBilling(apiUrl, browserStorage),
+  AdSlot: FakeAdSlot,
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,
 };

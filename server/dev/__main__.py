@@ -10,6 +10,7 @@ from dev.database import drop_database, ensure_database
 from dev.demo.loader import load_demo_data
 from dev.fake_identity_issuer import FakeIdentityIssuer
 from dev.fake_push_sender import FakePushSender
+from dev.fake_store import FakeStore
 from dev.prerequisites import check_redis
 from pacefolk.app import create_app
 from pacefolk.core.commands import load_settings
@@ -39,7 +40,10 @@ def prepare_database(
 @cli.command("serve")
 def serve_api(port: int, host: str = "127.0.0.1") -> None:
     """Serve the API with the fakes."""
-    app = create_app(load_settings(Settings))
+    settings = load_settings(Settings)
+    store = FakeStore(settings.secret_key.get_secret_value())
+    app = create_app(settings, receipt_verifier=store)
+    store.add_purchase_route(app)
     identity_issuer = FakeIdentityIssuer()
     identity_issuer.install(app)
     identity_issuer.add_token_route(app)

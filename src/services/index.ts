@@ -1,4 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { AdSlotProps } from './ads';
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { AppConfig } from './config';
 import type { CrashReporter } from './crashReporter';
@@ -28,6 +30,10 @@ export interface Services {
   push: Push;
   socialSignIn: SocialSignIn;
   crashReporter: CrashReporter;
+  /** null in a build without a billing vendor. */
+  billing: Billing | null;
+  /** null in a build without an ad network. Screens show it through AdBanner. */
+  AdSlot: ComponentType<AdSlotProps> | null;
   MapView: ComponentType<MapViewProps>;
   /** A modal dialog that is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;

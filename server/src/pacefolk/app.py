@@ -13,6 +13,7 @@ from pacefolk.core.settings import Settings
 from pacefolk.realtime.hub import open_event_hub
 from pacefolk.realtime.publishing import open_publishing_session_factory
 from pacefolk.routers import ROUTERS
+from pacefolk.subscriptions.receipts import ReceiptVerifier
 
 # A 10 MB upload and its multipart framing.
 MAX_REQUEST_BODY_BYTES = 11 * 1024 * 1024
@@ -45,9 +46,11 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, receipt_verifier: ReceiptVerifier | None = None) -> FastAPI:
+    """Return the application. Without a receipt_verifier it refuses every receipt."""
     app = create_api()
     app.state.settings = settings
+    app.state.receipt_verifier = receipt_verifier
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
     app.add_middleware(AccessLogMiddleware)
     return app

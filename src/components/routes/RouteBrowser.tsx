@@ -9,6 +9,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchArea } from '../../hooks/useSearchArea';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
+import { interleaveAds } from '../ads/interleaveAds';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
@@ -168,13 +169,13 @@ export function RouteBrowser({
         header={hasRoutes && !isOwnList ? <QuotaBanner /> : null}
         ItemSkeleton={RouteListItemSkeleton}
         emptyView={renderEmptyView()}
-        renderItem={route => (
+        renderItem={interleaveAds(route => (
           <RouteListItem
             route={route}
             isUnlocking={route.id === pendingRouteId}
             onPress={() => handleRoutePress(route)}
           />
-        )}
+        ))}
       />
       {hasRoutes && !returnTo && (
         <FloatingButton label="New route" onPress={handleNewRoutePress} />

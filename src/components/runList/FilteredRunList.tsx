@@ -5,6 +5,7 @@ import { useRunPagesInfiniteQuery } from '../../api/runSearchPages';
 import { useSearchArea } from '../../hooks/useSearchArea';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
+import { interleaveAds } from '../ads/interleaveAds';
 import { FloatingButton } from '../common/FloatingButton';
 import { PaginatedList } from '../common/PaginatedList';
 import { EmptyRunList } from './EmptyRunList';
@@ -29,7 +30,7 @@ export const FilteredRunList = memo(function FilteredRunList() {
         // A new search starts at the top.
         key={JSON.stringify(params)}
         query={query}
-        renderItem={renderRunByDay}
+        renderItem={interleaveAds(renderRunByDay)}
         ItemSkeleton={RunListItemSkeleton}
         header={
           <View style={styles.header}>

@@ -34,6 +34,8 @@ export function createNativeServices(): Services {
     maps: nativeMapsApp,
     push: createNativePush(),
     socialSignIn: createNativeSocialSignIn(config),
+    billing: null,
+    AdSlot: null,
     MapView: GoogleMapView,
     DateTimePicker: SystemDateTimePicker,
   };

@@ -1,6 +1,9 @@
-"""What a user's entitlements grant."""
+"""What entitlements grant. Expiry is evaluated against the clock on every read."""
 
-from sqlalchemy import or_, select
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
@@ -20,3 +23,18 @@ async def has_unlimited_access(session: AsyncSession, user: User) -> bool:
     ).where(OrganisationManager.user_id == user.id)
     result = await session.execute(select(or_(library_plans.exists(), organisation_plans.exists())))
     return result.scalar_one()
+
+
+async def get_subscription_expiry(session: AsyncSession, organisation_id: UUID) -> datetime | None:
+    """Return the organisation's latest expires_at, also a past one, or None if it has none."""
+    expires_at: datetime | None = await session.scalar(
+        select(func.max(Entitlement.expires_at)).where(
+            Entitlement.organisation_id == organisation_id
+        )
+    )
+    return expires_at
+
+
+async def has_active_subscription(session: AsyncSession, organisation_id: UUID) -> bool:
+    expires_at = await get_subscription_expiry(session, organisation_id)
+    return expires_at is not None and expires_at > get_current_time()
