@@ -831,6 +831,103 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_push_devices_user_id"), "push_devices", ["user_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user",
+                "organisation",
+                "group",
+                "run",
+                "route",
+                "comment",
+                "post",
+                "message",
+                "classified_ad",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "inappropriate",
+                "unsafe",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("content_title", sa.Text(), nullable=False),
+        sa.Column("content_text", sa.Text(), nullable=False),
+        sa.Column(
+            "decision",
+            sa.Enum(
+                "dismiss",
+                "remove_content",
+                "suspend_user",
+                name="reportdecision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(decision IS NULL) = (decided_at IS NULL)", name=op.f("ck_reports_decision_has_time")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reports_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["decided_by_id"],
+            ["users.id"],
+            name=op.f("fk_reports_decided_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_created_at_id"),
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where="decided_at IS NULL",
+    )
+    op.create_index(op.f("ix_reports_decided_at_id"), "reports", ["decided_at", "id"], unique=False)
+    op.create_index(op.f("ix_reports_decided_by_id"), "reports", ["decided_by_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_reporter_id_created_at"),
+        "reports",
+        ["reporter_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_id_target_type_reporter_id"),
+        "reports",
+        ["target_id", "target_type", "reporter_id"],
+        unique=True,
+        postgresql_where="decided_at IS NULL",
+    )
+    op.create_table(
         "routes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -1101,6 +1198,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_library_unlocks_route_id"), "library_unlocks", ["route_id"], unique=False
     )
+    op.create_table(
+        "report_photos",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_report_photos_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_photos_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "media_id", name=op.f("pk_report_photos")),
+    )
+    op.create_index(op.f("ix_report_photos_media_id"), "report_photos", ["media_id"], unique=False)
     op.create_table(
         "route_tracks",
         sa.Column("route_id", sa.Uuid(), nullable=False),
