@@ -14,6 +14,6 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 // RTK Query keeps unused data on a 60 s timer, which would outlive the test environment.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers());
 beforeEach(installFakeSocket);
 afterEach(() => jest.clearAllTimers());

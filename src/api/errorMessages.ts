@@ -28,6 +28,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   run_cancelled: 'This run has been cancelled.',
   run_past: 'This run has already taken place.',
   run_started: 'This run has already started.',
+  removed_from_run: 'The organiser has removed you from this run.',
   organiser_cannot_leave:
     'You’re the organiser. Cancel the run if you can’t make it.',
   start_in_past: 'That start time has passed. Choose a later one.',

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRunSummary } from '../../support/factories/runs';
-import { buildErrorResponse, buildPage } from '../../support/fakeApi';
+import { buildRunSearchPage } from '../../support/factories/runSearch';
+import { buildErrorResponse } from '../../support/fakeApi';
 import { renderApp } from '../../support/renderApp';
 
 it('loads the list after "Try again"', async () => {
   const listRuns = jest
-    .fn(() => buildPage([buildRunSummary()]))
+    .fn(() => buildRunSearchPage([buildRunSummary()]))
     .mockReturnValueOnce(buildErrorResponse(503, 'service_unavailable'));
   renderApp({ path: 'runs', routes: { 'GET /runs': listRuns } });
 
@@ -17,10 +18,10 @@ it('loads the list after "Try again"', async () => {
 it('appends the next page', async () => {
   const listRuns = ({ params }) =>
     params.has('cursor')
-      ? buildPage([
+      ? buildRunSearchPage([
           buildRunSummary({ id: 'second-id', title: 'Second page run' }),
         ])
-      : { items: [buildRunSummary()], nextCursor: 'cursor' };
+      : buildRunSearchPage([buildRunSummary()], { nextCursor: 'cursor' });
   renderApp({ path: 'runs', routes: { 'GET /runs': listRuns } });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Show more' }));

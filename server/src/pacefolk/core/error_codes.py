@@ -27,6 +27,7 @@ class ErrorCode(StrEnum):
     RUN_CANCELLED = auto()
     RUN_PAST = auto()
     RUN_STARTED = auto()
+    REMOVED_FROM_RUN = auto()
     ORGANISER_CANNOT_LEAVE = auto()
     START_IN_PAST = auto()
     NONEXISTENT_LOCAL_TIME = auto()
