@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildQuota, buildRoute } from '../../support/factories/routes';
+import { buildOverview } from '../../support/factories/subscriptions';
 import {
   buildErrorResponse,
   buildPage,
@@ -64,7 +65,7 @@ it('opens an unlocked route without an unlock request', async () => {
 
 it('opens the paywall when the quota is exceeded', async () => {
   renderLibrary(buildRoute({ access: 'locked' }), {
-    'GET /me/library-quota': buildQuota({ usedCount: 5 }),
+    'GET /me/subscriptions': buildOverview(),
     [UNLOCK]: () => buildErrorResponse(403, 'library_quota_exceeded'),
   });
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useGetLibraryQuotaQuery } from '../../api/generated';
 import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
@@ -10,9 +9,9 @@ interface LockedRouteViewProps {
 
 /** Shown for a link to a locked route, because only the user's tap may spend an unlock. */
 export function LockedRouteView({ routeId }: LockedRouteViewProps) {
-  const navigation = useNavigation();
   const { data: quota } = useGetLibraryQuotaQuery();
   const { requestAccess, pendingRouteId } = useRouteUnlock();
+  const handleOpenPress = () => requestAccess({ id: routeId, access: 'locked' });
   if (quota && quota.usedCount >= quota.freeCount) {
     return (
       <EmptyView
@@ -22,7 +21,8 @@ export function LockedRouteView({ routeId }: LockedRouteViewProps) {
       >
         <Button
           label="Go unlimited"
-          onPress={() => navigation.navigate('Paywall', { routeId })}
+          isBusy={pendingRouteId !== null}
+ onPress={handleOpenPress}
         />
       </EmptyView>
     );
@@ -40,7 +40,7 @@ export function LockedRouteView({ routeId }: LockedRouteViewProps) {
       <Button
         label="Open route"
         isBusy={pendingRouteId !== null}
-        onPress={() => requestAccess({ id: routeId, access: 'locked' })}
+        onPress={handleOpenPress}
       />
     </EmptyView>
   );

@@ -7,7 +7,7 @@ import { useToast } from '../common/ToastProvider';
 interface RouteUnlock {
   /**
    * Spends an unlock if the route needs one, and resolves to whether it can be opened. It shows the
-   * paywall or the error itself. Call it only from a press handler.
+   * error itself, or the paywall, and then resolves when that closes. Call it only from a press handler.
    */
   requestAccess(route: Pick<RouteSummary, 'id' | 'access'>): Promise<boolean>;
   pendingRouteId: string | null;
@@ -21,16 +21,39 @@ export function useRouteUnlock(): RouteUnlock {
   // A second press can arrive before the state above has rendered.
   const isPendingRef = useRef(false);
 
-  async function spendUnlock(routeId: string): Promise<boolean> {
+  async function sendUnlock(routeId: string) {
     isPendingRef.current = true;
     setPendingRouteId(routeId);
     const { data: quota, error } = await unlockRoute({ routeId });
     isPendingRef.current = false;
     setPendingRouteId(null);
+    const isQuotaExceeded = getErrorCode(error) === 'library_quota_exceeded';
+    return { quota, error, isQuotaExceeded };
+  }
 
-    if (getErrorCode(error) === 'library_quota_exceeded') {
+  /** Resolves when the user is back on this screen. */
+  function showPaywall(routeId: string): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve();
+      });
       navigation.navigate('Paywall', { routeId });
-    } else if (!quota) {
+    });
+  }
+
+  async function spendUnlock(routeId: string): Promise<boolean> {
+    let result = await sendUnlock(routeId);
+    if (result.isQuotaExceeded) {
+      await showPaywall(routeId);
+      result = await sendUnlock(routeId);
+    }
+
+    const { quota, error, isQuotaExceeded } = result;
+    if (isQuotaExceeded) {
+      return false;
+    }
+    if (!quota) {
       showToast(getErrorMessage(error), 'error');
     } else if (!quota.hasUnlimitedAccess) {
       showToast(

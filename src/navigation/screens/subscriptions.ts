@@ -6,5 +6,5 @@ export type SubscriptionParamList = {
 };
 
 export const subscriptionScreens: ScreenDefinitions<SubscriptionParamList> = {
-  Paywall: { component: PaywallScreen, isModal: true },
+  Paywall: { component: PaywallScreen, isModal: true, path: 'subscriptions' },
 };
