@@ -1,5 +1,6 @@
-import type { ReportReason, ReportTargetType } from '../api/generated';
+import type { ReportDecision, ReportReason, ReportTargetType } from '../api/generated';
 import type { IconName } from '../components/common/Icon';
+import type { Tone } from '../styles/tones';
 
 interface ReportTargetInfo {
   /** Completes "Report …" and "Remove …". */
@@ -51,4 +52,10 @@ export const REPORT_REASONS: Record<ReportReason, ReportReasonInfo> = {
     description: 'It isn’t who or what it claims to be',
   },
   other: { label: 'Something else', description: 'Tell us in your own words' },
+};
+
+export const REPORT_DECISIONS: Record<ReportDecision, { label: string; tone: Tone }> = {
+  dismiss: { label: 'Report dismissed', tone: 'neutral' },
+  remove_content: { label: 'Content removed', tone: 'warning' },
+  suspend_user: { label: 'User suspended', tone: 'error' },
 };

@@ -8,6 +8,7 @@ import {
 } from '../api/generated';
 import { useDialogs } from '../components/common/DialogProvider';
 import { useOwnProfile } from './useOwnProfile';
+import { useReportAction } from './useReportAction';
 import { useRequestFeedback } from './useRequestFeedback';
 
 const DELETION_CONSEQUENCES =
@@ -21,6 +22,7 @@ export function useGroupMenu(group: GroupDetail): () => void {
   const viewerId = useOwnProfile()?.id;
   const { confirm, showMenu } = useDialogs();
   const awaitWithFeedback = useRequestFeedback();
+  const buildReportAction = useReportAction();
   const [setMuted] = useSetGroupMutedMutation();
   const [revokeAdmin] = useRevokeGroupAdminMutation();
   const [leaveGroup] = useLeaveGroupMutation();
@@ -114,6 +116,7 @@ export function useGroupMenu(group: GroupDetail): () => void {
           icon: 'shield-off-outline',
           onPress: () => handleStepDown(viewerId),
         },
+      !isAdmin && buildReportAction('group', groupId),
       // The only member has no successor, and deletes the group instead.
       group.memberCount > 1 && {
         label: 'Leave group',

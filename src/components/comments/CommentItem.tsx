@@ -1,6 +1,9 @@
 import { View } from 'react-native';
 import { useDeleteCommentMutation } from '../../api/generated';
+import { useBlockAction } from '../../hooks/useBlockAction';
+import { useReportAction } from '../../hooks/useReportAction';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
+import { useSession } from '../../hooks/useSession';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -30,6 +33,9 @@ export function CommentItem({
   const { confirm, showMenu } = useDialogs();
   const awaitWithFeedback = useRequestFeedback();
   const [deleteComment] = useDeleteCommentMutation();
+  const buildReportAction = useReportAction();
+  const buildBlockAction = useBlockAction();
+  const isOwnComment = useSession().userId === comment.author?.id;
   const authorName = comment.author?.displayName ?? 'Former member';
 
   async function handleDeletePress(): Promise<void> {
@@ -49,7 +55,9 @@ export function CommentItem({
 
   function handleOptionsPress(): void {
     showMenu(`Comment by ${authorName}`, [
-      {
+      !isOwnComment && buildReportAction('comment', comment.id),
+      !isOwnComment && comment.author && buildBlockAction(comment.author),
+      comment.canDelete && {
         label: 'Delete',
         icon: 'trash-can-outline',
         isDestructive: true,
@@ -88,7 +96,7 @@ export function CommentItem({
         </AppText>
         {queuedItem && <QueuedItemStatus item={queuedItem} />}
       </View>
-      {comment.canDelete && (
+      {!queuedItem && (
         <View style={styles.options}>
           <IconButton
             icon="dots-horizontal"

@@ -2,6 +2,7 @@ import type { GroupDetail } from '../../api/generated';
 import { useGroupMenu } from '../../hooks/useGroupMenu';
 import { useShareGroup } from '../../hooks/useShareGroup';
 import { IconButton } from '../common/IconButton';
+import { ReportMenuButton } from '../safety/ReportMenuButton';
 
 interface GroupActionsProps {
   group: GroupDetail;
@@ -32,6 +33,7 @@ export function GroupActions({ group }: GroupActionsProps) {
           onPress={openMenu}
         />
       )}
+{group.viewerStatus !== 'admin' && group.viewerStatus !== 'member' && (<ReportMenuButton name={group.name} targetType="group" targetId={group.id} />)}
     </>
   );
 }

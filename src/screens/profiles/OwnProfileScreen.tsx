@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
-import { useGetProfileQuery } from '../../api/generated';
+import { useGetOwnAccountQuery, useGetProfileQuery } from '../../api/generated';
 import { EmailConfirmationPrompt } from '../../components/accounts/EmailConfirmationPrompt';
 import { Divider } from '../../components/common/Divider';
 import { IconButton } from '../../components/common/IconButton';
@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>) {
   const { userId } = useSession();
   const query = useGetProfileQuery(userId ? { userId } : skipToken);
+  const { data: account } = useGetOwnAccountQuery();
   return (
     <Screen>
       <ScreenHeader title="Your profile">
@@ -33,6 +34,7 @@ export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>) {
         <EmailConfirmationPrompt />
         <Divider />
         <View>
+{account?.isModerator && (<ListRow icon="shield-check-outline" title="Moderation" subtitle="Reports and association requests" onPress={() => navigation.navigate('Moderation')} />)}
           <ListRow
             icon="calendar-check-outline"
             title="My runs"

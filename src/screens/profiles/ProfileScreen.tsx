@@ -4,11 +4,12 @@ import { useProfileRunPagesInfiniteQuery } from '../../api/profilePages';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { PaginatedList } from '../../components/common/PaginatedList';
-import { QueryView } from '../../components/common/QueryView';
+import { getVisibleData, QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { RunListItem } from '../../components/runList/RunListItem';
+import { ProfileMenuButton } from '../../components/safety/ProfileMenuButton';
 import { FollowButton } from '../../components/users/FollowButton';
 import { ProfileSummary } from '../../components/users/ProfileSummary';
 import { useSession } from '../../hooks/useSession';
@@ -21,10 +22,11 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
   const isOwnProfile = useSession().userId === userId;
   const profileQuery = useGetProfileQuery({ userId });
   const runsQuery = useProfileRunPagesInfiniteQuery({ userId });
+  const loadedProfile = getVisibleData(profileQuery);
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader>{loadedProfile && !isOwnProfile && (<ProfileMenuButton user={loadedProfile} onBlocked={navigation.goBack} />)}</ScreenHeader>
       <QueryView
         query={profileQuery}
         notFoundTitle="This profile isn’t available"

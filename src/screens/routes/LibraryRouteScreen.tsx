@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { LockedRouteView } from '../../components/routes/LockedRouteView';
 import { RouteMenuButton } from '../../components/routes/RouteMenuButton';
 import { RouteOverview } from '../../components/routes/RouteOverview';
+import { ReportMenuButton } from '../../components/safety/ReportMenuButton';
 import type { ScreenProps } from '../../navigation/types';
 
 /** Route detail. It only reads, so opening or refreshing it never spends an unlock. */
@@ -33,6 +34,7 @@ export function LibraryRouteScreen({
         {loadedRoute?.access === 'own' && (
           <RouteMenuButton route={loadedRoute} onDeleted={navigation.goBack} />
         )}
+{loadedRoute && loadedRoute.access !== 'own' && (<ReportMenuButton name={loadedRoute.name} targetType="route" targetId={routeId} />)}
       </ScreenHeader>
       {isLocked ? (
         <LockedRouteView routeId={routeId} />

@@ -13,6 +13,7 @@ from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.models import Participation, Run
+from pacefolk.runs.permissions import can_manage_run
 from pacefolk.runs.visibility import get_visible_run
 from pacefolk.users.models import User
 from pacefolk.users.schemas import UserReference
@@ -22,11 +23,9 @@ NEWEST_FIRST_KEYSET = Keyset(
 )
 
 
-def can_delete_comment(viewer: User, run: Run, comment: Comment) -> bool:
-    return viewer.id in (comment.author_id, run.organiser_id)
-
-
-def build_run_comment(viewer: User, run: Run, comment: Comment, author: User | None) -> RunComment:
+def build_run_comment(
+    run: Run, comment: Comment, author: User | None, *, can_delete: bool
+) -> RunComment:
     return RunComment(
         id=comment.id,
         client_id=comment.client_id,
@@ -34,7 +33,7 @@ def build_run_comment(viewer: User, run: Run, comment: Comment, author: User | N
         created_at=comment.created_at,
         author=UserReference.model_validate(author) if author else None,
         is_by_organiser=author is not None and author.id == run.organiser_id,
-        can_delete=can_delete_comment(viewer, run, comment),
+        can_delete=can_delete,
     )
 
 
@@ -46,8 +45,15 @@ async def list_comments(
     statement = comments.add_columns(User).outerjoin(User, User.id == Comment.author_id)
     rows, next_cursor = await fetch_page(session, statement, NEWEST_FIRST_KEYSET, page)
     total_count = await session.execute(select(func.count()).select_from(comments.subquery()))
+    is_run_manager = await can_manage_run(session, viewer, run)
+    items = [
+        build_run_comment(
+            run, comment, author, can_delete=is_run_manager or comment.author_id == viewer.id
+        )
+        for comment, author in rows
+    ]
     return CommentPage(
-        items=[build_run_comment(viewer, run, comment, author) for comment, author in rows],
+        items=items,
         next_cursor=next_cursor,
         total_count=total_count.scalar_one(),
     )
@@ -79,7 +85,7 @@ async def create_comment(
     if inserted_id is not None:
         await notify_of_comment(session, run, author)
     comments = await session.scalars(select(Comment).filter_by(**unique_key))
-    return build_run_comment(author, run, comments.one(), author)
+    return build_run_comment(run, comments.one(), author, can_delete=True)
 
 
 async def delete_comment(
@@ -91,6 +97,6 @@ async def delete_comment(
     )
     if comment is None:
         raise NotFoundError(f"comment_id={comment_id} does not exist")
-    if not can_delete_comment(viewer, run, comment):
-        raise ForbiddenError(f"user_id={viewer.id} is neither the author nor the organiser")
+    if comment.author_id != viewer.id and not await can_manage_run(session, viewer, run):
+        raise ForbiddenError(f"user_id={viewer.id} is neither the author nor a run manager")
     await session.execute(delete(Comment).where(Comment.id == comment.id))

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.accounts.models import Account
 from pacefolk.media.cleanup import delete_user_media
 from pacefolk.notifications.models import Notification
+from pacefolk.organisations.succession import remove_user_from_organisations
 from pacefolk.runs.locks import lock_runs
 from pacefolk.runs.models import Run
 from pacefolk.runs.roster import delete_from_roster
@@ -44,6 +45,7 @@ async def delete_account(session: AsyncSession, media_directory: Path, account_i
     await session.execute(
         select(Account.id).where(Account.id == account_id).with_for_update(key_share=True)
     )
+    await remove_user_from_organisations(session, account_id)
     # It precedes withdraw_user, whose notices have a reason of their own.
     await erase_cancellation_reasons(session, account_id)
     await withdraw_user(session, account_id)

@@ -13,7 +13,6 @@ from pacefolk.follows.service import delete_follow
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.locks import lock_runs
-from pacefolk.runs.models import Run
 from pacefolk.runs.roster import is_participant, withdraw_users
 from pacefolk.runs.visibility import is_open_run
 from pacefolk.safety.models import Block

@@ -12,9 +12,7 @@ from pacefolk.users.models import User
 commands = typer.Typer()
 
 
-async def update_account(
-    settings: DatabaseSettings, email: str, statement: Update
-) -> bool:
+async def update_account(settings: DatabaseSettings, email: str, statement: Update) -> bool:
     """Apply statement to the row whose id is that of email's account. Return whether it exists."""
     async with open_session_factory(settings) as factory, factory.begin() as session:
         account_id = await session.scalar(select(Account.id).where(Account.email == email))

@@ -5,8 +5,10 @@ from uuid import UUID
 from sqlalchemy import and_, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pacefolk.classifieds.models import ClassifiedAd
 from pacefolk.comments.models import Comment
 from pacefolk.core.clock import get_current_time
+from pacefolk.feed.models import Post
 from pacefolk.groups.lifecycle import delete_group
 from pacefolk.groups.visibility import lock_group
 from pacefolk.messages.models import Message
@@ -19,13 +21,14 @@ from pacefolk.runs.visibility import is_upcoming_run
 from pacefolk.safety.models import ReportTargetType
 from pacefolk.users.models import User
 
-RemovableModel = type[Organisation | Route | Comment | Message]
+RemovableModel = type[Organisation | Route | Comment | Post | Message | ClassifiedAd]
 
 REMOVABLE_MODELS: dict[ReportTargetType, RemovableModel] = {
-    ReportTargetType.ORGANISATION: Organisation,
     ReportTargetType.ROUTE: Route,
     ReportTargetType.COMMENT: Comment,
+    ReportTargetType.POST: Post,
     ReportTargetType.MESSAGE: Message,
+    ReportTargetType.CLASSIFIED_AD: ClassifiedAd,
 }
 
 
@@ -47,13 +50,12 @@ async def remove_runs(session: AsyncSession, runs: list[Run]) -> None:
 
 async def remove_run_with_series(session: AsyncSession, run_id: UUID) -> None:
     """Remove the run, end its series and remove the upcoming occurrences, which are copies."""
-    series_id = select(Run.series_id).where(Run.id == run_id).scalar_subquery()
+    series_id = await session.scalar(select(Run.series_id).where(Run.id == run_id))
+    is_affected = Run.id == run_id
     for series in await lock_series(session, RunSeries.id == series_id):
         series.ended_at = get_current_time()
-        is_occurrence = and_(Run.series_id == series.id, is_upcoming_run())
-        await remove_runs(session, await lock_runs(session, or_(Run.id == run_id, is_occurrence)))
-        return
-    await remove_runs(session, await lock_runs(session, Run.id == run_id))
+        is_affected = or_(is_affected, and_(Run.series_id == series.id, is_upcoming_run()))
+    await remove_runs(session, await lock_runs(session, is_affected))
 
 
 async def mark_removed(session: AsyncSession, model: RemovableModel, row_id: UUID) -> None:

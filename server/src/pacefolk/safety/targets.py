@@ -8,9 +8,12 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pacefolk.classifieds.models import ClassifiedAdPhoto
+from pacefolk.classifieds.visibility import get_visible_classified_ad
 from pacefolk.comments.models import Comment
 from pacefolk.comments.visibility import select_visible_comments
 from pacefolk.core.errors import NotFoundError
+from pacefolk.feed.visibility import get_visible_post
 from pacefolk.groups.models import Membership
 from pacefolk.groups.visibility import get_visible_group
 from pacefolk.messages.models import Message
@@ -43,7 +46,7 @@ async def fetch_target(session: AsyncSession, statement: Select[RowT]) -> RowT:
     return row
 
 
-def join_lines(*lines: str) -> str:
+def join_lines(*lines: str | None) -> str:
     return "\n".join(line for line in lines if line)
 
 
@@ -62,9 +65,8 @@ async def load_organisation(
         .order_by(OrganisationManager.created_at)
         .limit(1)
     )
-    return TargetContent(
-        manager_id, organisation.name, organisation.description, [organisation.logo_id]
-    )
+    text = join_lines(organisation.description, organisation.address, organisation.website_url)
+    return TargetContent(manager_id, organisation.name, text, [organisation.logo_id])
 
 
 async def load_group(session: AsyncSession, viewer: User, group_id: UUID) -> TargetContent:
@@ -101,6 +103,17 @@ async def load_message(session: AsyncSession, viewer: User, message_id: UUID) ->
     return TargetContent(message.sender_id, text=message.text)
 
 
+async def load_post(session: AsyncSession, viewer: User, post_id: UUID) -> TargetContent:
+    post = await get_visible_post(session, viewer, post_id)
+    return TargetContent(post.author_id, text=post.text, photo_ids=[post.photo_id])
+
+
+async def load_classified_ad(session: AsyncSession, viewer: User, ad_id: UUID) -> TargetContent:
+    ad = await get_visible_classified_ad(session, viewer, ad_id)
+    photo_ids = await session.scalars(select(ClassifiedAdPhoto.media_id).filter_by(ad_id=ad.id))
+    return TargetContent(ad.seller_id, ad.title, ad.description, photo_ids.all())
+
+
 TargetLoader = Callable[[AsyncSession, User, UUID], Awaitable[TargetContent]]
 
 # Each loader raises NotFoundError if the viewer cannot see the target.
@@ -111,5 +124,7 @@ TARGET_LOADERS: dict[ReportTargetType, TargetLoader] = {
     ReportTargetType.RUN: load_run,
     ReportTargetType.ROUTE: load_route,
     ReportTargetType.COMMENT: load_comment,
+    ReportTargetType.POST: load_post,
     ReportTargetType.MESSAGE: load_message,
+    ReportTargetType.CLASSIFIED_AD: load_classified_ad,
 }

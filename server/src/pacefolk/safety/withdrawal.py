@@ -1,4 +1,4 @@
-"""Takes a user out of every role and run, for suspension and account deletion."""
+"""Takes a user out of every group and run, for suspension and account deletion."""
 
 from uuid import UUID
 
@@ -55,7 +55,7 @@ async def lock_affected_rows(session: AsyncSession, user_id: UUID) -> list[Group
 
 
 async def withdraw_user(session: AsyncSession, user_id: UUID) -> None:
-    """Hand over the roles of user_id, cancel their personal runs and free their capacity."""
+    """Hand over the group roles of user_id, cancel their personal runs and free their capacity."""
     for group in await lock_affected_rows(session, user_id):
         await remove_user_with_succession(session, group, user_id)
     for series in await lock_series(session, RunSeries.organiser_id == user_id):
