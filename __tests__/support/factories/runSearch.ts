@@ -9,5 +9,11 @@ export function buildRunSearchPage(items, overrides = {}) {
 }
 
 export function buildNameSearchResult(overrides = {}) {
-  return { events: [], groupRuns: [], groups: [], ...overrides };
+  return {
+    events: [],
+    groupRuns: [],
+    organisations: [],
+    groups: [],
+    ...overrides,
+  };
 }

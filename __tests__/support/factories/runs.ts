@@ -35,6 +35,8 @@ export function buildRunDetail(overrides = {}) {
     timeZone: 'Europe/Stockholm',
     capacity: 12,
     organiser: buildUserSummary(),
+    hostOrganisation: null,
+    registrationUrl: null,
     route: null,
     seriesWeekday: null,
     cancellationReason: null,

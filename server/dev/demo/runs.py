@@ -3,6 +3,7 @@
 from dataclasses import asdict
 from datetime import datetime, timedelta
 from random import Random
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -15,6 +16,7 @@ from dev.demo.run_templates import (
     RUN_TEMPLATES,
     WAITLIST_KEYS,
     WEEKLY_KEYS,
+    MeetingPoint,
     RunTemplate,
 )
 from dev.demo.users import DEMO_USERS, build_demo_id
@@ -35,25 +37,39 @@ SINGLE_RUN_WEEK_COUNT = 4
 MAJA_ID = build_demo_id("maja")
 
 
-async def build_plan(session: AsyncSession, template: RunTemplate) -> RunPlan:
-    route = await session.get(Route, build_demo_id(f"route:{template.route_key or template.key}"))
+def build_meeting_values(meeting_point: MeetingPoint) -> dict[str, Any]:
+    return {
+        "meeting_label": meeting_point.label,
+        "town_name": meeting_point.town_name,
+        "time_zone": DEMO_TIME_ZONE.key,
+        "lat": meeting_point.lat,
+        "lng": meeting_point.lng,
+    }
+
+
+async def load_route_values(
+    session: AsyncSession, route_key: str, default_distance_m: int | None
+) -> dict[str, Any]:
+    route = await session.get(Route, build_demo_id(f"route:{route_key}"))
     snapshot = build_route_snapshot(route) if route else None
+    return {
+        "distance_m": snapshot.distance_m if snapshot else default_distance_m,
+        "gain_m": snapshot.gain_m if snapshot else None,
+        "route_outline": snapshot.outline if snapshot else None,
+        "route_snapshot": snapshot.model_dump(mode="json") if snapshot else None,
+    }
+
+
+async def build_plan(session: AsyncSession, template: RunTemplate) -> RunPlan:
     return RunPlan(
         title=template.title,
         description=template.description,
         activity=template.activity,
         level=template.level,
-        meeting_label=template.meeting_point.label,
-        town_name=template.meeting_point.town_name,
-        time_zone=DEMO_TIME_ZONE.key,
-        lat=template.meeting_point.lat,
-        lng=template.meeting_point.lng,
         pace_sec_per_km=template.pace_sec_per_km,
-        distance_m=snapshot.distance_m if snapshot else template.distance_m,
-        gain_m=snapshot.gain_m if snapshot else None,
-        route_outline=snapshot.outline if snapshot else None,
-        route_snapshot=snapshot.model_dump(mode="json") if snapshot else None,
         capacity=template.capacity,
+        **build_meeting_values(template.meeting_point),
+        **await load_route_values(session, template.route_key or template.key, template.distance_m),
     )
 
 

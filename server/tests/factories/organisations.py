@@ -5,6 +5,7 @@ from pacefolk.organisations.models import (
     VerificationRequest,
 )
 from tests.factories.towns import GOTHENBURG
+from tests.factories.users import create_user
 
 
 async def create_organisation(database, *, manager=None, **overrides):
@@ -26,3 +27,10 @@ async def create_organisation(database, *, manager=None, **overrides):
 async def create_verification_request(database, organisation, **overrides):
     defaults = {"organisation_id": organisation.id, "registration_number": "802400-1234"}
     return await database.add(VerificationRequest(**defaults | overrides))
+
+
+async def add_manager(database, organisation):
+    """Return a new user who manages organisation."""
+    user = await create_user(database)
+    await database.add(OrganisationManager(organisation_id=organisation.id, user_id=user.id))
+    return user

@@ -12,6 +12,7 @@ from pacefolk.core.clock import get_current_time
 from pacefolk.notifications.models import Notification, NotificationKind
 from tests.factories.comments import create_comment
 from tests.factories.groups import create_group, create_membership
+from tests.factories.organisations import create_organisation
 from tests.factories.runs import create_run
 from tests.factories.towns import build_point_north
 from tests.factories.users import build_auth_headers, create_user
@@ -108,6 +109,7 @@ async def create_scenario(api, admin, role):
     ids = {
         "run_id": run.id,
         "group_id": api.group.id,
+        "organisation_id": (await create_organisation(api.database)).id,
         "user_id": participant.id,
         "organiser_id": admin.id,
         "comment_id": comment.id,

@@ -12,6 +12,7 @@ import { QueryView } from '../common/QueryView';
 import { ScrollContent } from '../common/ScrollContent';
 import { Skeleton } from '../common/Skeleton';
 import { GroupListItem } from '../groups/GroupListItem';
+import { OrganisationListItem } from '../organisations/OrganisationListItem';
 import { NameSearchSection } from './NameSearchSection';
 import { RunListItem } from './RunListItem';
 import { RunListItemSkeleton } from './RunListItemSkeleton';
@@ -75,6 +76,13 @@ export function NameSearchResults({ text, onClear }: NameSearchResultsProps) {
             title="Races and events"
             items={result.events}
             renderItem={renderRun}
+          />
+          <NameSearchSection
+            title="Clubs and organisations"
+            items={result.organisations}
+            renderItem={organisation => (
+              <OrganisationListItem organisation={organisation} />
+            )}
           />
           <NameSearchSection
             title="Groups"

@@ -1,6 +1,8 @@
 """The name search of Runs & Events. A section is one function here and a NameSearchResult field."""
 
-from sqlalchemy import ColumnElement, select, text
+from typing import TypeVar
+
+from sqlalchemy import ColumnElement, Select, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
@@ -15,6 +17,9 @@ from pacefolk.groups.models import Group
 from pacefolk.groups.schemas import GroupSummary
 from pacefolk.groups.summaries import load_group_summaries
 from pacefolk.groups.visibility import select_visible_groups
+from pacefolk.organisations.models import Organisation
+from pacefolk.organisations.summaries import OrganisationSummary, build_organisation_summary
+from pacefolk.organisations.visibility import select_visible_organisations
 from pacefolk.run_search.grid import compute_covering_cells
 from pacefolk.run_search.models import LISTED_RUN_PREDICATE
 from pacefolk.run_search.schemas import NameSearchResult
@@ -27,6 +32,8 @@ from pacefolk.users.models import User
 SECTION_SIZE = 20
 NEARBY_RADIUS_M = 50_000
 MAX_CANDIDATE_COUNT = 200
+
+RowT = TypeVar("RowT")
 
 
 async def search_runs(
@@ -75,22 +82,36 @@ async def search_runs(
     return await load_run_summaries(session, viewer, list(run_ids), origin)
 
 
-async def search_groups(
-    session: AsyncSession, viewer: User, query: str, origin: Point
-) -> list[GroupSummary]:
-    """Return the groups named like query: closest match, then nearest."""
-    group_ids = await session.scalars(
-        select_visible_groups(viewer)
-        .with_only_columns(Group.id)
-        .where(matches_name(Group.search_name, query))
+def rank_by_name(
+    statement: Select[RowT], model: type[Group | Organisation], query: str, origin: Point
+) -> Select[RowT]:
+    """Limit statement to a section of the rows named like query: closest match, then nearest."""
+    return (
+        statement.where(matches_name(model.search_name, query))
         .order_by(
-            build_name_rank(Group.search_name, query).desc(),
-            build_distance_m(Group.location, origin),
-            Group.id,
+            build_name_rank(model.search_name, query).desc(),
+            build_distance_m(model.location, origin),
+            model.id,
         )
         .limit(SECTION_SIZE)
     )
+
+
+async def search_groups(
+    session: AsyncSession, viewer: User, query: str, origin: Point
+) -> list[GroupSummary]:
+    visible_ids = select_visible_groups(viewer).with_only_columns(Group.id)
+    group_ids = await session.scalars(rank_by_name(visible_ids, Group, query, origin))
     return await load_group_summaries(session, viewer, list(group_ids), origin)
+
+
+async def search_organisations(
+    session: AsyncSession, query: str, origin: Point
+) -> list[OrganisationSummary]:
+    organisations = await session.scalars(
+        rank_by_name(select_visible_organisations(), Organisation, query, origin)
+    )
+    return [build_organisation_summary(organisation, origin) for organisation in organisations]
 
 
 async def search_names(
@@ -102,4 +123,5 @@ async def search_names(
         events=await search_runs(session, viewer, query, origin, ~is_group_run),
         group_runs=await search_runs(session, viewer, query, origin, is_group_run),
         groups=await search_groups(session, viewer, query, origin),
+        organisations=await search_organisations(session, query, origin),
     )

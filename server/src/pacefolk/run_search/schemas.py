@@ -1,6 +1,7 @@
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import ApiModel
 from pacefolk.groups.schemas import GroupSummary
+from pacefolk.organisations.summaries import OrganisationSummary
 from pacefolk.run_search.filters import RunFilterName
 from pacefolk.runs.schemas import RunSummary
 from pacefolk.towns.search_area import RadiusKm
@@ -33,3 +34,4 @@ class NameSearchResult(ApiModel):
     events: list[RunSummary]
     group_runs: list[RunSummary]
     groups: list[GroupSummary]
+    organisations: list[OrganisationSummary]

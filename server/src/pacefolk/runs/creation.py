@@ -37,18 +37,23 @@ async def announce_group_run(session: AsyncSession, run: Run) -> None:
     )
 
 
+async def lock_new_run_id(session: AsyncSession, viewer: User, idempotency_key: str) -> UUID:
+    """Return the run id that idempotency_key maps to, and serialize the requests that use it."""
+    run_id = uuid5(viewer.id, idempotency_key)
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(run_id)))))
+    return run_id
+
+
 async def create_run(session: AsyncSession, viewer: User, body: RunCreation) -> UUID:
     """Return the id of the new run, or of the run that body.idempotency_key already created."""
-    run_id = uuid5(viewer.id, body.idempotency_key)
-    # Serializes concurrent requests with the same key; no row exists to lock yet.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(run_id)))))
+    run_id = await lock_new_run_id(session, viewer, body.idempotency_key)
     if await session.get(Run, run_id) is not None:
         return run_id
 
     if body.group_id is not None:
         await lock_groups(session, body.group_id)
         await require_group_admin(session, viewer, body.group_id)
-    plan = await resolve_plan(session, viewer, body)
+    plan = await resolve_plan(session, viewer, body, body.capacity)
     starts_at = resolve_start(body.local_starts_at, plan.time_zone)
     shared_values = asdict(plan) | {
         "organiser_id": viewer.id,

@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.organisations.summaries import OrganisationReference
+from pacefolk.organisations.visibility import select_visible_organisations
 from pacefolk.runs.models import Participation, Run, RunSeries, WaitlistEntry
 from pacefolk.runs.permissions import can_manage_run, is_group_admin
 from pacefolk.runs.plans import load_route_snapshot
@@ -31,6 +33,15 @@ async def load_series_weekday(session: AsyncSession, run: Run) -> int | None:
         select(RunSeries.next_local_starts_at).where(RunSeries.id == run.series_id)
     )
     return next_local_starts_at.isoweekday() % 7 if next_local_starts_at else None
+
+
+async def load_host_organisation(session: AsyncSession, run: Run) -> OrganisationReference | None:
+    if run.organisation_id is None:
+        return None
+    organisation = await session.scalar(
+        select_visible_organisations().filter_by(id=run.organisation_id)
+    )
+    return OrganisationReference.model_validate(organisation) if organisation else None
 
 
 async def load_waitlist_figures(
@@ -69,6 +80,8 @@ async def get_run_detail(
         time_zone=run.time_zone,
         capacity=run.capacity,
         organiser=UserSummary.model_validate(organiser) if organiser else None,
+        host_organisation=await load_host_organisation(session, run),
+        registration_url=run.registration_url,
         route=await load_route_snapshot(session, run.id),
         series_weekday=await load_series_weekday(session, run),
         cancellation_reason=run.cancellation_reason,

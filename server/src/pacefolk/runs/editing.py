@@ -7,14 +7,14 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
-from pacefolk.core.errors import ConflictError
+from pacefolk.core.errors import ConflictError, InvalidRequestError
 from pacefolk.core.geography import compute_distance_m
 from pacefolk.groups.models import Membership, MembershipStatus
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.creation import announce_group_run
 from pacefolk.runs.locks import LockedRun, lock_run_with_series
-from pacefolk.runs.models import Run
+from pacefolk.runs.models import Run, RunType
 from pacefolk.runs.participation import require_upcoming_run
 from pacefolk.runs.permissions import require_group_admin, require_run_manager
 from pacefolk.runs.plans import RunPlan, assign_plan, convert_to_utc, resolve_plan, resolve_start
@@ -105,8 +105,10 @@ async def update_run(session: AsyncSession, viewer: User, run_id: UUID, body: Ru
     locked = await lock_run_with_series(session, viewer, run_id, body.group_id)
     run = locked.run
     await require_run_manager(session, viewer, run)
+    if run.type != RunType.GROUP_RUN:
+        raise InvalidRequestError(f"run_id={run.id} has type={run.type}; use update_event")
     require_upcoming_run(run)
-    plan = await resolve_plan(session, viewer, body)
+    plan = await resolve_plan(session, viewer, body, body.capacity)
     resolve_start(body.local_starts_at, plan.time_zone)
 
     def get_local_start(series_index: int) -> datetime:

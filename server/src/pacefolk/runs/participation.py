@@ -9,7 +9,7 @@ from pacefolk.core.errors import ConflictError
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.locks import lock_run_for_joining
-from pacefolk.runs.models import Run, RunStatus, WaitlistEntry
+from pacefolk.runs.models import Run, RunStatus, RunType, WaitlistEntry
 from pacefolk.runs.permissions import require_run_manager
 from pacefolk.runs.roster import (
     add_participants,
@@ -35,7 +35,7 @@ def require_upcoming_run(run: Run) -> None:
 
 
 def require_not_organiser(run: Run, user_id: UUID) -> None:
-    if run.organiser_id == user_id:
+    if run.type == RunType.GROUP_RUN and run.organiser_id == user_id:
         raise ConflictError(
             f"user_id={user_id} is the organiser of run_id={run.id}",
             ErrorCode.ORGANISER_CANNOT_LEAVE,

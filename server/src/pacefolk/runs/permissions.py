@@ -9,12 +9,15 @@ from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ForbiddenError
 from pacefolk.groups.models import Membership
 from pacefolk.groups.queries import select_admin_group_ids
+from pacefolk.organisations.permissions import is_manager
 from pacefolk.runs.models import Run
 from pacefolk.users.models import User
 
 
 async def can_manage_run(session: AsyncSession, viewer: User, run: Run) -> bool:
     """Test that viewer may edit, duplicate and cancel run, and remove its participants."""
+    if run.organisation_id is not None:
+        return await is_manager(session, run.organisation_id, viewer.id)
     return run.organiser_id == viewer.id
 
 

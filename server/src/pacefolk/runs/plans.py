@@ -17,7 +17,7 @@ from pacefolk.routes.schemas import RouteSnapshot
 from pacefolk.routes.snapshots import create_route_snapshot
 from pacefolk.runs.models import Run, RunPlanMixin
 from pacefolk.runs.permissions import require_run_manager
-from pacefolk.runs.schemas import RunInput
+from pacefolk.runs.schemas import RunPlanInput
 from pacefolk.runs.visibility import get_visible_run
 from pacefolk.towns.service import find_nearest_town
 from pacefolk.users.models import User
@@ -83,7 +83,7 @@ async def load_route_snapshot(session: AsyncSession, run_id: UUID) -> RouteSnaps
 
 
 async def resolve_route(
-    session: AsyncSession, viewer: User, body: RunInput
+    session: AsyncSession, viewer: User, body: RunPlanInput
 ) -> RouteSnapshot | None:
     if body.route_id is not None:
         return await create_route_snapshot(session, viewer, body.route_id)
@@ -94,7 +94,9 @@ async def resolve_route(
     return None
 
 
-async def resolve_plan(session: AsyncSession, viewer: User, body: RunInput) -> RunPlan:
+async def resolve_plan(
+    session: AsyncSession, viewer: User, body: RunPlanInput, capacity: int | None
+) -> RunPlan:
     town = await find_nearest_town(session, body)
     route = await resolve_route(session, viewer, body)
     return RunPlan(
@@ -112,5 +114,5 @@ async def resolve_plan(session: AsyncSession, viewer: User, body: RunInput) -> R
         gain_m=route.gain_m if route else None,
         route_outline=route.outline if route else None,
         route_snapshot=route.model_dump(mode="json") if route else None,
-        capacity=body.capacity,
+        capacity=capacity,
     )

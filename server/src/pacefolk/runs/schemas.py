@@ -7,11 +7,14 @@ from pydantic import AfterValidator, Field, NaiveDatetime, model_validator
 
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Latitude, Level, Longitude
+from pacefolk.organisations.summaries import OrganisationReference
 from pacefolk.routes.schemas import RouteSnapshot
 from pacefolk.runs.models import RunStatus, RunType
 from pacefolk.users.schemas import UserReference, UserSummary
 
 START_YEARS = range(2000, 2100)
+
+IdempotencyKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$", max_length=64)]
 
 
 class ViewerRunStatus(StrEnum):
@@ -74,6 +77,9 @@ class RunDetail(RunSummary):
     time_zone: str
     capacity: int | None
     organiser: UserSummary | None
+    """For a race or event, the manager to contact."""
+    host_organisation: OrganisationReference | None
+    registration_url: str | None
     route: RouteSnapshot | None
     series_weekday: int | None
     """The weekday of the run's series, with Sunday as 0. Null for a run that does not repeat."""
@@ -101,7 +107,9 @@ def validate_start_year(local_starts_at: datetime) -> datetime:
     return local_starts_at
 
 
-class RunInput(ApiModel):
+class RunPlanInput(ApiModel):
+    """The fields that group runs, races and events share."""
+
     title: Annotated[str, Field(min_length=1, max_length=80), NORMALIZED_TEXT]
     description: Annotated[str, Field(max_length=2000), NORMALIZED_TEXT] = ""
     activity: Activity
@@ -114,12 +122,15 @@ class RunInput(ApiModel):
     pace_sec_per_km: Annotated[int, Field(ge=120, le=1800)] | None = None
     distance_m: Annotated[int, Field(ge=100, le=500_000)] | None = None
     """Defaults to the length of the route."""
-    capacity: Annotated[int, Field(ge=2, le=200)]
-    group_id: UUID | None = None
-    is_members_only: bool = False
     route_id: UUID | None = None
     route_source_run_id: UUID | None = None
     """Copies the route of a run that the caller manages. Ignored if route_id is set."""
+
+
+class RunInput(RunPlanInput):
+    capacity: Annotated[int, Field(ge=2, le=200)]
+    group_id: UUID | None = None
+    is_members_only: bool = False
 
     @model_validator(mode="after")
     def require_group_if_members_only(self) -> Self:
@@ -129,7 +140,7 @@ class RunInput(ApiModel):
 
 
 class RunCreation(RunInput):
-    idempotency_key: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$", max_length=64)]
+    idempotency_key: IdempotencyKey
     """Requests of one user with the same key create one run."""
     is_weekly: bool = False
 
