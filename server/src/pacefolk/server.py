@@ -1,22 +1,26 @@
 """Runs the ASGI application under uvicorn."""
 
-import logging
-
 import uvicorn
 from fastapi import FastAPI
 
+from pacefolk.core.logs import configure_logging
+
 # uvicorn closes the socket of a larger frame with code 1009, without buffering it.
 MAX_BUFFERED_FRAME_BYTES = 256 * 1024
+SHUTDOWN_TIMEOUT_SEC = 15
 
 
 def run_server(app: FastAPI, host: str, port: int) -> None:
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    # AccessLogMiddleware replaces uvicorn's access log, which prints query strings.
+    configure_logging()
     uvicorn.run(
         app,
         host=host,
         port=port,
+        # AccessLogMiddleware replaces uvicorn's access log, which prints query strings.
         access_log=False,
         log_config=None,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SEC,
         ws_max_size=MAX_BUFFERED_FRAME_BYTES,
+        # Frames are short, and a compression context would be most of a socket's memory.
+        ws_per_message_deflate=False,
     )

@@ -1,14 +1,18 @@
 """The Celery application that runs the periodic tasks."""
 
 import asyncio
+import logging
 
 from celery import Celery
 
+from pacefolk.core.logs import configure_logging
 from pacefolk.core.push import PushSender
 from pacefolk.core.settings import Settings
 from pacefolk.core.tasks import PeriodicTask, TaskContext
 from pacefolk.periodic_tasks import PERIODIC_TASKS
 from pacefolk.realtime.publishing import open_publishing_session_factory
+
+logger = logging.getLogger(__name__)
 
 
 def register_periodic_task(
@@ -21,7 +25,11 @@ def register_periodic_task(
 
     @celery.task(name=task.function.__name__, shared=False)
     def run_celery_task() -> None:
-        asyncio.run(run_task())
+        try:
+            asyncio.run(run_task())
+        except Exception:
+            # Celery would log the exception's message, which can quote a row.
+            logger.exception("task=%s failed", task.function.__name__)
 
     interval_sec = task.interval.total_seconds()
     # A message that outlives its interval is superseded by the next one.
@@ -38,6 +46,7 @@ def create_worker(settings: Settings, push_sender: PushSender | None = None) -> 
         beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
     )
     for task in PERIODIC_TASKS:
         register_periodic_task(celery, task, settings, push_sender)
@@ -45,5 +54,6 @@ def create_worker(settings: Settings, push_sender: PushSender | None = None) -> 
 
 
 def run_worker(celery: Celery, concurrency: int, with_scheduler: bool) -> None:
+    configure_logging()
     arguments = ["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"]
     celery.worker_main([*arguments, "--beat"] if with_scheduler else arguments)

@@ -36,6 +36,12 @@ class Principal:
     user: User | None
 
 
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    account_id: UUID
+
+
 def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
@@ -51,23 +57,30 @@ async def create_session(
     )
     session.add(account_session)
     await session.flush()
-    claims = {"sid": str(account_session.id), "exp": account_session.expires_at}
+    claims = {
+        "sid": str(account_session.id),
+        "sub": str(account_id),
+        "exp": account_session.expires_at,
+    }
     token = jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
     return SessionGrant(token=token, user_id=account_id, has_profile=user is not None)
 
 
-async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
             load_signing_key(settings),
             algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["sid", "exp"]},
+            options={"require": ["sid", "sub", "exp"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("token is invalid or expired") from error
+    return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]))
 
-    session_id = UUID(claims["sid"])
+
+async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:
+    session_id = decode_token(settings, token).session_id
     result = await session.execute(SELECT_PRINCIPAL, {"session_id": session_id})
     row = result.first()
     if row is None:

@@ -1,4 +1,7 @@
-"""An access log without query strings, which can hold positions and search text."""
+"""An access log that names the operation instead of the URL.
+
+Query strings hold positions and search text, and the path of a photo grants access to it.
+"""
 
 import logging
 from time import perf_counter
@@ -19,9 +22,9 @@ class AccessLogMiddleware:
             if message["type"] == "http.response.start":
                 duration_ms = (perf_counter() - started_at) * 1000
                 logger.info(
-                    "%s %r %d %.0f ms",
+                    "%s %s %d %.0f ms",
                     scope["method"],
-                    scope["path"],
+                    scope["route"].name if "route" in scope else "-",
                     message["status"],
                     duration_ms,
                 )

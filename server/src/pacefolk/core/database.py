@@ -23,6 +23,10 @@ SERVER_SETTINGS = {
     "jit": "off",
     # The default of 0.6 rejects most names with one typo.
     "pg_trgm.word_similarity_threshold": "0.45",
+    # The default of 4 describes spinning disks, and makes the planner prefer whole-table scans.
+    "random_page_cost": "1.1",
+    # Starting a parallel worker takes longer than a page query runs.
+    "max_parallel_workers_per_gather": "0",
 }
 
 
@@ -31,9 +35,13 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=settings.database_connect_timeout_sec,
         # Parameters hold positions and users' text, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"server_settings": SERVER_SETTINGS},
+        connect_args={
+            "server_settings": SERVER_SETTINGS,
+            "timeout": settings.database_connect_timeout_sec,
+        },
     )
 
 

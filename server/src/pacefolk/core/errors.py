@@ -1,14 +1,23 @@
 """The exception hierarchy and the handlers that turn it into {code, detail} responses."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 
+from pacefolk.core.database_timeouts import is_transient_error
 from pacefolk.core.error_codes import ErrorCode
+from pacefolk.core.logs import describe_exception
 from pacefolk.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
+
+MAX_REPORTED_ISSUE_COUNT = 10
+ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
 
 
 class ErrorResponse(ApiModel):
@@ -86,12 +95,21 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
         detail = "; ".join(
-            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
+            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}"
+            for issue in error.errors()[:MAX_REPORTED_ISSUE_COUNT]
         )
         return build_error_response(422, ErrorCode.INVALID_REQUEST, detail)
 
     @app.exception_handler(HTTPException)
     async def handle_routing_error(_: Request, error: HTTPException) -> JSONResponse:
-        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
-        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(error.status_code, code, error.detail)
+
+    @app.exception_handler(OSError)
+    @app.exception_handler(SQLAlchemyError)
+    async def handle_storage_error(_: Request, error: Exception) -> JSONResponse:
+        if not is_transient_error(error):
+            raise error
+        logger.warning("Storage is unavailable: %s", describe_exception(error))
+        detail = "PostgreSQL or MEDIA_DIRECTORY is unavailable or overloaded"
+        return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, detail)

@@ -39,6 +39,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: PostgresDsn
     database_pool_size: int = Field(default=10, ge=1)
+    database_connect_timeout_sec: float = Field(default=3, gt=0)
 
 
 class Settings(DatabaseSettings):
@@ -48,6 +49,10 @@ class Settings(DatabaseSettings):
     redis_url: RedisDsn
     redis_key_prefix: str = "pacefolk:"
     media_directory: Path = Path("media")
+
+    database_transaction_timeout_sec: float = Field(default=10, gt=0)
+    max_requests_per_minute: int = Field(default=600, ge=1)
+    max_sign_ins_per_minute: int = Field(default=30, ge=1)
 
     google_client_ids: ClientIds = ()
     apple_client_ids: ClientIds = ()

@@ -1,9 +1,7 @@
 from fastapi import APIRouter
 from sqlalchemy import select
-from sqlalchemy.exc import SQLAlchemyError
 
-from pacefolk.core.database import AppSessionFactory
-from pacefolk.core.errors import ServiceUnavailableError
+from pacefolk.core.database import DatabaseSession
 
 router = APIRouter(tags=["health"])
 
@@ -14,10 +12,6 @@ async def check_health() -> None:
 
 
 @router.get("/ready", status_code=204)
-async def check_readiness(session_factory: AppSessionFactory) -> None:
+async def check_readiness(session: DatabaseSession) -> None:
     """Succeed while PostgreSQL answers. Redis is not required: its outage fails no write."""
-    try:
-        async with session_factory() as session:
-            await session.execute(select(1))
-    except (OSError, SQLAlchemyError) as error:
-        raise ServiceUnavailableError("PostgreSQL is unreachable") from error
+    await session.execute(select(1))

@@ -14,6 +14,7 @@ from pacefolk.accounts.sessions import authenticate_token
 from pacefolk.core.database import SessionFactory
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ApiError, UnauthenticatedError
+from pacefolk.core.logs import describe_exception
 from pacefolk.core.settings import Settings
 from pacefolk.messages.frames import find_client_id, parse_frame
 from pacefolk.messages.schemas import MessageAckEvent
@@ -103,7 +104,13 @@ class ChatSocket:
                 await self.websocket.accept(SUBPROTOCOL)
                 await self.exchange_frames(subscription)
         except SocketCloseError as error:
-            # A client can read a close code only after the handshake.
-            if self.websocket.application_state == WebSocketState.CONNECTING:
-                await self.websocket.accept(SUBPROTOCOL)
-            await self.websocket.close(error.close_code)
+            await self.close(error.close_code)
+        except (OSError, SQLAlchemyError) as error:
+            logger.warning("Authenticating a socket failed: %s", describe_exception(error))
+            await self.close(CloseCode.EVENTS_MISSED)
+
+    async def close(self, close_code: CloseCode) -> None:
+        # A client can read a close code only after the handshake.
+        if self.websocket.application_state == WebSocketState.CONNECTING:
+            await self.websocket.accept(SUBPROTOCOL)
+        await self.websocket.close(close_code)

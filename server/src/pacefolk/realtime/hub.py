@@ -17,6 +17,7 @@ from pacefolk.accounts.models import AccountSession
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.database import SessionFactory
 from pacefolk.core.settings import Settings
+from pacefolk.realtime.cancellation import cancel_tasks
 from pacefolk.realtime.channel import create_redis_client, get_channel_name
 from pacefolk.realtime.events import EventEnvelope
 from pacefolk.users.models import User
@@ -167,6 +168,4 @@ async def open_event_hub(
         try:
             yield hub
         finally:
-            for task in tasks:
-                task.cancel()
-            await asyncio.wait(tasks)
+            await cancel_tasks(tasks)

@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session, SessionTransaction
 
 from pacefolk.core.database import SessionFactory, open_session_factory
 from pacefolk.core.settings import Settings
+from pacefolk.realtime.cancellation import cancel_tasks
 from pacefolk.realtime.channel import REDIS_TIMEOUT_SEC, create_redis_client, get_channel_name
 from pacefolk.realtime.events import EventEnvelope, SocketEvent
 
@@ -76,5 +77,4 @@ async def open_publishing_session_factory(settings: Settings) -> AsyncIterator[S
         finally:
             with suppress(TimeoutError):
                 await asyncio.wait_for(queue.join(), REDIS_TIMEOUT_SEC)
-            publisher.cancel()
-            await asyncio.wait([publisher])
+            await cancel_tasks([publisher])

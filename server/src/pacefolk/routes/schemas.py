@@ -22,7 +22,9 @@ class RouteInput(ApiModel):
     name: RouteName
     activity: Activity
     is_shared: bool = False
-    points: Annotated[list[TrackPoint], Field(min_length=2, max_length=MAX_POINT_COUNT)]
+    points: Annotated[
+        list[TrackPoint], Field(min_length=2, max_length=MAX_POINT_COUNT, fail_fast=True)
+    ]
     original_file_id: UUID | None = None
 
 
