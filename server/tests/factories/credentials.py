@@ -1,9 +1,8 @@
-import re
-
 from sqlalchemy import select
 
 from pacefolk.accounts.passwords import hash_password
 from pacefolk.core.clock import get_current_time
+from pacefolk.mail.encryption import decrypt_secret
 from pacefolk.mail.models import OutgoingMail
 from tests.factories.users import create_account
 
@@ -27,7 +26,8 @@ async def list_queued_mail(database, recipient):
 
 
 async def read_latest_code(database, recipient):
-    return re.search(r"\d{6}", (await list_queued_mail(database, recipient))[-1].body)[0]
+    latest_mail = (await list_queued_mail(database, recipient))[-1]
+    return decrypt_secret(database.settings, latest_mail.encrypted_secret)
 
 
 def build_incorrect_code(code):

@@ -5,6 +5,7 @@ from types import SimpleNamespace
 
 import pytest
 from aiosmtpd.smtp import SMTP
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from pacefolk.core.clock import get_current_time
@@ -12,6 +13,7 @@ from pacefolk.mail.delivery import RETRY_DELAY, send_due_mail
 from pacefolk.mail.models import OutgoingMail
 from pacefolk.notifications.models import NotificationKind as Kind
 from pacefolk.notifications.service import MAIL_LIFETIME
+from tests.factories.credentials import EMAIL, create_password_account, read_latest_code
 from tests.factories.notifications import notify_user
 from tests.factories.runs import create_run
 from tests.factories.users import create_account, create_user
@@ -142,3 +144,33 @@ async def test_expired_mail_is_not_sent(database, context, smtp, time_machine):
     await send_due_mail(context)
 
     assert smtp.messages == []
+
+
+@pytest.fixture
+async def code(client, database):
+    """A sign-in code whose mail is queued."""
+    await create_password_account(database)
+    await client.post("/codes", json={"email": EMAIL, "purpose": "sign_in"})
+    return await read_latest_code(database, EMAIL)
+
+
+async def test_queued_mail_does_not_hold_the_code_in_plain_text(database, code):
+    [mail] = await database.fetch_all(select(OutgoingMail))
+
+    assert code not in mail.subject + mail.body + mail.encrypted_secret
+
+
+async def test_sent_mail_has_the_code(context, smtp, code):
+    await send_due_mail(context)
+
+    [message] = smtp.messages
+    assert message["Subject"] == f"{code} is your Pacefolk code"
+    assert code in message.get_content()
+
+
+async def test_code_mail_is_dropped_after_a_change_of_secret_key(context, database, smtp, code):
+    settings = context.settings.model_copy(update={"secret_key": SecretStr("another-secret-key")})
+
+    await send_due_mail(replace(context, settings=settings))
+
+    assert (smtp.messages, await database.fetch_all(select(OutgoingMail))) == ([], [])

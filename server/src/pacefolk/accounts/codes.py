@@ -15,6 +15,8 @@ from pacefolk.core.database import SessionFactory
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ForbiddenError
 from pacefolk.core.settings import Settings
+from pacefolk.mail.encryption import encrypt_secret
+from pacefolk.mail.models import SECRET_PLACEHOLDER
 from pacefolk.mail.outbox import queue_mail
 
 CODE_LENGTH = 6
@@ -64,13 +66,18 @@ async def issue_code(
     )
     lifetime_minutes = CODE_LIFETIME // timedelta(minutes=1)
     body = (
-        f"Enter this code in Pacefolk to {MAIL_ACTIONS[purpose]}:\n\n{code}\n\n"
+        f"Enter this code in Pacefolk to {MAIL_ACTIONS[purpose]}:\n\n{SECRET_PLACEHOLDER}\n\n"
         f"It works once, within {lifetime_minutes} minutes. Don’t share it with anyone.\n"
         "If you didn’t ask for it, you can ignore this mail."
     )
-    subject = f"{code} is your Pacefolk code"
     queue_mail(
-        session, account, recipient=email, subject=subject, body=body, lifetime=CODE_LIFETIME
+        session,
+        account,
+        recipient=email,
+        subject=f"{SECRET_PLACEHOLDER} is your Pacefolk code",
+        body=body,
+        lifetime=CODE_LIFETIME,
+        encrypted_secret=encrypt_secret(settings, code),
     )
 
 

@@ -7,13 +7,15 @@ from email.mime.text import MIMEText
 from email.utils import format_datetime, parseaddr
 
 import aiosmtplib
+from joserfc.errors import JoseError
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.settings import Settings
 from pacefolk.core.tasks import TaskContext
-from pacefolk.mail.models import OutgoingMail
+from pacefolk.mail.encryption import decrypt_secret
+from pacefolk.mail.models import SECRET_PLACEHOLDER, OutgoingMail
 
 logger = logging.getLogger(__name__)
 
@@ -23,10 +25,18 @@ SMTP_TIMEOUT_SEC = 10
 MIN_PERMANENT_ERROR_CODE = 500
 
 
-def build_message(mail: OutgoingMail, sender: str) -> MIMEText:
-    message = MIMEText(mail.body, "plain", "utf-8")
+def insert_secret(settings: Settings, mail: OutgoingMail, text: str) -> str:
+    if mail.encrypted_secret is None:
+        return text
+    return text.replace(SECRET_PLACEHOLDER, decrypt_secret(settings, mail.encrypted_secret))
+
+
+def build_message(settings: Settings, mail: OutgoingMail) -> MIMEText:
+    sender = settings.mail_sender
+    message = MIMEText(insert_secret(settings, mail, mail.body), "plain", "utf-8")
+    subject_line = " ".join(insert_secret(settings, mail, mail.subject).split())
     # EmailMessage would decode an RFC 2047 encoded word in a run's title; Header keeps it literal.
-    subject = Header(" ".join(mail.subject.split()), "utf-8", header_name="Subject")
+    subject = Header(subject_line, "utf-8", header_name="Subject")
     message["Subject"] = subject.encode()
     message["From"] = sender
     message["To"] = mail.recipient
@@ -39,7 +49,7 @@ def build_message(mail: OutgoingMail, sender: str) -> MIMEText:
 
 async def send_mail(settings: Settings, mail: OutgoingMail) -> None:
     await aiosmtplib.send(
-        build_message(mail, settings.mail_sender),
+        build_message(settings, mail),
         recipients=[mail.recipient],
         hostname=settings.smtp_host,
         port=settings.smtp_port,
@@ -73,6 +83,8 @@ async def send_next_mail(session: AsyncSession, settings: Settings) -> bool:
         return False
     try:
         await send_mail(settings, mail)
+    except JoseError:
+        logger.warning("mail_id=%s is dropped: secret_key has changed since it was queued", mail.id)
     except (aiosmtplib.SMTPException, OSError) as error:
         # The error's text can contain the recipient's address.
         logger.warning("mail_id=%s was not sent: %s", mail.id, type(error).__name__)

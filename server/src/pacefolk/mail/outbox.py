@@ -17,6 +17,7 @@ def queue_mail(
     body: str,
     lifetime: timedelta,
     recipient: str | None = None,
+    encrypted_secret: str | None = None,
 ) -> None:
     """Queue a plain-text mail to recipient (default: account.email) to send within lifetime."""
     session.add(
@@ -25,6 +26,7 @@ def queue_mail(
             recipient=recipient or account.email,
             subject=subject,
             body=body,
+            encrypted_secret=encrypted_secret,
             expires_at=get_current_time() + lifetime,
         )
     )
