@@ -14,7 +14,7 @@ const CAUSES: Record<TrackFileErrorCode, string> = {
     'One of its positions isn’t a valid latitude and longitude. Export it again.',
   too_few_points:
     'It has fewer than 2 points on a track. Indoor recordings have no positions.',
-  too_many_points: 'It has more than 250,000 points. Export a shorter route.',
+  too_many_points: 'It has more than 180,000 points. Export a shorter route.',
   zero_distance: 'All its points are in the same place.',
   too_long: 'The route is too long, or one of its points is far off course.',
 };

@@ -6,7 +6,7 @@ import { TrackFileError } from './TrackFileError';
 const TRACK_EXTENSION = /\.(gpx|tcx)$/i;
 // The server's limits for an upload and for a route.
 const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
-const MAX_POINT_COUNT = 250_000;
+export const MAX_POINT_COUNT = 180_000;
 const MIN_DISTANCE_M = 1;
 const MAX_DISTANCE_M = 5_000_000;
 

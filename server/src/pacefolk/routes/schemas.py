@@ -8,8 +8,8 @@ from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Coordinates
 from pacefolk.users.schemas import UserReference
 
-# About as many as a 10 MB GPX file with nothing but coordinates holds.
-MAX_POINT_COUNT = 250_000
+# At up to 61 bytes of JSON a point, the most that MAX_REQUEST_BODY_BYTES holds.
+MAX_POINT_COUNT = 180_000
 
 RouteName = Annotated[str, Field(min_length=1, max_length=80), NORMALIZED_TEXT]
 
