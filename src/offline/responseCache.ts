@@ -1,54 +1,17 @@
-import { baseApi } from '../api/baseApi';
 import { queryRefused } from '../api/baseQuery';
-import type {
-  AppThunk,
-  RootState,
-  StartAppListening,
-} from '../store/createAppStore';
+import {
+  refetchQuery,
+  selectQueries,
+  setQueryData,
+  type QueryEntry,
+} from '../api/queryEntries';
+import type { AppThunk, StartAppListening } from '../store/createAppStore';
 import {
   getRetentionTime,
   isCacheable,
   serializeResponse,
 } from './cachePolicy';
 import { responseSaved, responsesRemoved } from './responseCacheSlice';
-
-interface QueryEntry {
-  endpointName: string;
-  originalArgs?: object;
-  status: string;
-  data?: unknown;
-}
-
-/** RTK Query types these by endpoint. The cache handles every endpoint alike. */
-interface UntypedApi {
-  util: {
-    patchQueryData(name: string, args: unknown, patches: object[]): AppThunk;
-  };
-  endpoints: Record<
-    string,
-    {
-      initiate(
-        args: unknown,
-        options: { subscribe: boolean; forceRefetch: boolean },
-      ): AppThunk<Promise<{ isError: boolean }>>;
-    }
-  >;
-}
-
-const untypedApi = baseApi as unknown as UntypedApi;
-
-function selectQueries(state: RootState): Partial<Record<string, QueryEntry>> {
-  return state.api.queries as Partial<Record<string, QueryEntry>>;
-}
-
-/** Replaces the entry's data and leaves its request running. */
-function setQueryData(entry: QueryEntry, data: unknown): AppThunk {
-  return untypedApi.util.patchQueryData(
-    entry.endpointName,
-    entry.originalArgs,
-    [{ op: 'replace', path: [], value: data }],
-  );
-}
 
 /** Saves new data, and fills a query that starts empty with its saved copy. */
 function syncQuery(
@@ -95,12 +58,7 @@ function refetchOrDrop(
   entry: QueryEntry,
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    const { isError } = await dispatch(
-      untypedApi.endpoints[entry.endpointName].initiate(entry.originalArgs, {
-        subscribe: false,
-        forceRefetch: true,
-      }),
-    );
+    const { isError } = await dispatch(refetchQuery(entry));
     if (isError) {
       dispatch(dropQueryData(cacheKey));
     }

@@ -13,6 +13,7 @@ import {
   rememberReducer,
 } from 'redux-remember';
 import { baseApi } from '../api/baseApi';
+import { listenToSkippedRefetches } from '../api/skippedRefetches';
 import { listenToQueries } from '../offline/responseCache';
 import { responseCacheSlice } from '../offline/responseCacheSlice';
 import { sendQueueSlice } from '../offline/sendQueueSlice';
@@ -69,6 +70,7 @@ export function createAppStore(services: Services) {
   listenToSession(listener.startListening);
   listenToSignOut(listener.startListening);
   listenToQueries(listener.startListening);
+  listenToSkippedRefetches(listener.startListening);
   // The first screen waits for the session, so it renders with the stored preferences.
   listener.startListening({
     type: REMEMBER_REHYDRATED,
