@@ -4,17 +4,8 @@ import { OfflineBanner } from './OfflineBanner';
 
 export const SLOW_REQUEST_MS = 4000;
 
-interface StaleDataBannerProps {
-  query: { isFetching: boolean; error?: unknown };
-  offlineMessage?: string;
-}
-
-/** Says why the query's cached data is showing: no connection, a slow call or a failed one. */
-export function StaleDataBanner({
-  query: { isFetching, error },
-  offlineMessage,
-}: StaleDataBannerProps) {
-  const isOffline = useIsOffline();
+/** Returns whether isFetching has been true for SLOW_REQUEST_MS. */
+export function useIsSlow(isFetching: boolean): boolean {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     if (!isFetching) {
@@ -26,6 +17,22 @@ export function StaleDataBanner({
       setIsSlow(false);
     };
   }, [isFetching]);
+
+  return isSlow;
+}
+
+interface StaleDataBannerProps {
+  query: { isFetching: boolean; error?: unknown };
+  offlineMessage?: string;
+}
+
+/** Says why the query's cached data is showing: no connection, a slow call or a failed one. */
+export function StaleDataBanner({
+  query: { isFetching, error },
+  offlineMessage,
+}: StaleDataBannerProps) {
+  const isOffline = useIsOffline();
+  const isSlow = useIsSlow(isFetching);
 
   if (isOffline) {
     return <OfflineBanner message={offlineMessage} />;
