@@ -1,9 +1,10 @@
 import { itemRefused, itemRemoved } from '../offline/sendQueueSlice';
+import { TRANSIENT_ERROR_CODES } from '../offline/transientErrors';
 import type { AppThunk } from '../store/createAppStore';
 import { ERROR_MESSAGES } from './errorMessages';
 import { generatedApi, type ChatMessage, type SocketFrames } from './generated';
 import { addMessageToThread } from './messagePages';
-import { notificationReceived } from './socketActions';
+import { messageReceived, notificationReceived } from './socketActions';
 
 const { invalidateTags } = generatedApi.util;
 
@@ -14,6 +15,8 @@ function storeMessage(message: ChatMessage): AppThunk {
     dispatch(addMessageToThread(peerId, message));
     if (isOwn) {
       dispatch(itemRemoved(message.clientId));
+    } else {
+      dispatch(messageReceived(message));
     }
     dispatch(invalidateTags(['conversations']));
   };
@@ -36,7 +39,11 @@ export function handleSocketEvent(event: SocketFrames['server']): AppThunk {
         );
         break;
       case 'error':
-        if (event.clientId !== null) {
+        // After a transient error, the acknowledgement timeout sends the message again.
+        if (
+          event.clientId !== null &&
+          !TRANSIENT_ERROR_CODES.includes(event.code)
+        ) {
           const refusal = ERROR_MESSAGES[event.code];
           dispatch(itemRefused({ clientId: event.clientId, refusal }));
         }

@@ -1,4 +1,5 @@
 import { useChatConnection } from '../hooks/useChatConnection';
+import { useMessageNotifications } from '../hooks/useMessageNotifications';
 import { useCommentDelivery } from './useCommentDelivery';
 import { useJoinedRunPrefetch } from './useJoinedRunPrefetch';
 import { useMessageDelivery } from './useMessageDelivery';
@@ -7,6 +8,7 @@ import { useReceiptDelivery } from './useReceiptDelivery';
 /** Runs the socket, delivers queued items and receipts, and caches joined runs. Mount it once per session. */
 export function BackgroundSync() {
   useMessageDelivery(useChatConnection());
+  useMessageNotifications();
   useCommentDelivery();
   useReceiptDelivery();
   useJoinedRunPrefetch('going');

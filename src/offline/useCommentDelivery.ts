@@ -1,20 +1,15 @@
 import { useEffect } from 'react';
 import { insertComment } from '../api/commentPages';
 import { getErrorCode, getErrorMessage } from '../api/errors';
-import { generatedApi, type ErrorCode } from '../api/generated';
+import { generatedApi } from '../api/generated';
 import { useToast } from '../components/common/ToastProvider';
 import { useIsOffline } from '../hooks/useIsOffline';
 import type { AppThunk } from '../store/createAppStore';
 import { useAppDispatch } from '../store/hooks';
 import { getBackoffDelayMs } from '../utils/backoff';
 import { itemRefused, itemRemoved, type QueuedComment } from './sendQueueSlice';
+import { TRANSIENT_ERROR_CODES } from './transientErrors';
 import { useQueuedComments } from './useSendQueue';
-
-const TRANSIENT_ERROR_CODES: ErrorCode[] = [
-  'unauthenticated',
-  'rate_limited',
-  'service_unavailable',
-];
 
 function sendComment({
   runId,

@@ -3,10 +3,11 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from pacefolk.core.clock import get_current_time
+from pacefolk.groups.models import MembershipStatus
 from pacefolk.notifications.models import NotificationKind as Kind
 from pacefolk.notifications.tasks import RETENTION_PERIOD, delete_old_notifications
 from pacefolk.notifications.texts import TEMPLATES
-from tests.factories.groups import create_group
+from tests.factories.groups import create_group, create_membership
 from tests.factories.notifications import list_notifications, notify_user
 from tests.factories.runs import create_run
 from tests.factories.users import build_auth_headers, create_auth_headers, create_user
@@ -38,8 +39,8 @@ async def set_preference(client, headers, kind, is_enabled):
     )
 
 
-def test_every_kind_has_a_template():
-    assert set(TEMPLATES) == set(Kind)
+def test_every_stored_kind_has_a_template():
+    assert set(TEMPLATES) == set(Kind) - {Kind.MESSAGE_RECEIVED}
 
 
 async def test_text_has_the_local_start_and_the_detail(client, database, user):
@@ -62,6 +63,7 @@ async def test_run_notification_opens_the_run(client, database, user, run):
 async def test_membership_request_opens_the_pending_list(client, database, user):
     group = await create_group(database, admin=user)
     applicant = await create_user(database)
+    await create_membership(database, group, applicant, status=MembershipStatus.PENDING)
     await notify_user(database, user, Kind.MEMBERSHIP_REQUESTED, actor_id=applicant.id, group=group)
 
     [item] = await list_notifications(client, database, user)

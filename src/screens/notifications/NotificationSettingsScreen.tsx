@@ -46,6 +46,11 @@ const SECTIONS: Record<string, OptionalKind[]> = {
   ],
   'Groups and people': [
     {
+      kind: 'message_received',
+      title: 'Messages',
+      subtitle: 'When a runner writes to you',
+    },
+    {
       kind: 'group_run_planned',
       title: 'New group runs',
       subtitle: 'In groups you haven’t muted',

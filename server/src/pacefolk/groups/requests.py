@@ -1,12 +1,14 @@
 """Asking to join a group, and the admins' decisions."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import and_, select
+from sqlalchemy import and_, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pacefolk.core.clock import get_current_time
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError, ForbiddenError
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
@@ -25,11 +27,13 @@ from pacefolk.groups.visibility import (
     lock_administered_group,
     lock_visible_group,
 )
-from pacefolk.notifications.models import NotificationKind
+from pacefolk.notifications.models import Notification, NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.users.models import User
 from pacefolk.users.schemas import UserSummary
 from pacefolk.users.visibility import is_visible_user, select_visible_users
+
+REQUEST_NOTIFICATION_INTERVAL = timedelta(days=1)
 
 REQUEST_KEYSET = Keyset(
     (Membership.requested_at, Membership.id),
@@ -56,6 +60,29 @@ def require_no_restriction(group: Group, membership: Membership) -> None:
         )
 
 
+async def notify_admins(session: AsyncSession, group: Group, requester: User) -> None:
+    """Notify each admin of requester's request, at most once per REQUEST_NOTIFICATION_INTERVAL."""
+    is_already_notified = exists().where(
+        Notification.recipient_id == Membership.user_id,
+        Notification.kind == NotificationKind.MEMBERSHIP_REQUESTED,
+        Notification.group_id == group.id,
+        Notification.actor_id == requester.id,
+        Notification.created_at > get_current_time() - REQUEST_NOTIFICATION_INTERVAL,
+    )
+    admin_ids = await session.scalars(
+        select(Membership.user_id).where(
+            Membership.group_id == group.id, Membership.is_admin, ~is_already_notified
+        )
+    )
+    await create_notifications(
+        session,
+        NotificationKind.MEMBERSHIP_REQUESTED,
+        admin_ids,
+        actor_id=requester.id,
+        group=group,
+    )
+
+
 async def join_group(session: AsyncSession, viewer: User, group_id: UUID, answer: str) -> None:
     """Add viewer as a member, or as pending if the group requires approval. Idempotent."""
     group = await lock_visible_group(session, viewer, group_id)
@@ -70,16 +97,7 @@ async def join_group(session: AsyncSession, viewer: User, group_id: UUID, answer
     status = MembershipStatus.PENDING if group.requires_approval else MembershipStatus.MEMBER
     session.add(Membership(group_id=group.id, user_id=viewer.id, status=status, answer=answer))
     if group.requires_approval:
-        admin_ids = await session.scalars(
-            select(Membership.user_id).where(Membership.group_id == group.id, Membership.is_admin)
-        )
-        await create_notifications(
-            session,
-            NotificationKind.MEMBERSHIP_REQUESTED,
-            admin_ids,
-            actor_id=viewer.id,
-            group=group,
-        )
+        await notify_admins(session, group, viewer)
 
 
 async def list_requests(

@@ -21,4 +21,9 @@ NOTICE_KINDS = frozenset(
 MAILED_KINDS = frozenset({Kind.RUN_CANCELLED, Kind.RUN_CHANGED, Kind.WAITLIST_PROMOTED})
 
 # Users can turn these off. The other kinds report a decision about the user and always arrive.
-OPTIONAL_KINDS = ACTOR_KINDS | {Kind.RUN_REMINDER, Kind.RUN_CHANGED, Kind.GROUP_RUN_PLANNED}
+OPTIONAL_KINDS = ACTOR_KINDS | {
+    Kind.RUN_REMINDER,
+    Kind.RUN_CHANGED,
+    Kind.GROUP_RUN_PLANNED,
+    Kind.MESSAGE_RECEIVED,
+}

@@ -17,6 +17,7 @@ class NotificationKind(StrEnum):
     WAITLIST_PROMOTED = auto()
     REMOVED_FROM_RUN = auto()
     ORGANISER_ASSIGNED = auto()
+    ORGANISER_REPLACED = auto()
     GROUP_RUN_PLANNED = auto()
     MEMBERSHIP_REQUESTED = auto()
     MEMBERSHIP_APPROVED = auto()
@@ -25,6 +26,8 @@ class NotificationKind(StrEnum):
     ADMIN_GRANTED = auto()
     GROUP_DELETED = auto()
     NEW_FOLLOWER = auto()
+    # Only a preference: message_push.py pushes a message without storing a Notification.
+    MESSAGE_RECEIVED = auto()
     MANAGER_ADDED = auto()
     VERIFICATION_APPROVED = auto()
     VERIFICATION_REJECTED = auto()
@@ -93,3 +96,13 @@ class PushDevice(Base):
         ForeignKey("account_sessions.id", ondelete="CASCADE"), index=True
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
+class PendingMessagePush(Base):
+    """A private message that waits for the worker, which deletes the row once it is pushed."""
+
+    __tablename__ = "pending_message_pushes"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("messages.id", ondelete="CASCADE"), primary_key=True
+    )

@@ -35,6 +35,14 @@ async def register_device(
     )
 
 
+async def push_to_user(
+    session: AsyncSession, sender: PushSender, user_id: UUID, message: PushMessage
+) -> None:
+    tokens = await session.scalars(select(PushDevice.token).where(PushDevice.user_id == user_id))
+    if device_tokens := tokens.all():
+        await sender.send_message(device_tokens, message)
+
+
 async def send_push(session: AsyncSession, sender: PushSender, notification: Notification) -> None:
     """Send notification to the recipient's devices, unless it is stale, read or hidden by now."""
     if notification.created_at + PUSH_LIFETIME <= get_current_time():
@@ -43,13 +51,9 @@ async def send_push(session: AsyncSession, sender: PushSender, notification: Not
     summary = await find_notification(session, recipient, notification.id)
     if summary is None or summary.is_read:
         return
-    tokens = await session.scalars(
-        select(PushDevice.token).where(PushDevice.user_id == recipient.id)
-    )
-    if device_tokens := tokens.all():
-        path = summary.path or NOTIFICATION_LIST_PATH
-        message = PushMessage(str(summary.id), summary.title, summary.body, path)
-        await sender.send_message(device_tokens, message)
+    path = summary.path or NOTIFICATION_LIST_PATH
+    message = PushMessage(str(summary.id), summary.title, summary.body, path)
+    await push_to_user(session, sender, recipient.id, message)
 
 
 async def send_pending_pushes(context: TaskContext) -> None:

@@ -25,6 +25,10 @@ TEMPLATES = {
         "You were removed from the run on {start}.",
     ),
     Kind.ORGANISER_ASSIGNED: ("You now organise {subject}", "It starts on {start}."),
+    Kind.ORGANISER_REPLACED: (
+        "You no longer organise {subject}",
+        "Another admin has taken over the run on {start}.",
+    ),
     Kind.GROUP_RUN_PLANNED: ("New run in your group", "{subject} · {start}"),
     Kind.MEMBERSHIP_REQUESTED: ("{actor} asks to join", "{subject}"),
     Kind.MEMBERSHIP_APPROVED: ("Welcome to {subject}", "You can now see and join all its runs."),

@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement, and_, exists, or_
 
-from pacefolk.groups.models import Group
+from pacefolk.groups.models import Group, Membership
 from pacefolk.groups.queries import select_admin_group_ids
 from pacefolk.groups.visibility import select_visible_groups
 from pacefolk.notifications.kinds import NOTICE_KINDS
@@ -27,7 +27,10 @@ def has_visible_subject(viewer: User) -> ColumnElement[bool]:
 
 
 def is_outdated(viewer: User) -> ColumnElement[bool]:
-    """Test for a reminder of a cancelled or moved run, or a request shown to a former admin."""
+    """Test for a reminder of a cancelled or moved run, or a request that viewer cannot act on."""
+    is_withdrawn = ~exists().where(
+        Membership.group_id == Notification.group_id, Membership.user_id == Notification.actor_id
+    )
     return or_(
         and_(
             Notification.kind == NotificationKind.RUN_REMINDER,
@@ -38,7 +41,7 @@ def is_outdated(viewer: User) -> ColumnElement[bool]:
         ),
         and_(
             Notification.kind == NotificationKind.MEMBERSHIP_REQUESTED,
-            Notification.group_id.not_in(select_admin_group_ids(viewer.id)),
+            or_(is_withdrawn, Notification.group_id.not_in(select_admin_group_ids(viewer.id))),
         ),
     )
 
