@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useCountUnreadMessagesQuery } from '../api/generated';
 import { TabBar } from '../components/shell/TabBar';
+import { useMessageNotifications } from '../hooks/useMessageNotifications';
 import { BackgroundSync } from '../offline/BackgroundSync';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -22,6 +23,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 /** The root of the signed-in stack, mounted for the whole session. */
 export function TabNavigator() {
   const unreadCount = useCountUnreadMessagesQuery().data?.count;
+  useMessageNotifications();
   return (
     <>
       <BackgroundSync />

@@ -1,5 +1,4 @@
 import { useChatConnection } from '../hooks/useChatConnection';
-import { useMessageNotifications } from '../hooks/useMessageNotifications';
 import { useCommentDelivery } from './useCommentDelivery';
 import { useJoinedRunPrefetch } from './useJoinedRunPrefetch';
 import { useMessageDelivery } from './useMessageDelivery';
@@ -8,7 +7,6 @@ import { useReceiptDelivery } from './useReceiptDelivery';
 /** Runs the socket, delivers queued items and receipts, and caches joined runs. Mount it once per session. */
 export function BackgroundSync() {
   useMessageDelivery(useChatConnection());
-  useMessageNotifications();
   useCommentDelivery();
   useReceiptDelivery();
   useJoinedRunPrefetch('going');

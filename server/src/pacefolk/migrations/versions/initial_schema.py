@@ -234,6 +234,7 @@ def upgrade() -> None:
         sa.Column("recipient", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=True),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -722,6 +723,7 @@ def upgrade() -> None:
                 "waitlist_promoted",
                 "removed_from_run",
                 "organiser_assigned",
+                "organiser_replaced",
                 "group_run_planned",
                 "membership_requested",
                 "membership_approved",
@@ -730,6 +732,7 @@ def upgrade() -> None:
                 "admin_granted",
                 "group_deleted",
                 "new_follower",
+                "message_received",
                 "manager_added",
                 "verification_approved",
                 "verification_rejected",
@@ -1515,6 +1518,7 @@ def upgrade() -> None:
                 "waitlist_promoted",
                 "removed_from_run",
                 "organiser_assigned",
+                "organiser_replaced",
                 "group_run_planned",
                 "membership_requested",
                 "membership_approved",
@@ -1523,6 +1527,7 @@ def upgrade() -> None:
                 "admin_granted",
                 "group_deleted",
                 "new_follower",
+                "message_received",
                 "manager_added",
                 "verification_approved",
                 "verification_rejected",
@@ -1644,4 +1649,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_waitlist_entries_user_id"), "waitlist_entries", ["user_id"], unique=False
+    )
+    op.create_table(
+        "pending_message_pushes",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_pending_message_pushes_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", name=op.f("pk_pending_message_pushes")),
     )
