@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import { createUser, signInDemoUser } from '../support/api';
+import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { exhaustLibraryQuota } from '../support/routes';
+import {
+  captureScreen,
+  failRequests,
+} from '../support/screenshots';
+
+const PAYWALL_PATH = '/subscriptions';
+
+function setBillingOutcome(page: Page, outcome: string) {
+  return page.evaluate(value => {
+    globalThis.fakeSettings!.Billing = value;
+  }, outcome);
+}
+
+test('paywall and purchase outcomes', async ({ openApp }) => {
+  const user = await createUser();
+  await exhaustLibraryQuota(user, await createUser());
+  const page = await openApp(user, { path: PAYWALL_PATH });
+  const subscribeButton = getButton(page, /^Subscribe/);
+  await expect(subscribeButton).toBeVisible();
+  await captureScreen(page, 'paywall');
+
+  for (const [outcome, expectedText] of [
+    ['refuses', /declined/],
+    ['cancelled', /Purchase cancelled/],
+    ['offline', /reach the store/],
+  ] as const) {
+    await setBillingOutcome(page, outcome);
+    await subscribeButton.click();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await captureScreen(page, `paywall-${outcome}`);
+  }
+
+  await setBillingOutcome(page, 'slow');
+  await failRequests(page, /^\/me\/receipts/);
+  await subscribeButton.click();
+  await captureScreen(page, 'paywall-slow');
+  await expect(getButton(page, 'Finish activating')).toBeVisible({
+    timeout: 15_000,
+  });
+  await captureScreen(page, 'paywall-unconfirmed');
+
+  await page.unrouteAll();
+  await getButton(page, 'Finish activating').click();
+  await expect(getVisibleText(page, 'You’re unlimited')).toBeVisible();
+  await captureScreen(page, 'paywall-subscribed');
+  await page.getByRole('radio', { name: /^Club/ }).click();
+  await captureScreen(page, 'paywall-no-organisation');
+});
+
+test('paywall without plans', async ({ openApp }) => {
+  const page = await openApp(await createUser(), {
+    path: PAYWALL_PATH,
+    fakeSettings: { Billing: 'offline' },
+  });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'paywall-plans-error');
+
+  await setBillingOutcome(page, 'slow');
+  await getButton(page, 'Try again').click();
+  await captureScreen(page, 'paywall-plans-loading');
+});
+
+test('ad in the run list', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
+  await getVisibleText(page, 'Advertisement').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ad-run-list');
+});
