@@ -207,7 +207,22 @@ it('sells no second plan to a subscribed organisation', async () => {
 
   await selectPlan(/^Club/);
 
-  expect(screen.getByText('Go to my organisations')).toBeVisible();
+  expect(screen.getByText(/already has a subscription/)).toBeVisible();
+});
+
+it('preselects no plan for a subscribed organisation', async () => {
+  const organisation = buildManagedOrganisation();
+  renderPaywall({
+    overview: buildOverview({
+      managedOrganisations: [organisation],
+      subscriptions: [buildSubscription({ plan: 'club', organisation })],
+    }),
+    params: '?organisationId=club-1',
+  });
+
+  await screen.findByRole('radio', { name: /^Club/ });
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
 it('shows an active library plan with its expiry instead of offering it', async () => {

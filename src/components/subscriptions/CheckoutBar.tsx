@@ -6,7 +6,7 @@ import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { OrganisationPicker } from './OrganisationPicker';
-import { formatPlanPrice, listEligibleOrganisations } from './planSelection';
+import { formatIneligibility, formatPlanPrice, listEligibleOrganisations } from './planSelection';
 import type { Checkout, CheckoutState } from './useCheckout';
 
 const BUSY_LABELS: Partial<Record<CheckoutState['status'], string>> = {
@@ -72,7 +72,7 @@ export function CheckoutBar({
         <>
           <Notice
             tone="neutral"
-            message="You don’t manage an organisation that needs this plan. Create its profile first."
+            message={formatIneligibility(overview, plan)}
           />
           <Button
             label="Go to my organisations"
@@ -94,7 +94,7 @@ export function CheckoutBar({
         <Button
           label={busyLabel ?? `Subscribe for ${formatPlanPrice(storePlan)}`}
           isBusy={isBusy}
-          onPress={() => checkout.subscribe(plan, organisation?.id ?? null)}
+          onPress={() => checkout.startPurchase(plan, organisation?.id ?? null)}
         />
       </>
     );

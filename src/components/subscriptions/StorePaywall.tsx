@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan, SubscriptionOverview } from '../../api/generated';
-import { PLAN_BY_ORGANISATION_KIND } from '../../config/plans';
 import type { Billing } from '../../services/billing';
 import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
@@ -17,6 +16,7 @@ import { useToast } from '../common/ToastProvider';
 import { CheckoutBar } from './CheckoutBar';
 import { PaywallIntro } from './PaywallIntro';
 import { PlanList } from './PlanList';
+import { getDefaultPlan } from './planSelection';
 import { useCheckout } from './useCheckout';
 import { useStorePlans } from './useStorePlans';
 
@@ -51,12 +51,7 @@ export function StorePaywall({
   });
 
   function renderContent(overview: SubscriptionOverview) {
-    const organisation = overview.managedOrganisations.find(
-      ({ id }) => id === organisationId,
-    );
-    const defaultPlan = organisation
-      ? PLAN_BY_ORGANISATION_KIND[organisation.kind]
-      : 'unlimited_library';
+    const defaultPlan = getDefaultPlan(overview, organisationId);
     const offeredPlans = storePlans?.filter(
       ({ plan }) =>
         plan !== 'unlimited_library' || !overview.quota.hasUnlimitedAccess,
@@ -98,7 +93,7 @@ export function StorePaywall({
           <TextButton
             label="Restore"
             isDisabled={checkout.isBusy || !query.currentData}
-            onPress={checkout.restore}
+            onPress={checkout.startRestore}
           />
         </View>
       </ScreenHeader>

@@ -18,9 +18,9 @@ export type CheckoutState =
 export interface Checkout {
   state: CheckoutState;
   isBusy: boolean;
-  subscribe(plan: Plan, organisationId: string | null): void;
+  startPurchase(plan: Plan, organisationId: string | null): void;
   retryActivation(purchase: Purchase): void;
-  restore(): void;
+  startRestore(): void;
 }
 
 const STORE_ERROR_MESSAGES: Record<BillingError['reason'], string> = {
@@ -131,10 +131,10 @@ export function useCheckout(
   return {
     state,
     isBusy: ['purchasing', 'restoring', 'activating'].includes(state.status),
-    subscribe: (plan, organisationId) =>
+    startPurchase: (plan, organisationId) =>
       runOperation('purchasing', () => purchasePlan(plan, organisationId)),
     retryActivation: purchase =>
       runOperation('activating', () => activatePurchase(purchase)),
-    restore: () => runOperation('restoring', restorePurchases),
+    startRestore: () => runOperation('restoring', restorePurchases),
   };
 }
