@@ -1,8 +1,8 @@
-import { createUser } from './support/api';
+import { callApi, createUniqueName, createUser } from './support/api';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { createOrganisation } from './support/organisations';
 import { createRoute, exhaustLibraryQuota, openRoute } from './support/routes';
 import { failRequests } from './support/screenshots';
-import { subscribe } from './support/subscriptions';
 
 const SUBSCRIBE_LABEL = 'Subscribe for €2.99 a month';
 
@@ -70,15 +70,28 @@ test('a purchase whose submission failed is activated at the next launch', async
 });
 
 test('ads stop with unlimited access', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/routes' });
+  await getButton(page, 'Remove ads').click();
+
+  await getButton(page, SUBSCRIBE_LABEL).click();
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, 'New route')).toBeVisible();
+  await expect(page.getByText('Advertisement')).toHaveCount(0);
+});
+
+test('a yearly plan is bound to the chosen organisation', async ({ openApp }) => {
   const user = await createUser();
-  const page = await openApp(user, { path: '/routes' });
-  const adLabel = getVisibleText(page, 'Advertisement');
-  await expect(adLabel).toBeVisible();
-  await subscribe(user, 'unlimited_library');
+  await createOrganisation(user, { name: createUniqueName('Avenue Club') });
+  const club = await createOrganisation(user);
+  const page = await openApp(user, { path: '/subscriptions' });
+  await page.getByRole('radio', { name: /^Club/ }).click();
+  await getButton(page, 'Change organisation').click();
+  await getButton(page, new RegExp(club.name)).click();
 
-  const overviewResponse = page.waitForResponse(/\/me\/subscriptions/);
-  await page.goto('/routes');
-  await overviewResponse;
+  await getButton(page, 'Subscribe for €49 a year').click();
 
-  await expect(adLabel).toBeHidden();
+  await expect(getVisibleText(page, 'You’re unlimited')).toBeVisible();
+  const { subscriptions } = await callApi(user, 'GET', '/me/subscriptions');
+  expect(subscriptions).toMatchObject([{ plan: 'club', organisation: { id: club.id } }]);
 });

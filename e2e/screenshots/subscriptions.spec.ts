@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { createOrganisation } from '../support/organisations';
 import { exhaustLibraryQuota } from '../support/routes';
 import {
   captureScreen,
@@ -49,6 +50,24 @@ test('paywall and purchase outcomes', async ({ openApp }) => {
   await captureScreen(page, 'paywall-subscribed');
   await page.getByRole('radio', { name: /^Club/ }).click();
   await captureScreen(page, 'paywall-no-organisation');
+});
+
+test('paywall for an organisation', async ({ openApp }) => {
+  const user = await createUser({ townName: 'Lund' });
+  const townId = user.homeTown.id;
+  const club = await createOrganisation(user, { name: 'Lund Cathedral Harriers', townId });
+  await createOrganisation(user, { name: 'Sankt Hans Hill Runners', townId });
+  const page = await openApp(user, { path: `${PAYWALL_PATH}?organisationId=${club.id}` });
+  await expect(getButton(page, /^Subscribe/)).toBeVisible();
+  await captureScreen(page, 'paywall-organisation');
+  await getButton(page, 'Change organisation').click();
+  await captureScreen(page, 'paywall-organisation-picker');
+});
+
+test('paywall of a subscribed manager', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('elin'), { path: PAYWALL_PATH });
+  await expect(getVisibleText(page, 'For organisations')).toBeVisible();
+  await captureScreen(page, 'paywall-organisation-subscribed');
 });
 
 test('paywall without plans', async ({ openApp }) => {
