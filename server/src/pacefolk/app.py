@@ -5,18 +5,17 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from pacefolk.core.access_log import AccessLogMiddleware
+from pacefolk.core.database_timeouts import limit_transaction_duration
 from pacefolk.core.errors import ErrorResponse, register_error_handlers
+from pacefolk.core.rate_limiter import open_rate_limiter
 from pacefolk.core.settings import Settings
 from pacefolk.realtime.hub import open_event_hub
 from pacefolk.realtime.publishing import open_publishing_session_factory
+from pacefolk.request_limits import RequestLimitMiddleware
 from pacefolk.routers import ROUTERS
 from pacefolk.subscriptions.receipts import ReceiptVerifier
-
-# A 10 MB upload and its multipart framing.
-MAX_REQUEST_BODY_BYTES = 11 * 1024 * 1024
 
 
 @asynccontextmanager
@@ -25,7 +24,11 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_publishing_session_factory(settings) as session_factory,
         open_event_hub(settings, session_factory) as event_hub,
+        open_rate_limiter(settings) as rate_limiter,
     ):
+        engine = session_factory.kw["bind"]
+        limit_transaction_duration(engine, settings.database_transaction_timeout_sec)
+        app.state.rate_limiter = rate_limiter
         app.state.session_factory = session_factory
         app.state.event_hub = event_hub
         yield
@@ -51,6 +54,6 @@ def create_app(settings: Settings, receipt_verifier: ReceiptVerifier | None = No
     app = create_api()
     app.state.settings = settings
     app.state.receipt_verifier = receipt_verifier
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(RequestLimitMiddleware, settings=settings)
     app.add_middleware(AccessLogMiddleware)
     return app
