@@ -1,7 +1,9 @@
-"""The statement that selects each segment's results. The list and the pins share it."""
+"""The statements that select each segment's results. The list and the pins share them."""
 
 from typing import Any
+from uuid import UUID
 
+from pydantic import FiniteFloat, TypeAdapter
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select
 
 from pacefolk.core.geography import is_within_radius
@@ -15,8 +17,9 @@ from pacefolk.towns.models import Town
 from pacefolk.users.models import User
 from pacefolk.users.visibility import select_visible_users
 
-ResultModel = type[User] | type[Group] | type[Organisation]
+ResultModel = type[Group] | type[Organisation]
 
+DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
 ORGANISATION_KINDS = {
     DiscoverSegment.CLUBS: [
         OrganisationKind.CLUB,
@@ -37,16 +40,19 @@ def is_in_area(
     )
 
 
-def select_runners(viewer: User, filters: DiscoverFilters) -> Select[User]:
-    town_ids = select(Town.id).where(is_in_area(Town.location, Town.id, filters))
-    statement = select_visible_users(viewer).where(
-        User.is_discoverable, User.id != viewer.id, User.home_town_id.in_(town_ids)
-    )
+def select_matching_runners(viewer: User, filters: DiscoverFilters) -> Select[User]:
+    """Apply every filter except the area."""
+    statement = select_visible_users(viewer).where(User.is_discoverable, User.id != viewer.id)
     if filters.activities:
         statement = statement.where(User.activities.overlap(filters.activities))
     if filters.levels:
         statement = statement.where(User.level.in_(filters.levels))
     return statement
+
+
+def select_runners(viewer: User, filters: DiscoverFilters) -> Select[User]:
+    town_ids = select(Town.id).where(is_in_area(Town.location, Town.id, filters))
+    return select_matching_runners(viewer, filters).where(User.home_town_id.in_(town_ids))
 
 
 def select_groups(viewer: User, filters: DiscoverFilters) -> Select[Group]:
@@ -72,8 +78,6 @@ def select_organisations(filters: DiscoverFilters) -> Select[Organisation]:
 
 
 def select_results(viewer: User, filters: DiscoverFilters) -> tuple[ResultModel, Select[Any]]:
-    if filters.segment == DiscoverSegment.RUNNERS:
-        return User, select_runners(viewer, filters)
     if filters.segment == DiscoverSegment.GROUPS:
         return Group, select_groups(viewer, filters)
     return Organisation, select_organisations(filters)

@@ -16,8 +16,9 @@ class Follow(IdentityMixin, Base):
         UniqueConstraint("follower_id", "user_id"),
         UniqueConstraint("follower_id", "organisation_id"),
         Index(None, "follower_id", "created_at", "id"),
-        Index(None, "user_id", "created_at", "id"),
-        Index(None, "organisation_id", "created_at", "id"),
+        # With follower_id, counting followers is an index-only scan.
+        Index(None, "user_id", "created_at", "id", postgresql_include=["follower_id"]),
+        Index(None, "organisation_id", "created_at", "id", postgresql_include=["follower_id"]),
     )
 
     follower_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

@@ -41,7 +41,7 @@ class Group(IdentityMixin, LocationMixin, ModerationMixin, Base):
     description: Mapped[str] = mapped_column(default="")
     activity: Mapped[Activity]
     level: Mapped[int]
-    town_id: Mapped[int] = mapped_column(ForeignKey("towns.id"))
+    town_id: Mapped[int] = mapped_column(ForeignKey("towns.id"), index=True)
     town_name: Mapped[str]
     requires_approval: Mapped[bool]
     join_question: Mapped[str] = mapped_column(default="")

@@ -7,12 +7,13 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Select, or_
+from sqlalchemy import ColumnElement, Double, Select, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
-from pacefolk.core.geography import build_distance_m, is_within_radius
-from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.core.geography import build_geography, is_within_radius
+from pacefolk.core.pagination import Keyset, PageRequest, decode_cursor, fetch_page
+from pacefolk.core.prepared_statements import build_constant
 from pacefolk.core.schemas import Activity, SearchText
 from pacefolk.core.text_search import matches_name
 from pacefolk.routes.models import Route
@@ -89,8 +90,20 @@ async def list_library_routes(
     if filters.query is None:
         conditions.append(is_within_radius(Route.location, area.origin, area.radius_m))
     statement = select_visible_routes(viewer).where(Route.is_shared, *conditions)
-    keyset = Keyset((build_distance_m(Route.location, area.origin), Route.id), DISTANCE_CURSOR)
-    return await fetch_route_page(session, viewer, statement, keyset, page)
+    distance_m = Route.location.op("<->", return_type=Double)(build_geography(area.origin))
+    if page.cursor is not None:
+        boundary = decode_cursor(page.cursor, DISTANCE_CURSOR)
+        statement = statement.where(tuple_(distance_m, Route.id) > boundary)
+    # The spatial index yields routes in order of distance alone, so the page's tiebreak by id
+    # is a second step, which needs every route at the last distance.
+    nearest_ids = (
+        statement.with_only_columns(Route.id)
+        .order_by(distance_m)
+        .fetch(build_constant(page.limit + 1), with_ties=True)
+    )
+    nearest_routes = select(Route).where(Route.id.in_(nearest_ids))
+    keyset = Keyset((distance_m, Route.id), DISTANCE_CURSOR)
+    return await fetch_route_page(session, viewer, nearest_routes, keyset, page)
 
 
 async def list_own_routes(

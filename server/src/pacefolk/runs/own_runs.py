@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.geography import Point
 from pacefolk.core.pagination import PageRequest
+from pacefolk.core.subqueries import is_in_array
 from pacefolk.runs.models import PAST_AFTER, Participation, Run, RunStatus, WaitlistEntry
 from pacefolk.runs.pages import START_TIME_KEYSET, fetch_run_page
 from pacefolk.runs.schemas import OwnRunCategory, RunPage
@@ -19,10 +20,8 @@ async def list_own_runs(
 ) -> RunPage:
     """A cancelled run stays in its list until it would have been past, and is never in PAST."""
     is_past = Run.starts_at <= get_current_time() - PAST_AFTER
-    is_joined = Run.id.in_(select(Participation.run_id).where(Participation.user_id == viewer.id))
-    is_waitlisted = Run.id.in_(
-        select(WaitlistEntry.run_id).where(WaitlistEntry.user_id == viewer.id)
-    )
+    is_joined = is_in_array(Run.id, select(Participation.run_id).filter_by(user_id=viewer.id))
+    is_waitlisted = is_in_array(Run.id, select(WaitlistEntry.run_id).filter_by(user_id=viewer.id))
     conditions = {
         OwnRunCategory.GOING: and_(
             is_joined, Run.organiser_id.is_distinct_from(viewer.id), ~is_past

@@ -211,6 +211,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_groups_town_id"), "groups", ["town_id"], unique=False)
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -417,6 +418,14 @@ def upgrade() -> None:
             ["photo_id"], ["media.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(
+        "ix_users_discoverable",
+        "users",
+        ["home_town_id", "id"],
+        unique=False,
+        postgresql_where="is_discoverable",
+        postgresql_include=["level", "activities"],
     )
     op.create_index(op.f("ix_users_home_town_id_id"), "users", ["home_town_id", "id"], unique=False)
     op.create_index(
@@ -649,12 +658,14 @@ def upgrade() -> None:
         "follows",
         ["organisation_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["follower_id"],
     )
     op.create_index(
         op.f("ix_follows_user_id_created_at_id"),
         "follows",
         ["user_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["follower_id"],
     )
     op.create_table(
         "memberships",
