@@ -5,7 +5,7 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Page } from '../../api/pagination';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { layout } from '../../styles/layout';
@@ -45,6 +45,8 @@ interface PaginatedListProps<Item> {
   header?: ReactElement | null;
   ItemSkeleton?: ComponentType;
   itemSpacing?: number;
+  /** With 2, the items form a grid, and ItemSkeleton stands for one row of it. */
+  columnCount?: 1 | 2;
 }
 
 /** A list with the skeleton, empty, error, offline, refresh and load-more states. */
@@ -55,6 +57,7 @@ export function PaginatedList<Item extends { id: string }>({
   header,
   ItemSkeleton = SurfaceSkeleton,
   itemSpacing = spacing.md,
+  columnCount = 1,
 }: PaginatedListProps<Item>) {
   const { colors } = useAppTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -71,6 +74,16 @@ export function PaginatedList<Item extends { id: string }>({
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
+  }
+
+  function getItemPadding(index: number): ViewStyle {
+    const columnIndex = index % columnCount;
+    return {
+      paddingLeft: columnIndex === 0 ? spacing.lg : itemSpacing / 2,
+      paddingRight:
+        columnIndex === columnCount - 1 ? spacing.lg : itemSpacing / 2,
+      paddingBottom: itemSpacing,
+    };
   }
 
   function renderEmptyState(): ReactElement {
@@ -94,9 +107,10 @@ export function PaginatedList<Item extends { id: string }>({
       {pages && <StaleDataBanner query={query} />}
       <FlashList
         data={items}
+        numColumns={columnCount}
         keyExtractor={item => item.id}
         renderItem={({ item, index }) => (
-          <View style={[layout.screenPadding, { paddingBottom: itemSpacing }]}>
+          <View style={getItemPadding(index)}>
             {renderItem(item, items[index - 1], index)}
           </View>
         )}

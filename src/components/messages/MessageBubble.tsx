@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { useReportAction } from '../../hooks/useReportAction';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { formatMessageDay, formatMessageTime } from '../../utils/messageDates';
 import { QueuedItemStatus } from '../chat/QueuedItemStatus';
 import { AppText } from '../common/AppText';
+import { useDialogs } from '../common/DialogProvider';
 import { Icon } from '../common/Icon';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { SubjectCard, useSubject } from './subjects';
@@ -23,6 +25,14 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps) {
   const queuedSubject = useSubject(queuedItem?.subject ?? null)?.subject;
   const subject = row.subject ?? queuedSubject;
   const time = formatMessageTime(createdAt);
+  const { showMenu } = useDialogs();
+  const buildReportAction = useReportAction();
+
+  // A long press selects the text, so a press opens the menu. A received row's key is its id.
+  function showMessageMenu(): void {
+    showMenu(`Received at ${time}`, [buildReportAction('message', row.key)]);
+  }
+
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
       {row.isFirstOfDay && (
@@ -42,7 +52,11 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps) {
           queuedItem?.refusal ? styles.refusedBubble : null,
         ]}
       >
-        <AppText selectable accessibilityHint={isOwn ? 'You' : peerName}>
+        <AppText
+          selectable
+          accessibilityHint={isOwn ? 'You' : peerName}
+          onPress={isOwn ? undefined : showMessageMenu}
+        >
           {text}
         </AppText>
       </View>

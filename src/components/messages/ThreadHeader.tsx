@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { UserSummary } from '../../api/generated';
 import { getLevelLabel } from '../../config/levels';
+import { useBlockAction } from '../../hooks/useBlockAction';
+import { useReportAction } from '../../hooks/useReportAction';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { sizes, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { useDialogs } from '../common/DialogProvider';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 
@@ -18,6 +21,25 @@ interface ThreadHeaderProps {
 export function ThreadHeader({ peer }: ThreadHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const buildReportAction = useReportAction();
+  const buildBlockAction = useBlockAction();
+
+  function showPeerMenu(user: UserSummary): void {
+    showMenu(user.displayName, [
+      {
+        label: 'View profile',
+        icon: 'account-outline',
+        onPress: () => navigation.navigate('Profile', { userId: user.id }),
+      },
+      {
+        ...buildReportAction('user', user.id),
+        description: 'To report one message, tap it',
+      },
+      buildBlockAction(user, navigation.goBack),
+    ]);
+  }
+
   return (
     <View style={[layout.tightRow, styles.header]}>
       <IconButton
@@ -41,6 +63,13 @@ export function ThreadHeader({ peer }: ThreadHeaderProps) {
             </AppText>
           </View>
         </Touchable>
+      )}
+      {peer && (
+        <IconButton
+          icon="dots-horizontal"
+          label="Conversation options"
+          onPress={() => showPeerMenu(peer)}
+        />
       )}
     </View>
   );

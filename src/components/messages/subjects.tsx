@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { StyleSheet } from 'react-native';
 import {
+  useGetClassifiedAdQuery,
   useGetRunQuery,
   type ChatMessage,
   type SubjectReference,
@@ -10,9 +11,12 @@ import {
 } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import type { RootParamList } from '../../navigation/types';
-import { spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { formatShortDate, formatWallTime } from '../../utils/dates';
+import { formatPrice } from '../../utils/prices';
 import { joinDetails } from '../../utils/text';
+import { ClassifiedAdPicture } from '../classifieds/ClassifiedAdPicture';
+import { Badge } from '../common/Badge';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Surface } from '../common/Surface';
@@ -27,7 +31,11 @@ interface LoadedSubject {
 
 export function getSubjectReference({
   runId,
+  classifiedAdId,
 }: RootParamList['Thread']): SubjectReference | null {
+  if (classifiedAdId) {
+    return { kind: 'classified_ad', id: classifiedAdId };
+  }
   return runId ? { kind: 'run', id: runId } : null;
 }
 
@@ -39,6 +47,13 @@ export function useSubject(
     reference?.kind === 'run' ? { runId: reference.id } : skipToken,
     { refetchOnMountOrArgChange: false },
   ).currentData;
+  const ad = useGetClassifiedAdQuery(
+    reference?.kind === 'classified_ad' ? { adId: reference.id } : skipToken,
+    { refetchOnMountOrArgChange: false },
+  ).currentData;
+  if (ad) {
+    return { subject: { ...ad, kind: 'classified_ad' }, owner: ad.seller };
+  }
   return run
     ? { subject: { ...run, kind: 'run' }, owner: run.organiser }
     : null;
@@ -52,32 +67,55 @@ interface SubjectCardProps {
 
 export function SubjectCard({ subject, onRemove }: SubjectCardProps) {
   const navigation = useNavigation();
+  const removeButton = onRemove && (
+    <IconButton
+      icon="close"
+      label={`Send without ${subject.title}`}
+      onPress={onRemove}
+    />
+  );
   return (
     <Surface style={styles.card}>
-      <ListRow
-        icon={ACTIVITIES[subject.activity].icon}
-        title={subject.title}
-        subtitle={joinDetails(
-          subject.status === 'cancelled' && 'Cancelled',
-          formatShortDate(subject.startsAt),
-          formatWallTime(subject.startsAt),
-        )}
-        onPress={() => navigation.navigate('RunDetail', { runId: subject.id })}
-        action={
-          onRemove && (
-            <IconButton
-              icon="close"
-              label={`Send without ${subject.title}`}
-              onPress={onRemove}
+      {subject.kind === 'run' ? (
+        <ListRow
+          icon={ACTIVITIES[subject.activity].icon}
+          title={subject.title}
+          subtitle={joinDetails(
+            subject.status === 'cancelled' && 'Cancelled',
+            formatShortDate(subject.startsAt),
+            formatWallTime(subject.startsAt),
+          )}
+          onPress={() =>
+            navigation.navigate('RunDetail', { runId: subject.id })
+          }
+          action={removeButton}
+        />
+      ) : (
+        <ListRow
+          leading={
+            <ClassifiedAdPicture
+              ad={subject}
+              iconSize={20}
+              style={styles.picture}
             />
-          )
-        }
-      />
+          }
+          title={subject.title}
+          subtitle={formatPrice(subject)}
+          trailing={
+            subject.isSold ? <Badge label="Sold" tone="warning" /> : undefined
+          }
+          onPress={() =>
+            navigation.navigate('ClassifiedAd', { classifiedAdId: subject.id })
+          }
+          action={removeButton}
+        />
+      )}
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
+  picture: { width: 40, height: 40, borderRadius: radii.input },
   card: {
     paddingVertical: 2,
     paddingLeft: spacing.sm,

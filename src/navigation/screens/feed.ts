@@ -1,7 +1,10 @@
+import { CreatePostScreen } from '../../screens/feed/CreatePostScreen';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type FeedParamList = {
   CreatePost: undefined;
 };
 
-export const feedScreens: ScreenDefinitions<FeedParamList> = {};
+export const feedScreens: ScreenDefinitions<FeedParamList> = {
+  CreatePost: { component: CreatePostScreen, isModal: true },
+};

@@ -1,16 +1,45 @@
-import { EmptyView } from '../../components/common/EmptyView';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useFeedPagesInfiniteQuery } from '../../api/feedPages';
+import type { FeedItem } from '../../api/generated';
+import { interleaveAds } from '../../components/ads/interleaveAds';
+import { FloatingButton } from '../../components/common/FloatingButton';
+import { PaginatedList } from '../../components/common/PaginatedList';
 import { Screen } from '../../components/common/Screen';
+import { EmptyFeed } from '../../components/feed/EmptyFeed';
+import {
+  FeedItemSkeleton,
+  FeedListItem,
+} from '../../components/feed/FeedListItem';
 import { TabHeader } from '../../components/shell/TabHeader';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+
+const renderItem = interleaveAds<FeedItem>(item => (
+  <FeedListItem item={item} />
+));
 
 export function FeedScreen() {
+  const navigation = useNavigation();
+  const query = useFeedPagesInfiniteQuery();
   return (
     <Screen>
       <TabHeader title="Feed" />
-      <EmptyView
-        icon="newspaper-variant-outline"
-        title="Nothing here yet"
-        message="Posts from runners and clubs you follow appear here."
-      />
+      <View style={layout.fill}>
+        <PaginatedList
+          query={query}
+          renderItem={renderItem}
+          ItemSkeleton={FeedItemSkeleton}
+          itemSpacing={spacing.sm}
+          emptyView={<EmptyFeed />}
+        />
+        <FloatingButton
+          icon="pencil-outline"
+          label="Post"
+          accessibilityLabel="New post"
+          onPress={() => navigation.navigate('CreatePost')}
+        />
+      </View>
     </Screen>
   );
 }

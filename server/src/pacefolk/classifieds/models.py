@@ -50,7 +50,9 @@ class ClassifiedAd(IdentityMixin, ModerationMixin, Base):
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
     search_text: Mapped[str] = mapped_column(
-        Computed("normalize_search_text(title || ' ' || description)", persisted=True),
+        Computed(
+            "normalize_search_text(title || ' ' || description || ' ' || category)", persisted=True
+        ),
         deferred=True,
         deferred_raiseload=True,
     )

@@ -33,6 +33,7 @@ class Message(IdentityMixin, ModerationMixin, Base):
         Index(None, "sender_id", "created_at"),
         Index(None, "recipient_id", "conversation_id", postgresql_where="NOT is_read"),
         Index(None, "run_id", postgresql_where="run_id IS NOT NULL"),
+        Index(None, "classified_ad_id", postgresql_where="classified_ad_id IS NOT NULL"),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
@@ -47,3 +48,6 @@ class Message(IdentityMixin, ModerationMixin, Base):
 
     # One column for each kind of subject. Only subjects.py reads and writes them.
     run_id: Mapped[UUID | None] = mapped_column(ForeignKey("runs.id", ondelete="SET NULL"))
+    classified_ad_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("classified_ads.id", ondelete="SET NULL")
+    )

@@ -468,7 +468,10 @@ def upgrade() -> None:
         sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed("normalize_search_text(title || ' ' || description)", persisted=True),
+            sa.Computed(
+                "normalize_search_text(title || ' ' || description || ' ' || category)",
+                persisted=True,
+            ),
             nullable=False,
         ),
         sa.Column(
@@ -1477,8 +1480,15 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("is_read", sa.Boolean(), nullable=False),
         sa.Column("run_id", sa.Uuid(), nullable=True),
+        sa.Column("classified_ad_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["classified_ad_id"],
+            ["classified_ads.id"],
+            name=op.f("fk_messages_classified_ad_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["conversation_id"],
             ["conversations.id"],
@@ -1493,6 +1503,13 @@ def upgrade() -> None:
             "conversation_id", "created_at", name=op.f("uq_messages_conversation_id_created_at")
         ),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_classified_ad_id"),
+        "messages",
+        ["classified_ad_id"],
+        unique=False,
+        postgresql_where="classified_ad_id IS NOT NULL",
     )
     op.create_index(
         op.f("ix_messages_recipient_id_conversation_id"),

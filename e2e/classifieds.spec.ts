@@ -1,0 +1,75 @@
+import { createUniqueName, createUser } from './support/api';
+import { createClassifiedAd } from './support/classifieds';
+import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import { getThreadPath, listMessageTexts, sendText } from './support/messages';
+import { attachPhoto } from './support/photos';
+
+// Outside the demo's area, so that these ads stay out of its screenshots.
+const SELLER = { townName: 'Uppsala' };
+
+test('acceptance 12: an ad that the seller marks as sold leaves public lists', async ({
+  openApp,
+}) => {
+  const seller = await createUser(SELLER);
+  const ad = await createClassifiedAd(seller);
+  const otherAd = await createClassifiedAd(seller);
+  const buyerPage = await openApp(await createUser(SELLER), {
+    path: '/classifieds',
+  });
+  await expect(getVisibleText(buyerPage, ad.title)).toBeVisible();
+  const sellerPage = await openApp(seller, { path: '/my-ads' });
+
+  await getButton(sellerPage, `Manage ${ad.title}`).click();
+  await getButton(sellerPage, 'Mark as sold').click();
+
+  await expect(getButton(sellerPage, new RegExp(`^${ad.title}`))).toContainText(
+    'Sold',
+  );
+  await buyerPage.reload();
+  await expect(getVisibleText(buyerPage, otherAd.title)).toBeVisible();
+  await expect(getVisibleText(buyerPage, ad.title)).toHaveCount(0);
+});
+
+test('a published ad shows its photo and the price that was typed', async ({
+  openApp,
+}) => {
+  const title = createUniqueName('Running vest');
+  const page = await openApp(await createUser(SELLER), {
+    path: '/classifieds',
+  });
+  await getButton(page, 'Sell something').click();
+  await attachPhoto(page);
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('radio', { name: 'Packs' }).click();
+  await page.getByRole('textbox', { name: 'Price' }).fill('1.200,50');
+
+  await getButton(page, 'Publish ad').click();
+
+  await expect(getButton(page, 'Open photo')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, new RegExp(title))).toContainText(
+    '1,200.50 SEK',
+  );
+});
+
+test('a conversation about an ad shows when it is sold', async ({
+  openApp,
+}) => {
+  const seller = await createUser(SELLER);
+  const buyer = await createUser(SELLER);
+  const ad = await createClassifiedAd(seller);
+  const buyerPage = await openApp(buyer, { path: `/classifieds/${ad.id}` });
+  await getButton(buyerPage, 'Message seller').click();
+  await sendText(buyerPage, 'Message', 'Can I try them on?');
+  await expect.poll(() => listMessageTexts(seller, buyer)).toHaveLength(1);
+  const sellerPage = await openApp(seller, { path: getThreadPath(buyer) });
+
+  await getButton(sellerPage, new RegExp(ad.title)).click();
+  await getButton(sellerPage, 'Mark as sold').click();
+
+  await expect(getButton(sellerPage, 'Put back on sale')).toBeVisible();
+  await buyerPage.goto(getThreadPath(seller));
+  await expect(getButton(buyerPage, new RegExp(ad.title))).toContainText(
+    'Sold',
+  );
+});

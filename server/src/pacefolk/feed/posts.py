@@ -1,0 +1,48 @@
+"""Creates and deletes posts."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pacefolk.core.errors import ForbiddenError
+from pacefolk.feed.entries import select_managed_organisation_ids
+from pacefolk.feed.models import Post
+from pacefolk.feed.schemas import FeedPost, PostInput
+from pacefolk.feed.visibility import get_visible_post
+from pacefolk.media.models import MediaKind
+from pacefolk.media.service import require_own_media
+from pacefolk.organisations.permissions import lock_managed_organisation
+from pacefolk.users.models import User
+
+
+def is_deletable_post(viewer: User) -> ColumnElement[bool]:
+    """A post that is published as an organisation belongs to its current managers."""
+    return case(
+        (Post.organisation_id.is_(None), Post.author_id == viewer.id),
+        else_=Post.organisation_id.in_(select_managed_organisation_ids(viewer)),
+    )
+
+
+def build_feed_post(post: Post, *, can_delete: bool) -> FeedPost:
+    return FeedPost(id=post.id, text=post.text, photo=post.photo, can_delete=can_delete)
+
+
+async def create_post(session: AsyncSession, viewer: User, body: PostInput) -> FeedPost:
+    if body.organisation_id is not None:
+        await lock_managed_organisation(session, viewer, body.organisation_id)
+    if body.photo_id is not None:
+        await require_own_media(session, viewer.id, body.photo_id, MediaKind.PHOTO)
+    post = Post(author_id=viewer.id, **body.model_dump())
+    session.add(post)
+    await session.flush()
+    return build_feed_post(post, can_delete=True)
+
+
+async def delete_post(session: AsyncSession, viewer: User, post_id: UUID) -> None:
+    post = await get_visible_post(session, viewer, post_id)
+    deleted_id = await session.scalar(
+        delete(Post).where(Post.id == post.id, is_deletable_post(viewer)).returning(Post.id)
+    )
+    if deleted_id is None:
+        raise ForbiddenError(f"post_id={post_id} does not belong to user_id={viewer.id}")

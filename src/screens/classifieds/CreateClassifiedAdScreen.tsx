@@ -1,0 +1,37 @@
+import { useCreateClassifiedAdMutation } from '../../api/generated';
+import { ClassifiedAdForm } from '../../components/classifieds/ClassifiedAdForm';
+import { useToast } from '../../components/common/ToastProvider';
+import { getDefaultCurrency } from '../../config/currencies';
+import { useOwnProfile } from '../../hooks/useOwnProfile';
+import type { ScreenProps } from '../../navigation/types';
+
+export function CreateClassifiedAdScreen({
+  navigation,
+}: ScreenProps<'CreateClassifiedAd'>) {
+  const homeTown = useOwnProfile()?.homeTown;
+  const showToast = useToast();
+  const [createAd, { error }] = useCreateClassifiedAdMutation();
+
+  function handleSaved(classifiedAdId: string): void {
+    showToast('Your ad is live');
+    navigation.replace('ClassifiedAd', { classifiedAdId });
+  }
+
+  return (
+    <ClassifiedAdForm
+      title="New ad"
+      submitLabel="Publish ad"
+      defaultValues={{
+        title: '',
+        category: null,
+        description: '',
+        price: '',
+        currency: getDefaultCurrency(homeTown?.country),
+        town: homeTown ?? null,
+      }}
+      error={error}
+      saveAd={classifiedAdInput => createAd({ classifiedAdInput })}
+      onSaved={handleSaved}
+    />
+  );
+}
