@@ -13,6 +13,7 @@ from pacefolk.messages.conversations import build_chat_messages
 from pacefolk.messages.models import Conversation, Message
 from pacefolk.messages.schemas import ChatMessage, MessageNewEvent, MessageSendEvent
 from pacefolk.messages.subjects import attach_subject
+from pacefolk.notifications.message_push import queue_message_push
 from pacefolk.realtime.publishing import queue_event
 from pacefolk.users.models import User
 from pacefolk.users.visibility import select_visible_users
@@ -75,6 +76,7 @@ async def create_message(session: AsyncSession, sender: User, event: MessageSend
         await attach_subject(session, sender, message, event.subject)
     session.add(message)
     await session.flush()
+    await queue_message_push(session, message)
     for user in (recipient, sender):
         [chat_message] = await build_chat_messages(session, user, [message])
         queue_event(session, user.id, MessageNewEvent(message=chat_message))
