@@ -1,7 +1,8 @@
 """Which notifications a viewer can see. The list, the count and push messages build on this."""
 
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
+from pacefolk.core.prepared_statements import build_constant
 from pacefolk.groups.models import Group, Membership
 from pacefolk.groups.queries import select_admin_group_ids
 from pacefolk.groups.visibility import select_visible_groups
@@ -14,10 +15,19 @@ from pacefolk.users.models import User
 from pacefolk.users.visibility import is_visible_user
 
 
+def has_matching_run(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Test that the notification's run meets condition.
+
+    OFFSET 0 keeps the test a primary key lookup. Without it, PostgreSQL can hash every run.
+    """
+    run = select(Run.id).where(Run.id == Notification.run_id, condition)
+    return run.offset(build_constant(0)).exists()
+
+
 def has_visible_subject(viewer: User) -> ColumnElement[bool]:
     """Test that viewer can open the notification's run, group, organisation or new follower."""
     return or_(
-        exists().where(Run.id == Notification.run_id, is_visible_run(viewer)),
+        has_matching_run(is_visible_run(viewer)),
         select_visible_groups(viewer).where(Group.id == Notification.group_id).exists(),
         exists().where(
             Organisation.id == Notification.organisation_id, Organisation.removed_at.is_(None)
@@ -34,8 +44,7 @@ def is_outdated(viewer: User) -> ColumnElement[bool]:
     return or_(
         and_(
             Notification.kind == NotificationKind.RUN_REMINDER,
-            exists().where(
-                Run.id == Notification.run_id,
+            has_matching_run(
                 or_(Run.status == RunStatus.CANCELLED, Run.starts_at != Notification.run_starts_at),
             ),
         ),
