@@ -5,6 +5,8 @@ import {
   buildTrackPoint,
 } from '../../support/factories/routes';
 import { buildErrorResponse, EMPTY_PAGE } from '../../support/fakeApi';
+import { pressButton } from '../../support/interactions';
+import { failConnection } from '../../support/offline';
 import { renderApp } from '../../support/renderApp';
 
 const FILE = { uri: 'file:///run.gpx', name: 'run.gpx', sizeBytes: 300 };
@@ -86,6 +88,16 @@ it('retries a failed save without uploading again', async () => {
   expect(requests.filter(({ route }) => route === 'POST /media')).toHaveLength(
     1,
   );
+});
+
+it('keeps the form when saving has no connection', async () => {
+  await importText(buildGpx, { 'POST /media': failConnection });
+  fireEvent.changeText(await screen.findByLabelText('Route name'), 'Lake loop');
+
+  await pressButton('Save route');
+
+  expect(await screen.findByText(/needs a connection/)).toBeVisible();
+  expect(screen.getByDisplayValue('Lake loop')).toBeVisible();
 });
 
 it('fetches the elevation of a file that has none', async () => {

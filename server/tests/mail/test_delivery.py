@@ -147,28 +147,30 @@ async def test_expired_mail_is_not_sent(database, context, smtp, time_machine):
 
 
 @pytest.fixture
-async def code(client, database):
+async def sign_in_code(client, database):
     """A sign-in code whose mail is queued."""
     await create_password_account(database)
     await client.post("/codes", json={"email": EMAIL, "purpose": "sign_in"})
     return await read_latest_code(database, EMAIL)
 
 
-async def test_queued_mail_does_not_hold_the_code_in_plain_text(database, code):
+async def test_queued_mail_does_not_hold_the_code_in_plain_text(database, sign_in_code):
     [mail] = await database.fetch_all(select(OutgoingMail))
 
-    assert code not in mail.subject + mail.body + mail.encrypted_secret
+    assert sign_in_code not in mail.subject + mail.body + mail.encrypted_secret
 
 
-async def test_sent_mail_has_the_code(context, smtp, code):
+async def test_sent_mail_has_the_code(context, smtp, sign_in_code):
     await send_due_mail(context)
 
     [message] = smtp.messages
-    assert message["Subject"] == f"{code} is your Pacefolk code"
-    assert code in message.get_content()
+    assert message["Subject"] == f"{sign_in_code} is your Pacefolk code"
+    assert sign_in_code in message.get_content()
 
 
-async def test_code_mail_is_dropped_after_a_change_of_secret_key(context, database, smtp, code):
+async def test_code_mail_is_dropped_after_a_change_of_secret_key(
+    context, database, smtp, sign_in_code
+):
     settings = context.settings.model_copy(update={"secret_key": SecretStr("another-secret-key")})
 
     await send_due_mail(replace(context, settings=settings))

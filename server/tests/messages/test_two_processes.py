@@ -64,6 +64,6 @@ async def test_users_on_two_processes_exchange_messages(settings, database, send
             await receive_event(sender_socket, "message.new")
             question = await receive_event(recipient_socket, "message.new")
             await send_frame(recipient_socket, build_send_event(sender, text="Answer"))
-            answer = await receive_event(sender_socket, "message.new")
+            reply = await receive_event(sender_socket, "message.new")
 
-    assert [question["message"]["text"], answer["message"]["text"]] == ["Question", "Answer"]
+    assert [question["message"]["text"], reply["message"]["text"]] == ["Question", "Answer"]
