@@ -18,7 +18,7 @@ class User(LocationMixin, Base):
     __table_args__ = (
         CheckConstraint("level BETWEEN 1 AND 5", name="level_range"),
         Index(None, "home_town_id", "id"),
-        Index(None, "suspended_at", postgresql_where="suspended_at IS NOT NULL"),
+        Index("ix_users_suspended", "id", postgresql_where="suspended_at IS NOT NULL"),
     )
 
     id: Mapped[UUID] = mapped_column(
