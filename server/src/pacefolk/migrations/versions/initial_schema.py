@@ -438,9 +438,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_photo_id"), "users", ["photo_id"], unique=False)
     op.create_index(
-        op.f("ix_users_suspended_at"),
+        "ix_users_suspended",
         "users",
-        ["suspended_at"],
+        ["id"],
         unique=False,
         postgresql_where="suspended_at IS NOT NULL",
     )
