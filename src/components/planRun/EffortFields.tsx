@@ -5,20 +5,24 @@ import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { Field } from '../common/Field';
 import { SegmentedControl } from '../common/SegmentedControl';
 import {
-  createCapacityScale,
   createLengthScale,
   createPaceScale,
+  type NumberScale,
 } from './numberScales';
 import type { RunFormValues } from './formValues';
 import { fieldRowStyles } from './StartFields';
 import { StepperField } from './StepperField';
 
 interface EffortFieldsProps {
-  participantCount: number;
+  capacityScale: NumberScale;
+  capacityPlaceholder?: string;
 }
 
 /** The level, pace, capacity and length. */
-export function EffortFields({ participantCount }: EffortFieldsProps) {
+export function EffortFields({
+  capacityScale,
+  capacityPlaceholder,
+}: EffortFieldsProps) {
   const units = useUnitFormat();
   const { field: level } = useController<RunFormValues, 'level'>({
     name: 'level',
@@ -48,7 +52,8 @@ export function EffortFields({ participantCount }: EffortFieldsProps) {
           label="Places"
           decreaseLabel="Fewer places"
           increaseLabel="More places"
-          scale={createCapacityScale(participantCount)}
+          scale={capacityScale}
+          placeholder={capacityPlaceholder}
           keyboardType="number-pad"
         />
       </View>

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Modal } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { FullScreenModal } from '../common/FullScreenModal';
 import { PickerField } from '../common/PickerField';
 import { MeetingPointPicker } from './MeetingPointPicker';
 import type { MeetingPoint, RunFormValues } from './formValues';
 
 export function MeetingPointField() {
   const [isOpen, setIsOpen] = useState(false);
-  const isMotionReduced = useReducedMotion();
   const { field, fieldState } = useController<RunFormValues, 'meetingPoint'>({
     name: 'meetingPoint',
   });
@@ -30,13 +28,10 @@ export function MeetingPointField() {
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
-      <Modal
-        statusBarTranslucent
-        navigationBarTranslucent
-        aria-label="Meeting point"
-        animationType={isMotionReduced ? 'none' : 'slide'}
-        visible={isOpen}
-        onRequestClose={closePicker}
+      <FullScreenModal
+        label="Meeting point"
+        isVisible={isOpen}
+        onClose={closePicker}
       >
         <MeetingPointPicker
           initialValue={field.value}
@@ -44,7 +39,7 @@ export function MeetingPointField() {
           onConfirm={handleConfirm}
           onClose={closePicker}
         />
-      </Modal>
+      </FullScreenModal>
     </>
   );
 }

@@ -25,15 +25,29 @@ import { MAX_MEETING_LABEL_LENGTH, type MeetingPoint } from './formValues';
 const TOWN_RADIUS_M = 1500;
 const WORLD_BOUNDS = { south: -50, west: -120, north: 65, east: 120 };
 
+const MEETING_POINT_TEXTS = {
+  title: 'Meeting point',
+  instruction: 'Tap the map where you’ll meet.',
+  label: 'Name of the spot',
+  placeholder: 'By the ferry steps',
+  missingLabel: 'Name the spot so runners can find it.',
+  confirmLabel: 'Meet here',
+};
+
 interface MeetingPointPickerProps {
+  texts?: typeof MEETING_POINT_TEXTS;
+  /** Where the map opens without an initialValue. Defaults to the search area. */
+  centre?: Coordinates | null;
   initialValue: MeetingPoint | null;
-  routeLine: string | undefined;
+  routeLine?: string;
   onConfirm: (meetingPoint: MeetingPoint) => void;
   onClose: () => void;
 }
 
 /** A full-screen map on which the user places and names the meeting point. */
 export function MeetingPointPicker({
+  texts = MEETING_POINT_TEXTS,
+  centre,
   initialValue,
   routeLine,
   onConfirm,
@@ -41,7 +55,8 @@ export function MeetingPointPicker({
 }: MeetingPointPickerProps) {
   const { MapView } = useServices();
   const dispatch = useAppDispatch();
-  const { origin } = useSearchArea();
+  const searchArea = useSearchArea();
+  const origin = centre ?? searchArea.origin;
   const [pin, setPin] = useState<Coordinates | null>(initialValue);
   const [label, setLabel] = useState(initialValue?.label ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -90,7 +105,7 @@ export function MeetingPointPicker({
       <View style={[layout.tightRow, styles.header]}>
         <IconButton icon="close" label="Close map" onPress={onClose} />
         <AppText variant="section" role="heading" style={layout.fill}>
-          Meeting point
+          {texts.title}
         </AppText>
       </View>
       <View style={layout.fill}>
@@ -136,27 +151,19 @@ export function MeetingPointPicker({
           <Notice
             tone={isSubmitted && !pin ? 'error' : 'accent'}
             icon="gesture-tap"
-            message={
-              pin
-                ? 'Tap the map to move the pin.'
-                : 'Tap the map where you’ll meet.'
-            }
+            message={pin ? 'Tap the map to move the pin.' : texts.instruction}
           />
         )}
         <TextField
-          label="Name of the spot"
-          placeholder="By the ferry steps"
+          label={texts.label}
+          placeholder={texts.placeholder}
           value={label}
           onChangeText={setLabel}
           maxLength={MAX_MEETING_LABEL_LENGTH}
           returnKeyType="done"
-          error={
-            isSubmitted && !label.trim()
-              ? 'Name the spot so runners can find it.'
-              : undefined
-          }
+          error={isSubmitted && !label.trim() ? texts.missingLabel : undefined}
         />
-        <Button label="Meet here" onPress={handleConfirmPress} />
+        <Button label={texts.confirmLabel} onPress={handleConfirmPress} />
       </BottomBar>
       <Sheet
         isTall

@@ -53,12 +53,11 @@ function createOptionalNumberSchema(
     );
 }
 
-function createCapacitySchema(participantCount: number) {
-  const { parse, minimum, maximum } = createCapacityScale(participantCount);
+export function createCapacitySchema({ parse, minimum, maximum }: NumberScale) {
   const rangeMessage = `Choose ${minimum} to ${maximum} places.`;
   const minimumMessage =
-    participantCount > MIN_CAPACITY
-      ? `${participantCount} runners have already joined. Choose at least ${participantCount} places.`
+    minimum > MIN_CAPACITY
+      ? `${minimum} runners have already joined. Choose at least ${minimum} places.`
       : rangeMessage;
   return z
     .string()
@@ -102,7 +101,7 @@ export function createRunFormSchema(
       'Use a number, like 8.5.',
       'length',
     ),
-    capacity: createCapacitySchema(participantCount),
+    capacity: createCapacitySchema(createCapacityScale(participantCount)),
     groupId: z.string().nullable(),
     isMembersOnly: z.boolean(),
     isWeekly: z.boolean(),
@@ -114,11 +113,11 @@ type RunFormSchema = ReturnType<typeof createRunFormSchema>;
 export type RunFormValues = z.input<RunFormSchema>;
 export type RunFormOutput = z.output<RunFormSchema>;
 
-/** Returns the fields that creating and updating a run share. */
-export function buildRunInput(
-  values: RunFormOutput,
+/** Returns the fields that group runs, races and events share. */
+export function buildPlanInput(
+  values: Omit<RunFormOutput, 'capacity'>,
   units: UnitFormat,
-): RunUpdate {
+): Omit<RunUpdate, 'capacity'> {
   const { route, meetingPoint, pace, length } = values;
   // The field shows the route's length rounded. Unless it was changed, the server uses the exact one.
   const isRouteLength =
@@ -141,16 +140,26 @@ export function buildRunInput(
       length === null || isRouteLength
         ? null
         : Math.round(length * units.metresPerLengthUnit),
-    capacity: values.capacity,
-    groupId: values.groupId,
-    isMembersOnly: values.isMembersOnly,
     ...route?.source,
   };
 }
 
+/** Returns the fields that creating and updating a group run share. */
+export function buildRunInput(
+  values: RunFormOutput,
+  units: UnitFormat,
+): RunUpdate {
+  return {
+    ...buildPlanInput(values, units),
+    capacity: values.capacity,
+    groupId: values.groupId,
+    isMembersOnly: values.isMembersOnly,
+  };
+}
+
 export function buildNewRunValues(
-  profile: OwnProfile,
-  groupId: string | undefined,
+  profile: Pick<OwnProfile, 'level' | 'activities'>,
+  groupId?: string,
 ): RunFormValues {
   return {
     title: '',

@@ -30,6 +30,22 @@ export function createCapacityScale(participantCount: number): NumberScale {
   };
 }
 
+export function createEventCapacityScale(
+  participantCount: number,
+): NumberScale {
+  return {
+    ...createCapacityScale(participantCount),
+    // Large numbers are typed with separators: "1,500" or "1 500".
+    parse: text =>
+      /^(\d+|\d{1,3}([\s,.]\d{3})+)$/.test(text.trim())
+        ? Number(text.replace(/\D/g, ''))
+        : NaN,
+    maximum: 100_000,
+    step: 10,
+    initialValue: 100,
+  };
+}
+
 /** Seconds per kilometre or per mile. */
 export function createPaceScale(units: UnitFormat): NumberScale {
   const kmPerUnit = units.metresPerLengthUnit / 1000;

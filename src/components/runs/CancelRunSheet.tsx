@@ -13,6 +13,7 @@ import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { useToast } from '../common/ToastProvider';
+import { getRunNoun } from './runText';
 import { SeriesScopeField } from './SeriesScopeField';
 
 const MAX_REASON_LENGTH = 300;
@@ -43,31 +44,36 @@ export function CancelRunSheet({
     resolver: zodResolver(cancellationSchema),
     defaultValues: { reason: '', scope: 'this' as SeriesScope },
   });
+  const noun = getRunNoun(run);
   const isSingleRun = watch('scope') === 'this';
 
   const submitCancellation = handleSubmit(async runCancellation => {
     const result = await cancelRun({ runId: run.id, runCancellation });
     if (!result.error) {
       onClose();
-      showToast(isSingleRun ? 'Run cancelled' : 'Runs cancelled');
+      showToast(isSingleRun ? `The ${noun} is cancelled` : 'Runs cancelled');
     }
   });
 
   return (
     <Sheet
-      title="Cancel this run?"
+      title={`Cancel this ${noun}?`}
       isVisible={isVisible}
       onClose={onClose}
       footer={
         <>
           {error && <Notice tone="error" message={getErrorMessage(error)} />}
           <Button
-            label={isSingleRun ? 'Cancel run' : 'Cancel runs'}
+            label={isSingleRun ? `Cancel ${noun}` : 'Cancel runs'}
             variant="destructive"
             isBusy={isLoading}
             onPress={submitCancellation}
           />
-          <Button label="Keep run" variant="secondary" onPress={onClose} />
+          <Button
+            label={`Keep ${noun}`}
+            variant="secondary"
+            onPress={onClose}
+          />
         </>
       }
     >

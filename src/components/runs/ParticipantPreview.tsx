@@ -29,16 +29,20 @@ export function ParticipantPreview({ run }: ParticipantPreviewProps) {
         title={formatParticipantCount(run)}
         detail={formatAvailability(run)}
       />
-      <View style={layout.wrappingRow}>
-        {run.participantPreview.slice(0, avatarCount).map(user => (
-          <Avatar key={user.id} user={user} size={AVATAR_SIZE} />
-        ))}
-        <TextButton
-          label="See all"
-          accessibilityLabel="See all participants"
-          onPress={() => navigation.navigate('Participants', { runId: run.id })}
-        />
-      </View>
+      {run.participantCount > 0 && (
+        <View style={layout.wrappingRow}>
+          {run.participantPreview.slice(0, avatarCount).map(user => (
+            <Avatar key={user.id} user={user} size={AVATAR_SIZE} />
+          ))}
+          <TextButton
+            label="See all"
+            accessibilityLabel="See all participants"
+            onPress={() =>
+              navigation.navigate('Participants', { runId: run.id })
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }

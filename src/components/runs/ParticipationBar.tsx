@@ -9,7 +9,7 @@ import { BottomBar } from '../common/BottomBar';
 import { Button, type ButtonProps } from '../common/Button';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { isRunOpen, isRunUpcoming } from './runText';
+import { getRunNoun, isRunOpen, isRunUpcoming } from './runText';
 import { useParticipation } from './useParticipation';
 
 interface StatusLineProps extends PropsWithChildren {
@@ -48,12 +48,13 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
   const navigation = useNavigation();
   const { isBusy, joinRun, leaveRun, joinWaitlist, leaveWaitlist } =
     useParticipation(run);
+  const noun = getRunNoun(run);
   const organiserId =
     run.viewerStatus === 'organiser' ? undefined : run.organiser?.id;
 
   function buildManagerContent(): BarContent {
     const [label, params] = isRunUpcoming(run)
-      ? ['Edit run', { editedRunId: run.id }]
+      ? [`Edit ${noun}`, { editedRunId: run.id }]
       : ['Plan it again', { duplicatedRunId: run.id }];
     return {
       button: { label, onPress: () => navigation.navigate('PlanRun', params) },
@@ -62,7 +63,7 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
 
   function buildRunnerContent(): BarContent {
     const joinButton = {
-      label: 'Join run',
+      label: `Join ${noun}`,
       isDisabled: run.status === 'full',
       onPress: joinRun,
     };
@@ -75,10 +76,19 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
           <StatusLine
             icon="check-circle"
             color="success"
-            title="You have a place"
+            title={run.registrationUrl ? 'You’re going' : 'You have a place'}
+            detail={
+              run.registrationUrl
+                ? 'Remember to register with the organiser too.'
+                : undefined
+            }
           />
         ),
-        button: { label: 'Leave run', variant: 'secondary', onPress: leaveRun },
+        button: {
+          label: `Leave ${noun}`,
+          variant: 'secondary',
+          onPress: leaveRun,
+        },
       };
     }
     if (run.status !== 'full' || !isRunUpcoming(run)) {
@@ -106,7 +116,7 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
         <StatusLine
           icon="account-multiple"
           color="warning"
-          title="This run is full"
+          title={`This ${noun} is full`}
           detail={`You’d be number ${run.waitlistCount + 1}`}
         >
           <Button {...joinButton} isCompact />

@@ -11,10 +11,13 @@ import { FigureRow } from '../common/FigureRow';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
+import { WebLinkRow } from '../common/WebLinkRow';
+import { RUN_TYPE_LABELS } from '../runList/filterOptions';
 import {
   buildRunFigures,
   formatRepetition,
   formatStart,
+  getRunNoun,
   isRunOpen,
   isRunUpcoming,
 } from './runText';
@@ -25,10 +28,11 @@ interface RunOverviewProps {
 }
 
 function RunStatusNotice({ run }: RunOverviewProps) {
+  const noun = getRunNoun(run);
   if (run.status === 'cancelled') {
     const message = run.cancellationReason
       ? `Cancelled: ${run.cancellationReason}`
-      : 'This run is cancelled.';
+      : `This ${noun} is cancelled.`;
     return (
       <Notice tone="error" icon="calendar-remove-outline" message={message} />
     );
@@ -38,12 +42,16 @@ function RunStatusNotice({ run }: RunOverviewProps) {
       <Notice
         tone="neutral"
         icon="flag-checkered"
-        message="This run has taken place."
+        message={`This ${noun} has taken place.`}
       />
     );
   }
   return isRunUpcoming(run) ? null : (
-    <Notice tone="warning" icon="run-fast" message="This run has started." />
+    <Notice
+      tone="warning"
+      icon="run-fast"
+      message={`This ${noun} has started.`}
+    />
   );
 }
 
@@ -56,6 +64,13 @@ export function RunOverview({ run }: RunOverviewProps) {
   return (
     <View style={layout.stack}>
       <View style={layout.wrappingRow}>
+        {run.type !== 'group_run' && (
+          <Badge
+            tone="accent"
+            icon="flag-checkered"
+            label={RUN_TYPE_LABELS[run.type]}
+          />
+        )}
         <Badge {...ACTIVITIES[run.activity]} />
         <Badge label={getLevelLabel(run.level)} />
         {run.seriesWeekday !== null && (
@@ -87,6 +102,14 @@ export function RunOverview({ run }: RunOverviewProps) {
           )}
           action={<TextButton label="Directions" onPress={openDirections} />}
         />
+        {run.registrationUrl && isRunOpen(run) && (
+          <WebLinkRow
+            icon="ticket-outline"
+            title="Registration"
+            actionLabel="Register"
+            url={run.registrationUrl}
+          />
+        )}
       </View>
     </View>
   );

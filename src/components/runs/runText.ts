@@ -12,6 +12,11 @@ import { formatCount, joinDetails } from '../../utils/text';
 import type { UnitFormat } from '../../utils/units';
 import type { Figure } from '../common/FigureRow';
 
+/** "run", "race" or "event" */
+export function getRunNoun({ type }: Pick<RunDetail, 'type'>): string {
+  return type === 'group_run' ? 'run' : type;
+}
+
 export function isRunOpen({ status }: RunDetail): boolean {
   return status === 'scheduled' || status === 'full';
 }

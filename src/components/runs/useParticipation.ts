@@ -7,6 +7,7 @@ import {
 } from '../../api/generated';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { useDialogs } from '../common/DialogProvider';
+import { getRunNoun } from './runText';
 
 interface Participation {
   isBusy: boolean;
@@ -25,6 +26,7 @@ export function useParticipation(run: RunDetail): Participation {
   const [joinWaitlist, joinWaitlistState] = useJoinWaitlistMutation();
   const [leaveWaitlist, leaveWaitlistState] = useLeaveWaitlistMutation();
   const runId = run.id;
+  const noun = getRunNoun(run);
 
   function confirmLeaving(
     title: string,
@@ -52,12 +54,12 @@ export function useParticipation(run: RunDetail): Participation {
     joinWaitlist: () => awaitWithFeedback(joinWaitlist({ runId })),
     leaveRun: async () =>
       (await confirmLeaving(
-        'Leave this run?',
+        `Leave this ${noun}?`,
         run.waitlistCount > 0
           ? 'Your place goes to the first runner on the waitlist.'
           : 'Your place opens up for someone else.',
-        'Leave run',
-      )) && awaitWithFeedback(leaveRun({ runId }), 'You’ve left the run'),
+        `Leave ${noun}`,
+      )) && awaitWithFeedback(leaveRun({ runId }), `You’ve left the ${noun}`),
     leaveWaitlist: async () =>
       (await confirmLeaving(
         'Leave the waitlist?',

@@ -4,9 +4,10 @@ import {
   type RunDetail,
   type SeriesScope,
 } from '../../api/generated';
+import { useReportAction } from '../../hooks/useReportAction';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { useDialogs, type MenuAction } from '../common/DialogProvider';
-import { isRunOpen, isRunUpcoming } from './runText';
+import { getRunNoun, isRunOpen, isRunUpcoming } from './runText';
 import { useRunSharing } from './useRunSharing';
 
 /** Returns the function that opens the menu of what the viewer can do with the run. */
@@ -19,7 +20,9 @@ export function useRunMenu(
   const awaitWithFeedback = useRequestFeedback();
   const { addToCalendar, openDirections } = useRunSharing(run);
   const [takeOverRun] = useTakeOverRunMutation();
-  const runId = run.id;
+  const buildReportAction = useReportAction();
+  const { id: runId, organisation } = run;
+  const noun = getRunNoun(run);
 
   async function confirmTakeover(scope: SeriesScope): Promise<void> {
     const isConfirmed = await confirm({
@@ -41,16 +44,24 @@ export function useRunMenu(
   const actions: (MenuAction | false)[] = [
     run.canManage &&
       isRunUpcoming(run) && {
-        label: 'Edit run',
+        label: `Edit ${noun}`,
         icon: 'pencil-outline',
         onPress: () => navigation.navigate('PlanRun', { editedRunId: runId }),
       },
     run.canManage && {
       label: 'Duplicate',
-      description: 'Plan a new run with these details',
+      description: `Plan a new ${noun} with these details`,
       icon: 'content-copy',
       onPress: () => navigation.navigate('PlanRun', { duplicatedRunId: runId }),
     },
+    run.canManage &&
+      organisation !== null &&
+      isRunUpcoming(run) && {
+        label: 'Promote',
+        icon: 'bullhorn-outline',
+        onPress: () =>
+          navigation.navigate('Promote', { organisationId: organisation.id }),
+      },
     run.canTakeOver && {
       label: 'Take over as organiser',
       icon: 'account-switch-outline',
@@ -79,11 +90,12 @@ export function useRunMenu(
     { label: 'Directions', icon: 'directions', onPress: openDirections },
     run.canManage &&
       isRunOpen(run) && {
-        label: 'Cancel run',
+        label: `Cancel ${noun}`,
         icon: 'calendar-remove-outline',
         isDestructive: true,
         onPress: onCancelPress,
       },
+    !run.canManage && buildReportAction('run', runId),
   ];
   return () => showMenu(run.title, actions);
 }

@@ -12,6 +12,8 @@ export type RunParamList = {
   PlanRun:
     | {
         groupId?: string;
+        /** Publishes a race or event of this organisation. */
+        organisationId?: string;
         routeId?: string;
         /** Edits this run. */
         editedRunId?: string;

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
 from pacefolk.follows.queries import get_follower_summary
 from pacefolk.organisations.models import Organisation, OrganisationManager
-from pacefolk.organisations.permissions import list_manager_ids
+from pacefolk.organisations.permissions import is_manager
 from pacefolk.organisations.publishing_rights import (
     can_publish_events,
     compute_subscription_status,
@@ -37,8 +37,7 @@ OLDEST_FIRST = Keyset(
 async def load_management(
     session: AsyncSession, viewer: User, organisation: Organisation
 ) -> OrganisationManagement | None:
-    manager_ids = await list_manager_ids(session, organisation.id)
-    if viewer.id not in manager_ids:
+    if not await is_manager(session, organisation.id, viewer.id):
         return None
     expires_at = await get_subscription_expiry(session, organisation.id)
     return OrganisationManagement(
@@ -46,7 +45,6 @@ async def load_management(
         subscription_expires_at=expires_at,
         verification=await find_current_request(session, organisation),
         can_publish=can_publish_events(organisation, expires_at),
-        manager_count=len(manager_ids),
     )
 
 

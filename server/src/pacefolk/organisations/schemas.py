@@ -74,7 +74,6 @@ class OrganisationManagement(ApiModel):
     subscription_expires_at: datetime | None
     verification: VerificationState | None
     can_publish: bool
-    manager_count: int
 
 
 class OrganisationDetail(OrganisationReference, FollowerSummary):

@@ -1,0 +1,116 @@
+import { createUser, signInDemoUser } from '../support/api';
+import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { createOrganisation, searchNames } from '../support/organisations';
+import { searchByName } from '../support/runSearch';
+import {
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+
+const CLUB_NAME = 'Majorna Löparklubb';
+const ORGANISATION_PATHS = /^\/organisations\//;
+
+async function captureWhenVisible(page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, `organisation-${name}`);
+}
+
+async function openDemoOrganisation(openApp, userKey: string, name: string) {
+  const user = await signInDemoUser(userKey);
+  const [organisation] = (await searchNames(user, name)).organisations;
+  return openApp(user, { path: `/organisations/${organisation.id}` });
+}
+
+test('organisation as a runner', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
+  await searchByName(page, 'vättlefjäll');
+  await captureWhenVisible(page, 'Clubs and organisations', 'search');
+  await getButton(page, /^Vättlefjäll Trail Friends/).click();
+  await captureWhenVisible(page, 'Trail care day', 'profile');
+  await page.getByRole('button', { name: /Vättlefjäll Trail Race/ }).click();
+  await captureWhenVisible(page, 'Registration', 'race');
+});
+
+test('organisation as a manager', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('elin'), {
+    path: '/me/organisations',
+  });
+  await captureWhenVisible(page, CLUB_NAME, 'own-list');
+  await page.getByRole('button', { name: CLUB_NAME }).click();
+  await captureWhenVisible(page, 'Majorna Open', 'managed');
+  await getButton(page, 'Edit').click();
+  await captureWhenVisible(page, 'Save changes', 'edit');
+});
+
+test('organisation events', async ({ openApp }) => {
+  const page = await openDemoOrganisation(openApp, 'elin', CLUB_NAME);
+  await getButton(page, 'Events').click();
+  await captureWhenVisible(page, 'Upcoming', 'events');
+  await getButton(page, 'New race or event').click();
+  await captureWhenVisible(page, 'Publish race', 'event-form');
+  await page.getByLabel('Registration link').fill('http://example.com');
+  await getButton(page, 'Publish race').click();
+  await page.getByLabel('Description').scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, /^Use a secure link/, 'event-form-errors');
+});
+
+test('organisation managers', async ({ openApp }) => {
+  const page = await openDemoOrganisation(openApp, 'elin', CLUB_NAME);
+  await getButton(page, 'Managers').click();
+  await captureWhenVisible(page, 'Tomas Kjellberg', 'managers');
+  await getButton(page, 'Add manager').click();
+  await captureWhenVisible(page, /^Add$/, 'add-manager');
+});
+
+test('organisation promotion', async ({ openApp }) => {
+  const page = await openDemoOrganisation(openApp, 'samuel', 'Västkust Races');
+  await getButton(page, 'Promote').click();
+  await captureWhenVisible(page, /^Promoted until/, 'promote');
+  await getButton(page, /^Change promotion/).click();
+  await captureWhenVisible(page, 'Stop promotion', 'promotion-sheet');
+});
+
+test('organisation without the right to publish', async ({ openApp }) => {
+  const user = await createUser();
+  const { id } = await createOrganisation(user, {
+    kind: 'association',
+    name: 'Lundby Park Runners',
+  });
+  const page = await openApp(user, { path: `/organisations/${id}` });
+  await captureWhenVisible(page, /appear here/, 'empty');
+  await getButton(page, 'Promote').click();
+  await captureWhenVisible(page, /needs a subscription/, 'promote-locked');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'New race or event').click();
+  await captureWhenVisible(page, 'Two ways to publish', 'options');
+  await getButton(page, 'Ask for verification').click();
+  await page.getByLabel('Registration number').fill('802400-1234');
+  await captureWhenVisible(page, 'Send request', 'verification-sheet');
+  await getButton(page, 'Send request').click();
+  await captureWhenVisible(page, /is checking/, 'options-pending');
+});
+
+test('organisation creation', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/me/organisations' });
+  await captureWhenVisible(page, 'No organisations yet', 'own-list-empty');
+  await getButton(page, 'Create a profile').click();
+  await captureWhenVisible(page, 'Create organisation', 'create');
+});
+
+test('organisation request states', async ({ openApp }) => {
+  const page = await openDemoOrganisation(openApp, 'maja', 'Stride & Sole');
+  await expect(getVisibleText(page, 'Shoe test evening')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, /offline/i, 'offline');
+  await page.context().setOffline(false);
+
+  const newUserPage = await openApp(await createUser());
+  await stallRequests(newUserPage, ORGANISATION_PATHS);
+  await newUserPage.goto(page.url());
+  await expect(getButton(newUserPage, 'Back')).toBeVisible();
+  await captureScreen(newUserPage, 'organisation-loading');
+  await failRequests(newUserPage, ORGANISATION_PATHS);
+  await newUserPage.reload();
+  await captureWhenVisible(newUserPage, 'Try again', 'error');
+});

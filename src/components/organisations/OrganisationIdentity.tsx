@@ -1,0 +1,49 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OrganisationReference } from '../../api/generated';
+import { ORGANISATION_KINDS } from '../../config/organisationKinds';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/tokens';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../common/AppText';
+import { OrganisationLogo } from './OrganisationLogo';
+
+const LONG_NAME_LENGTH = 18;
+
+interface OrganisationIdentityProps extends PropsWithChildren {
+  organisation: OrganisationReference;
+  isHeading?: boolean;
+}
+
+/** The logo beside the name, kind and town. children go below the town. */
+export function OrganisationIdentity({
+  organisation,
+  isHeading = false,
+  children,
+}: OrganisationIdentityProps) {
+  const { name, kind, townName } = organisation;
+  const headingVariant =
+    name.length > LONG_NAME_LENGTH ? 'figure' : 'detailTitle';
+  return (
+    <View style={layout.wideRow}>
+      <OrganisationLogo
+        organisation={organisation}
+        size={isHeading ? 76 : 56}
+      />
+      <View style={styles.text}>
+        <AppText
+          variant={isHeading ? headingVariant : 'itemTitle'}
+          role={isHeading ? 'heading' : undefined}
+        >
+          {name}
+        </AppText>
+        <AppText variant="secondary">
+          {joinDetails(ORGANISATION_KINDS[kind].label, townName)}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1, gap: spacing.xs } });
