@@ -2,9 +2,20 @@
 
 from collections.abc import Iterable
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, and_, any_, exists, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    exists,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -37,12 +48,10 @@ def accepts_kind(kind: NotificationKind) -> ColumnElement[bool]:
     return and_(User.suspended_at.is_(None), ~has_opted_out)
 
 
-def select_recipients(kind: NotificationKind, user_ids: set[UUID]) -> Select[Account, bool]:
-    """Select (account, has_push_device) for each of user_ids who accepts kind."""
-    return (
-        select(Account, exists().where(PushDevice.user_id == User.id))
-        .join(User, User.id == Account.id)
-        .where(User.id == any_(literal(list(user_ids), ARRAY(Uuid))), accepts_kind(kind))
+def select_recipients(kind: NotificationKind, user_ids: set[UUID]) -> Select[UUID, bool]:
+    """Select (user_id, has_push_device) for each of user_ids who accepts kind."""
+    return select(User.id, exists().where(PushDevice.user_id == User.id)).where(
+        User.id == any_(literal(list(user_ids), ARRAY(Uuid))), accepts_kind(kind)
     )
 
 
@@ -55,12 +64,20 @@ def get_subject_name(
     return subject.name if subject else ""
 
 
-def queue_notification_mail(
-    session: AsyncSession, account: Account, notification: Notification
+async def queue_notification_mails(
+    session: AsyncSession, recipients: Select[UUID, bool], notification: Notification
 ) -> None:
+    """Mail the text of notification to those recipients who have confirmed their address."""
     title, body = build_text(notification)
     content = f"{title}\n\n{body}\n\nOpen Pacefolk for the details."
-    queue_mail(session, account, subject=title, body=content, lifetime=MAIL_LIFETIME)
+    accounts = await session.scalars(
+        select(Account).where(
+            Account.id.in_(recipients.with_only_columns(User.id)),
+            Account.email_confirmed_at.is_not(None),
+        )
+    )
+    for account in accounts:
+        queue_mail(session, account, subject=title, body=content, lifetime=MAIL_LIFETIME)
 
 
 async def create_notifications(
@@ -88,23 +105,34 @@ async def create_notifications(
         actor = await session.get_one(User, named_actor_id)
         statement = statement.where(is_visible_user(actor, User.id))
 
-    for account, has_push_device in await session.execute(statement):
-        notification = Notification(
-            id=uuid4(),
-            recipient_id=account.id,
-            kind=kind,
-            actor_id=named_actor_id,
-            run_id=run.id if run else None,
-            group_id=group.id if group and not run else None,
-            organisation_id=organisation.id if organisation and not run else None,
-            subject_name=get_subject_name(run, group, organisation),
-            run_starts_at=run.starts_at if run else None,
-            run_time_zone=run.time_zone if run else None,
-            detail=detail,
-            is_push_pending=has_push_device,
+    shared_values = {
+        "kind": kind,
+        "actor_id": named_actor_id,
+        "run_id": run.id if run else None,
+        "group_id": group.id if group and not run else None,
+        "organisation_id": organisation.id if organisation and not run else None,
+        "subject_name": get_subject_name(run, group, organisation),
+        "run_starts_at": run.starts_at if run else None,
+        "run_time_zone": run.time_zone if run else None,
+        "detail": detail,
+    }
+    # One INSERT ... SELECT, because a large group has thousands of recipients.
+    inserted_rows = await session.execute(
+        insert(Notification)
+        .from_select(
+            ["recipient_id", "is_push_pending", "id", *shared_values],
+            statement.add_columns(
+                func.gen_random_uuid(),
+                *(
+                    literal(value, getattr(Notification, name).type)
+                    for name, value in shared_values.items()
+                ),
+            ),
         )
-        session.add(notification)
-        queue_event(session, account.id, NotificationNewEvent(notification_id=notification.id))
-        if kind in MAILED_KINDS and account.email_confirmed_at is not None:
-            queue_notification_mail(session, account, notification)
+        .returning(Notification.id, Notification.recipient_id)
+    )
+    for notification_id, recipient_id in inserted_rows:
+        queue_event(session, recipient_id, NotificationNewEvent(notification_id=notification_id))
+    if kind in MAILED_KINDS:
+        await queue_notification_mails(session, statement, Notification(**shared_values))
     await session.flush()
