@@ -3,6 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
@@ -16,8 +17,11 @@ from pacefolk.core.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
+# Converting a time in year 1 or 9999 to UTC can overflow.
+CURSOR_YEARS = range(2, 9999)
 
 ItemT = TypeVar("ItemT")
+SortKeyT = TypeVar("SortKeyT", bound=tuple[Any, ...])
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -59,9 +63,14 @@ def encode_cursor(sort_key: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(list(sort_key))).decode()
 
 
-def decode_cursor(cursor: str, adapter: TypeAdapter[ItemT]) -> ItemT:
+def decode_cursor(cursor: str, adapter: TypeAdapter[SortKeyT]) -> SortKeyT:
     try:
-        return adapter.validate_json(urlsafe_b64decode(cursor))
+        sort_key = adapter.validate_json(urlsafe_b64decode(cursor))
+        if any(
+            isinstance(value, datetime) and value.year not in CURSOR_YEARS for value in sort_key
+        ):
+            raise ValueError(f"year is not in {CURSOR_YEARS}")
+        return sort_key
     except ValueError as error:
         raise InvalidRequestError("cursor is not a nextCursor value of this list") from error
 

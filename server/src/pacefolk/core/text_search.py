@@ -22,7 +22,9 @@ def build_search_text(text: str) -> ColumnElement[str]:
 
 def normalize_query(query: str) -> str:
     # NFKC turns full-width % and _ into the characters that build_substring_pattern escapes.
-    return " ".join(unicodedata.normalize("NFKC", query).split())
+    # unaccent would turn SET MINUS into a backslash after the escaping.
+    text = unicodedata.normalize("NFKC", query).replace("\N{SET MINUS}", "\\")
+    return " ".join(text.split())
 
 
 def build_substring_pattern(text: str) -> ColumnElement[str]:
