@@ -70,7 +70,7 @@ function DecisionButtons({ report }: ReportListItemProps) {
         isBusy={isDismissing}
         isDisabled={isRemoving}
         onPress={dismissReport}
-        style={layout.fill}
+        style={styles.button}
       />
       <Button
         isCompact
@@ -78,10 +78,10 @@ function DecisionButtons({ report }: ReportListItemProps) {
         isBusy={isRemoving}
         isDisabled={isDismissing}
         onPress={openActionMenu}
-        style={layout.fill}
+        style={styles.button}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: spacing.md } });
+const styles = StyleSheet.create({ item: { gap: spacing.md }, button: { flexGrow: 1, flexShrink: 1 } });

@@ -54,7 +54,7 @@ const useStyles = defineStyles(colors => ({
   },
   photo: {
     width: '100%',
-    aspectRatio: 3 / 2,
+    aspectRatio: 4 / 3,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceVariant,
   },

@@ -56,7 +56,7 @@ export function useReportDecision(
   async function handleSuspendPress(name: string): Promise<void> {
     const isConfirmed = await confirm({
       title: `Suspend ${name}?`,
-      message: `${removalEffect} They are signed out, hidden and can’t sign in. They leave their groups and runs, and the runs they planned themselves are cancelled.`,
+      message: `They are signed out, hidden and can’t sign in. They leave their groups and runs, and their own runs are cancelled. ${removalEffect}`,
       confirmLabel: 'Suspend',
       isDestructive: true,
     });
