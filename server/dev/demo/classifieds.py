@@ -36,7 +36,7 @@ class DemoAd(NamedTuple):
 
 # fmt: off
 DEMO_ADS = [DemoAd(*row) for row in [
-    ("shoes", "samuel", "shoes", 850, "1f45f", 3, "Carbon racing shoes, size 43", "Two races and one tempo run, about 55 km in all. Half a size too small for me. The box is included, and I can bring them to Sunday’s long run."),
+    ("shoes", "samuel", "shoes", 850, "1f45f", 3, "Carbon racing shoes", "Size 43. Two races and one tempo run, about 55 km in all. Half a size too small for me. The box is included, and I can bring them to Sunday’s long run."),
     ("watch", "tomas", "electronics", 1200, "231a", 2, "GPS watch with heart rate", "The battery still lasts a week. One small scratch on the bezel, none on the glass. Comes with the charger."),
     ("pack", "nadia", "packs", 450, "1f392", 2, "Trail pack, 12 litres", "Size S, with two soft flasks. Washed and ready."),
     ("torch", "oskar", "electronics", 300, "1f526", 1, "Torch, 600 lumen", "Rechargeable, with a head strap. Four hours on full beam."),

@@ -67,13 +67,13 @@ DEMO_POSTS = [DemoPost(*row) for row in [
 
 
 async def backdate_runs(session: AsyncSession) -> None:
-    """Spread the creation times over two weeks. Otherwise every run would precede every post."""
+    """Spread the creation times over five days. Otherwise every run would precede every post."""
     plans: list[Run | RunSeries] = [
         *await session.scalars(select(RunSeries)),
         *await session.scalars(select(Run).where(Run.series_id.is_(None))),
     ]
     for plan in plans:
-        plan.created_at -= timedelta(hours=Random(plan.title).uniform(1, 14 * 24))
+        plan.created_at -= timedelta(hours=Random(plan.title).uniform(1, 5 * 24))
 
 
 async def load_posts(session: AsyncSession, settings: Settings) -> None:

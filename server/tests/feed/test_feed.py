@@ -51,9 +51,9 @@ async def test_lists_posts_and_runs_newest_first(database, viewer, followed, get
 
 
 async def test_omits_users_who_are_not_followed(database, get_feed):
-    stranger = await create_user(database)
-    await create_post(database, author=stranger)
-    await create_run(database, organiser=stranger)
+    unfollowed_user = await create_user(database)
+    await create_post(database, author=unfollowed_user)
+    await create_run(database, organiser=unfollowed_user)
 
     assert get_item_ids(await get_feed()) == []
 

@@ -88,7 +88,7 @@ export function ClassifiedAdOverview({ ad }: ClassifiedAdOverviewProps) {
             message="Meet in a public place, and pay once you’ve seen it."
           />
         )}
-        <AdBanner />
+        {!ad.isOwn && <AdBanner />}
       </View>
     </ScrollView>
   );

@@ -38,7 +38,7 @@ export function EmptyFeed() {
         </Skeleton>
       )}
       {runners.length > 0 && (
-        <View>
+        <View style={layout.stack}>
           <SectionHeader title="Runners near you" />
           {runners.map(({ user, isFollowed }) => (
             <UserRow
@@ -56,7 +56,7 @@ export function EmptyFeed() {
         </View>
       )}
       {clubs.length > 0 && (
-        <View>
+        <View style={layout.stack}>
           <SectionHeader title="Clubs near you" />
           {clubs.map(({ organisation, isFollowed }) => (
             <FeedAuthorRow
@@ -87,6 +87,12 @@ export function EmptyFeed() {
             params: { segment: 'runners' },
           })
         }
+      />
+      <Button
+        variant="secondary"
+        icon="pencil-outline"
+        label="New post"
+        onPress={() => navigation.navigate('CreatePost')}
       />
     </View>
   );

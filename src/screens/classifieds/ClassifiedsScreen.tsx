@@ -50,10 +50,12 @@ export function ClassifiedsScreen({ navigation }: ScreenProps<'Classifieds'>) {
   return (
     <Screen>
       <ScreenHeader title="Classifieds">
-        <TextButton
-          label="My ads"
-          onPress={() => navigation.navigate('MyClassifiedAds')}
-        />
+        <View style={styles.headerAction}>
+          <TextButton
+            label="My ads"
+            onPress={() => navigation.navigate('MyClassifiedAds')}
+          />
+        </View>
       </ScreenHeader>
       <SearchField
         placeholder="Search shoes, watches, packs"
@@ -107,6 +109,7 @@ export function ClassifiedsScreen({ navigation }: ScreenProps<'Classifieds'>) {
 }
 
 const styles = StyleSheet.create({
+  headerAction: { paddingRight: spacing.sm },
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   area: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -22,6 +22,7 @@ const renderItem = interleaveAds<FeedItem>(item => (
 export function FeedScreen() {
   const navigation = useNavigation();
   const query = useFeedPagesInfiniteQuery();
+  const hasItems = query.currentData?.pages.some(page => page.items.length > 0);
   return (
     <Screen>
       <TabHeader title="Feed" />
@@ -33,12 +34,15 @@ export function FeedScreen() {
           itemSpacing={spacing.sm}
           emptyView={<EmptyFeed />}
         />
-        <FloatingButton
-          icon="pencil-outline"
-          label="Post"
-          accessibilityLabel="New post"
-          onPress={() => navigation.navigate('CreatePost')}
-        />
+        {/* Over an empty Feed it would cover the Follow buttons. */}
+        {hasItems && (
+          <FloatingButton
+            icon="pencil-outline"
+            label="Post"
+            accessibilityLabel="New post"
+            onPress={() => navigation.navigate('CreatePost')}
+          />
+        )}
       </View>
     </Screen>
   );
