@@ -19,9 +19,11 @@ VALID_EXAMPLE_COUNT = 6
 
 
 @pytest.fixture(autouse=True)
-def install_fake_store(app, monkeypatch):
+def install_fake_store(app):
     """Without a verifier, submit_receipt returns 503 before it reads its input."""
-    monkeypatch.setattr(app.state, "receipt_verifier", FakeStore("secret-of-the-store-in-tests"))
+    app.state.receipt_verifier = FakeStore("secret-of-the-store-in-tests")
+    yield
+    app.state.receipt_verifier = None
 
 
 def draw_examples(strategy):
