@@ -93,6 +93,7 @@ LISTING_CASES = [
     ListingCase("list_profile_runs", {"user_id": "$organiser_id"}, is_revealed_to_members=False),
     ListingCase("list_discover_results", {"segment": "groups"}),
     ListingCase("list_organisation_events", is_revealed_to_members=False),
+    ListingCase("list_feed_items"),
     ListingCase("get_group"),
     ListingCase("list_group_runs"),
     ListingCase("list_own_groups"),

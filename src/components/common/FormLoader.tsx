@@ -6,26 +6,33 @@ import { DetailSkeleton } from './Skeleton';
 
 interface FormLoaderProps<Data> {
   title: string;
+  query: DetailQuery<Data> & { requestId?: string };
   notFoundTitle?: string;
-  query: DetailQuery<Data>;
+  /** Starts from a cached copy at once. For data that only suggests the values of a new item. */
+  isCachedDataAccepted?: boolean;
   renderForm: (data: Data) => ReactElement;
 }
 
 /**
- * Shows the states of query until it has the data that the form starts from. It waits for a running
- * refresh, because saving a form that started from a cached copy would revert newer changes.
+ * Renders a form once query has been refreshed, because saving a form that started from a cached
+ * copy would revert newer changes. If the refresh fails, the form starts from the cached copy.
  */
 export function FormLoader<Data>({
   title,
-  notFoundTitle,
   query,
+  notFoundTitle,
+  isCachedDataAccepted = false,
   renderForm,
 }: FormLoaderProps<Data>) {
-  const data = getVisibleData(query);
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && data !== undefined && !query.isFetching) {
+  const { isFetching, requestId } = query;
+  // In the first render of a cached query, its refresh has not started yet.
+  const [cachedRequestId] = useState(isFetching ? undefined : requestId);
+  const [isReady, setIsReady] = useState(isCachedDataAccepted);
+  if (!isReady && !isFetching && requestId !== cachedRequestId) {
     setIsReady(true);
   }
+
+  const data = getVisibleData(query);
   if (isReady && data !== undefined) {
     return renderForm(data);
   }

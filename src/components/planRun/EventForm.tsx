@@ -46,6 +46,7 @@ export function EventForm({
   const units = useUnitFormat();
   const showToast = useToast();
   const [idempotencyKey] = useState(() => nanoid());
+  const [sentInputs] = useState(() => new Set<string>());
   const [createEvent, creation] = useCreateEventMutation();
   const [updateEvent, update] = useUpdateEventMutation();
   const participantCount = editedEvent?.participantCount ?? 0;
@@ -57,14 +58,26 @@ export function EventForm({
   const type = form.watch('type');
 
   async function publishEvent(input: EventInput): Promise<void> {
+    sentInputs.add(JSON.stringify(input));
     const { data: event } = await createEvent({
       eventCreation: { ...input, organisationId, idempotencyKey },
     });
-    if (event) {
-      markSaved();
-      navigation.replace('RunDetail', { runId: event.id });
-      showToast(`Your ${type} is published`);
+    if (!event) {
+      return;
     }
+    // If an earlier request lost only its response, event has that request's values.
+    if (sentInputs.size > 1) {
+      const { error } = await updateEvent({
+        runId: event.id,
+        eventInput: input,
+      });
+      if (error) {
+        return;
+      }
+    }
+    markSaved();
+    navigation.replace('RunDetail', { runId: event.id });
+    showToast(`Your ${type} is published`);
   }
 
   async function saveEvent(

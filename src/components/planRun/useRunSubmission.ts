@@ -28,24 +28,44 @@ export function useRunSubmission(
   const { confirm } = useDialogs();
   const showToast = useToast();
   const [idempotencyKey] = useState(() => nanoid());
+  const [sentInputs] = useState(() => new Set<string>());
   const [createRun, creation] = useCreateRunMutation();
   const [updateRun, update] = useUpdateRunMutation();
 
   async function publishRun(values: RunFormOutput): Promise<void> {
+    const input = buildRunInput(values, units);
+    sentInputs.add(JSON.stringify(input));
     const { data: run } = await createRun({
-      runCreation: {
-        ...buildRunInput(values, units),
-        idempotencyKey,
-        isWeekly: values.isWeekly,
-      },
+      runCreation: { ...input, idempotencyKey, isWeekly: values.isWeekly },
     });
-    if (run) {
-      onSaved();
-      navigation.replace('RunDetail', { runId: run.id });
+    if (!run) {
+      return;
+    }
+    // If an earlier request lost only its response, run has that request's values.
+    if (sentInputs.size > 1) {
+      const { error } = await updateRun({
+        runId: run.id,
+        runUpdate: {
+          ...input,
+          scope: 'this_and_following',
+          isRemovalConfirmed: true,
+        },
+      });
+      if (error) {
+        return;
+      }
+    }
+    onSaved();
+    navigation.replace('RunDetail', { runId: run.id });
+    const isWeekly = run.seriesWeekday !== null;
+    if (isWeekly === values.isWeekly) {
       showToast(
-        values.isWeekly
-          ? 'Your weekly run is published'
-          : 'Your run is published',
+        isWeekly ? 'Your weekly run is published' : 'Your run is published',
+      );
+    } else {
+      showToast(
+        `It was already published as a ${isWeekly ? 'weekly' : 'single'} run.`,
+        'error',
       );
     }
   }

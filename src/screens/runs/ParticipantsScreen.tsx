@@ -36,7 +36,8 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>) {
   async function handleRemovePress(user: UserSummary): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${user.displayName}?`,
-      message: 'They are told, and their place opens up for someone else.',
+      message:
+        'They are told and can’t join this run again. Their place opens up for someone else.',
       confirmLabel: 'Remove from run',
       isDestructive: true,
     });

@@ -67,6 +67,7 @@ export function PlanRunScreen({ route }: ScreenProps<'PlanRun'>) {
       <FormLoader
         title="New race"
         query={organisationQuery}
+        isCachedDataAccepted
         renderForm={organisation => (
           <EventForm
             organisationId={organisationId}
@@ -81,6 +82,7 @@ export function PlanRunScreen({ route }: ScreenProps<'PlanRun'>) {
     <FormLoader
       title="Plan run"
       query={profileQuery}
+      isCachedDataAccepted
       renderForm={profile => (
         <RunForm
           initialValues={buildNewRunValues(profile, groupId)}

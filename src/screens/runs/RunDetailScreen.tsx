@@ -6,6 +6,7 @@ import {
   DetailSkeleton,
   SkeletonBlock,
 } from '../../components/common/Skeleton';
+import { useIsSlow } from '../../components/common/StaleDataBanner';
 import {
   MAP_HEIGHT,
   RunDetailContent,
@@ -17,9 +18,11 @@ import type { ScreenProps } from '../../navigation/types';
 export function RunDetailScreen({ route }: ScreenProps<'RunDetail'>) {
   const query = useGetRunQuery({ runId: route.params.runId });
   const isOffline = useIsOffline();
+  const isSlow = useIsSlow(query.isFetching);
   const hasRun = getVisibleData(query) !== undefined;
   // QueryView shows a banner above cached data, which must stay clear of the status bar.
-  const isEdgeToEdge = hasRun && !isOffline && query.error === undefined;
+  const isEdgeToEdge =
+    hasRun && !isOffline && !isSlow && query.error === undefined;
 
   return (
     <Screen isEdgeToEdge={isEdgeToEdge}>

@@ -69,7 +69,16 @@ async def take_over_run(
     locked = await lock_run_with_series(session, viewer, run_id)
     await require_group_admin(session, viewer, locked.run.group_id)
     require_open_run(locked.run)
-    for run in locked.get_runs_in_scope(scope):
+    runs = locked.get_runs_in_scope(scope)
+    former_organiser_ids = {run.organiser_id for run in runs if run.organiser_id is not None}
+    for run in runs:
         await assign_organiser(session, run, viewer.id)
     if series := locked.get_series_in_scope(scope):
         series.organiser_id = viewer.id
+    await create_notifications(
+        session,
+        NotificationKind.ORGANISER_REPLACED,
+        former_organiser_ids,
+        actor_id=viewer.id,
+        run=locked.run,
+    )

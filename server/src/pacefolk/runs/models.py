@@ -170,3 +170,16 @@ class WaitlistEntry(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class RunRemoval(Base):
+    """A user whom a manager removed from the run, and who cannot join it again."""
+
+    __tablename__ = "run_removals"
+
+    run_id: Mapped[UUID] = mapped_column(
+        ForeignKey("runs.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

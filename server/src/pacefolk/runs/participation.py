@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
-from pacefolk.core.errors import ConflictError
+from pacefolk.core.errors import ConflictError, ForbiddenError
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.locks import lock_run_for_joining
-from pacefolk.runs.models import Run, RunStatus, RunType, WaitlistEntry
+from pacefolk.runs.models import Run, RunRemoval, RunStatus, RunType, WaitlistEntry
 from pacefolk.runs.permissions import require_run_manager
 from pacefolk.runs.roster import (
     add_participants,
@@ -42,6 +42,13 @@ def require_not_organiser(run: Run, user_id: UUID) -> None:
         )
 
 
+async def require_not_removed(session: AsyncSession, run: Run, user_id: UUID) -> None:
+    if await session.get(RunRemoval, (run.id, user_id)) is not None:
+        raise ForbiddenError(
+            f"user_id={user_id} was removed from run_id={run.id}", ErrorCode.REMOVED_FROM_RUN
+        )
+
+
 async def admit_viewer(session: AsyncSession, viewer: User, run: Run) -> None:
     await add_participants(session, run, [viewer.id])
     if run.organiser_id is not None:
@@ -55,6 +62,7 @@ async def join_run(session: AsyncSession, viewer: User, run_id: UUID) -> None:
     require_open_run(run)
     if await is_participant(session, run, viewer.id):
         return
+    await require_not_removed(session, run, viewer.id)
     if run.remaining_capacity == 0:
         raise ConflictError(f"run_id={run.id} is at capacity={run.capacity}", ErrorCode.RUN_FULL)
     await admit_viewer(session, viewer, run)
@@ -73,6 +81,7 @@ async def join_waitlist(session: AsyncSession, viewer: User, run_id: UUID) -> No
     require_upcoming_run(run)
     if await is_participant(session, run, viewer.id):
         return
+    await require_not_removed(session, run, viewer.id)
     if run.remaining_capacity != 0:
         await admit_viewer(session, viewer, run)
     elif await session.get(WaitlistEntry, (run.id, viewer.id)) is None:
@@ -93,6 +102,8 @@ async def remove_participant(
     require_not_organiser(run, user_id)
     if await is_participant(session, run, user_id):
         await withdraw_users(session, run, [user_id])
+        if user_id != viewer.id:
+            await session.merge(RunRemoval(run_id=run.id, user_id=user_id))
         await create_notifications(
             session, NotificationKind.REMOVED_FROM_RUN, [user_id], actor_id=viewer.id, run=run
         )

@@ -1657,6 +1657,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_participations_user_id"), "participations", ["user_id"], unique=False)
     op.create_table(
+        "run_removals",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_run_removals_run_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_run_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", "user_id", name=op.f("pk_run_removals")),
+    )
+    op.create_index(op.f("ix_run_removals_user_id"), "run_removals", ["user_id"], unique=False)
+    op.create_table(
         "waitlist_entries",
         sa.Column("run_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
