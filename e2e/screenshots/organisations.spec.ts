@@ -28,7 +28,7 @@ test('organisation as a runner', async ({ openApp }) => {
   await captureWhenVisible(page, 'Clubs and organisations', 'search');
   await getButton(page, /^Vättlefjäll Trail Friends/).click();
   await captureWhenVisible(page, 'Trail care day', 'profile');
-  await page.getByRole('button', { name: /Vättlefjäll Trail Race/ }).click();
+  await page.getByRole('button', { name: /Delsjön Forest Race/ }).click();
   await captureWhenVisible(page, 'Registration', 'race');
 });
 

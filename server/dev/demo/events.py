@@ -53,7 +53,7 @@ DEMO_EVENTS = [DemoEvent(*row) for row in [
     ("quay-5k", "kust", RunType.RACE, "Lindholmen Lights", 3, time(19), points.LINDHOLMEN, Activity.ROAD, 2, 5000, "reset", 400, 88, "A flat, floodlit evening race. Walkers are welcome, and there is hot soup at the finish."),
     ("club-10k", "majorna", RunType.RACE, "Majorna Open", 12, time(11), points.STENPIREN, Activity.ROAD, 3, 10_000, "riverside", 300, 64, "Our club championship, open to everyone. Collect your number from 09:30."),
     ("open-evening", "majorna", RunType.EVENT, "Try the club evening", 29, time(18), points.SLOTTSSKOGEN, Activity.ROAD, 1, 5000, "first-5k", None, 21, "Meet the coaches, run a lap in a group that suits you and stay for questions."),
-    ("forest-race", "vattlefjall", RunType.RACE, "Vättlefjäll Trail", 20, time(9), VATTLEFJALL, Activity.TRAIL, 4, 24_000, None, 250, 112, "Roots, rock and eleven lakes. Carry half a litre of water and your own cup."),
+    ("forest-race", "vattlefjall", RunType.RACE, "Delsjön Forest Race", 20, time(9), points.SKATAS, Activity.TRAIL, 4, 14_000, "lakes", 250, 112, "Roots, rock and lake shores. Carry half a litre of water and your own cup."),
     ("trail-day", "vattlefjall", RunType.EVENT, "Trail care day", 40, time(10), VATTLEFJALL, Activity.HIKING, 1, None, None, 30, 12, "We bring the tools and lunch. You bring gloves and boots."),
     ("shoe-test", "stride", RunType.EVENT, "Shoe test evening", 16, time(17, 30), VASAGATAN, Activity.ROAD, 2, 4000, None, 24, 22, "Borrow this season’s shoes for two short loops round Vasaparken."),
     ("technique", "amina", RunType.EVENT, "Running technique workshop", 33, time(13), points.VALLEN, Activity.TRACK, 2, None, None, 16, 9, "Ninety minutes of drills, with a video of your stride to take home."),

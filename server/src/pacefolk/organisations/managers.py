@@ -26,6 +26,7 @@ from pacefolk.users.visibility import get_visible_user, select_visible_users
 
 CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 APPOINTMENT_KEYSET = Keyset((OrganisationManager.created_at, User.id), CURSOR_ADAPTER)
+FOLLOW_KEYSET = Keyset((Follow.created_at, Follow.id), CURSOR_ADAPTER)
 SIGN_UP_KEYSET = Keyset((User.created_at, User.id), CURSOR_ADAPTER)
 
 
@@ -51,14 +52,16 @@ async def list_candidates(
     """Return the followers or, with a query, the followers and discoverable users so named."""
     await get_managed_organisation(session, viewer, organisation_id)
     manager_ids = select(OrganisationManager.user_id).filter_by(organisation_id=organisation_id)
-    is_follower = User.id.in_(select(Follow.follower_id).filter_by(organisation_id=organisation_id))
     statement = select_visible_users(viewer).where(User.id.not_in(manager_ids))
     if query is None:
-        statement = statement.where(is_follower)
-    else:
-        statement = statement.where(
-            contains_text(User.search_name, query), or_(User.is_discoverable, is_follower)
+        followers = statement.join(Follow, Follow.follower_id == User.id).where(
+            Follow.organisation_id == organisation_id
         )
+        return await fetch_user_page(session, followers, FOLLOW_KEYSET, page)
+    is_follower = User.id.in_(select(Follow.follower_id).filter_by(organisation_id=organisation_id))
+    statement = statement.where(
+        contains_text(User.search_name, query), or_(User.is_discoverable, is_follower)
+    )
     return await fetch_user_page(session, statement, SIGN_UP_KEYSET, page)
 
 
