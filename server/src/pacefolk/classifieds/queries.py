@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, or_, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.classifieds.models import ClassifiedAd, ClassifiedAdPhoto, ClassifiedCategory
@@ -11,7 +11,9 @@ from pacefolk.classifieds.schemas import ClassifiedAdDetail, ClassifiedAdPage, C
 from pacefolk.classifieds.visibility import is_visible_classified_ad
 from pacefolk.core.errors import NotFoundError
 from pacefolk.core.geography import is_within_radius
-from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.core.pagination import Keyset, PageRequest, decode_cursor, fetch_page
+from pacefolk.core.prepared_statements import build_constant
+from pacefolk.core.subqueries import is_in_array
 from pacefolk.core.text_search import contains_text
 from pacefolk.media.schemas import Photo
 from pacefolk.towns.models import Town
@@ -61,6 +63,25 @@ async def fetch_ad_page(
     return ClassifiedAdPage(items=[build_summary(*row) for row in rows], next_cursor=next_cursor)
 
 
+def select_town_pages(conditions: list[ColumnElement[bool]], page: PageRequest) -> Select[UUID]:
+    """Select one page of ids: read at most a page from each Town's index range, and merge."""
+    ads = select(ClassifiedAd.id, ClassifiedAd.created_at).where(
+        ClassifiedAd.town_id == Town.id, *conditions
+    )
+    if page.cursor is not None:
+        boundary = decode_cursor(page.cursor, NEWEST_FIRST.cursor_adapter)
+        ads = ads.where(tuple_(*NEWEST_FIRST.columns) < boundary)
+    limit = build_constant(page.limit + 1)
+    newest = ads.order_by(ClassifiedAd.created_at.desc(), ClassifiedAd.id.desc()).limit(limit)
+    town_page = newest.correlate(Town).lateral()
+    return (
+        select(town_page.c.id)
+        .join_from(Town, town_page, true())
+        .order_by(town_page.c.created_at.desc(), town_page.c.id.desc())
+        .limit(limit)
+    )
+
+
 async def search_ads(
     session: AsyncSession,
     viewer: User,
@@ -71,17 +92,18 @@ async def search_ads(
 ) -> ClassifiedAdPage:
     """Return the unsold ads that contain every word of query, in area or in its own town."""
     origin_town_id = area.town_id or (await find_nearest_town(session, area.origin)).id
-    town_ids = select(Town.id).where(
-        or_(is_within_radius(Town.location, area.origin, area.radius_m), Town.id == origin_town_id)
+    is_in_area = or_(
+        is_within_radius(Town.location, area.origin, area.radius_m), Town.id == origin_town_id
     )
     conditions = [
         ClassifiedAd.sold_at.is_(None),
-        ClassifiedAd.town_id.in_(town_ids),
+        is_visible_classified_ad(viewer),
         *(contains_text(ClassifiedAd.search_text, word) for word in (query or "").split()),
     ]
     if category is not None:
         conditions.append(ClassifiedAd.category == category)
-    return await fetch_ad_page(session, viewer, conditions, page)
+    ad_ids = select_town_pages(conditions, page).where(is_in_area)
+    return await fetch_ad_page(session, viewer, [is_in_array(ClassifiedAd.id, ad_ids)], page)
 
 
 async def list_own_ads(session: AsyncSession, viewer: User, page: PageRequest) -> ClassifiedAdPage:
