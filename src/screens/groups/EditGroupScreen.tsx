@@ -5,9 +5,7 @@ import {
   type GroupInput,
 } from '../../api/generated';
 import { useDialogs } from '../../components/common/DialogProvider';
-import { getVisibleData, QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { FormLoader } from '../../components/common/FormLoader';
 import { useToast } from '../../components/common/ToastProvider';
 import { GroupForm } from '../../components/groups/GroupForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,7 +22,6 @@ export function EditGroupScreen({
 }: ScreenProps<'EditGroup'>) {
   const { groupId } = route.params;
   const query = useGetGroupQuery({ groupId });
-  const group = getVisibleData(query);
   const [updateGroup, { error }] = useUpdateGroupMutation();
   const { confirm } = useDialogs();
   const showToast = useToast();
@@ -54,32 +51,29 @@ export function EditGroupScreen({
     navigation.goBack();
   }
 
-  if (!group) {
-    return (
-      <Screen>
-        <ScreenHeader title={TITLE} isModal />
-        <QueryView query={query} notFoundTitle="This group isn’t available">
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
-    <GroupForm
+    <FormLoader
       title={TITLE}
-      submitLabel="Save changes"
-      defaultValues={{
-        name: group.name,
-        description: group.description,
-        town: { id: group.townId, name: group.townName },
-        activity: group.activity,
-        level: group.level,
-        requiresApproval: group.requiresApproval,
-        joinQuestion: group.joinQuestion,
-      }}
-      error={isConfirmationRequired(error) ? undefined : error}
-      saveGroup={saveGroup}
-      onSaved={handleSaved}
+      query={query}
+      notFoundTitle="This group isn’t available"
+      renderForm={group => (
+        <GroupForm
+          title={TITLE}
+          submitLabel="Save changes"
+          defaultValues={{
+            name: group.name,
+            description: group.description,
+            town: { id: group.townId, name: group.townName },
+            activity: group.activity,
+            level: group.level,
+            requiresApproval: group.requiresApproval,
+            joinQuestion: group.joinQuestion,
+          }}
+          error={isConfirmationRequired(error) ? undefined : error}
+          saveGroup={saveGroup}
+          onSaved={handleSaved}
+        />
+      )}
     />
   );
 }
