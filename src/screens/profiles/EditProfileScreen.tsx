@@ -6,11 +6,9 @@ import {
   useSaveOwnProfileMutation,
   type OwnProfile,
 } from '../../api/generated';
+import { FormLoader } from '../../components/common/FormLoader';
 import { FormScreen } from '../../components/common/FormScreen';
 import { FormTextField } from '../../components/common/FormTextField';
-import { QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { PhotoField } from '../../components/media/PhotoField';
 import { useToast } from '../../components/common/ToastProvider';
 import {
@@ -28,14 +26,12 @@ const TITLE = 'Edit profile';
 
 export function EditProfileScreen() {
   const query = useGetOwnProfileQuery();
-  if (query.data) {
-    return <ProfileForm profile={query.data} />;
-  }
   return (
-    <Screen>
-      <ScreenHeader isModal title={TITLE} />
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <FormLoader
+      title={TITLE}
+      query={query}
+      renderForm={profile => <ProfileForm profile={profile} />}
+    />
   );
 }
 
