@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RouteSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
@@ -18,10 +19,65 @@ import { RouteOutline } from './RouteOutline';
 const OUTLINE_SIZE = 92;
 const PROFILE_HEIGHT = 24;
 
-interface RouteListItemProps {
+interface RouteCardContentProps {
   route: RouteSummary;
-  onPress: () => void;
   isUnlocking: boolean;
+}
+
+// Memoized apart from onPress, which changes with each keystroke in the search field.
+const RouteCardContent = memo(function RouteCardContent({
+  route,
+  isUnlocking,
+}: RouteCardContentProps) {
+  const units = useUnitFormat();
+  const { colors } = useAppTheme();
+  const isOwn = route.access === 'own';
+  return (
+    <>
+      <RouteOutline outline={route.outline} size={OUTLINE_SIZE} />
+      <View style={styles.text}>
+        <View style={[styles.titleRow, isOwn && styles.beforeMenu]}>
+          <AppText variant="itemTitle" numberOfLines={2} style={layout.fill}>
+            {route.name}
+          </AppText>
+          {isUnlocking && (
+            <ActivityIndicator
+              aria-label="Opening"
+              color={colors.accentForeground}
+            />
+          )}
+        </View>
+        <AppText variant="secondary" numberOfLines={1}>
+          {joinDetails(ACTIVITIES[route.activity].label, route.startTownName)}
+        </AppText>
+        <View style={[layout.wrappingRow, styles.figures]}>
+          <AppText variant="secondaryStrong">
+            {units.formatLength(route.distanceM)}
+          </AppText>
+          <View style={[layout.tightRow, styles.gain]}>
+            {route.gainM !== null && (
+              <>
+                <Icon name="trending-up" size={16} />
+                <AppText variant="secondaryStrong">
+                  {units.formatElevation(route.gainM)}
+                </AppText>
+              </>
+            )}
+          </View>
+          <RouteAccessBadge route={route} />
+        </View>
+        {route.coarseProfile ? (
+          <ProfileArea profile={route.coarseProfile} height={PROFILE_HEIGHT} />
+        ) : (
+          <AppText variant="secondary">No elevation data</AppText>
+        )}
+      </View>
+    </>
+  );
+});
+
+interface RouteListItemProps extends RouteCardContentProps {
+  onPress: () => void;
 }
 
 export function RouteListItem({
@@ -29,53 +85,11 @@ export function RouteListItem({
   onPress,
   isUnlocking,
 }: RouteListItemProps) {
-  const units = useUnitFormat();
-  const { colors } = useAppTheme();
   const isOwn = route.access === 'own';
   return (
     <View>
       <Surface onPress={onPress} style={[layout.wideRow, styles.card]}>
-        <RouteOutline outline={route.outline} size={OUTLINE_SIZE} />
-        <View style={styles.text}>
-          <View style={[styles.titleRow, isOwn && styles.beforeMenu]}>
-            <AppText variant="itemTitle" numberOfLines={2} style={layout.fill}>
-              {route.name}
-            </AppText>
-            {isUnlocking && (
-              <ActivityIndicator
-                aria-label="Opening"
-                color={colors.accentForeground}
-              />
-            )}
-          </View>
-          <AppText variant="secondary" numberOfLines={1}>
-            {joinDetails(ACTIVITIES[route.activity].label, route.startTownName)}
-          </AppText>
-          <View style={[layout.wrappingRow, styles.figures]}>
-            <AppText variant="secondaryStrong">
-              {units.formatLength(route.distanceM)}
-            </AppText>
-            <View style={[layout.tightRow, styles.gain]}>
-              {route.gainM !== null && (
-                <>
-                  <Icon name="trending-up" size={16} />
-                  <AppText variant="secondaryStrong">
-                    {units.formatElevation(route.gainM)}
-                  </AppText>
-                </>
-              )}
-            </View>
-            <RouteAccessBadge route={route} />
-          </View>
-          {route.coarseProfile ? (
-            <ProfileArea
-              profile={route.coarseProfile}
-              height={PROFILE_HEIGHT}
-            />
-          ) : (
-            <AppText variant="secondary">No elevation data</AppText>
-          )}
-        </View>
+        <RouteCardContent route={route} isUnlocking={isUnlocking} />
       </Surface>
       {isOwn && (
         <View style={styles.menu}>

@@ -12,7 +12,7 @@ from pacefolk.classifieds.visibility import is_visible_classified_ad
 from pacefolk.core.errors import NotFoundError
 from pacefolk.core.geography import is_within_radius
 from pacefolk.core.pagination import Keyset, PageRequest, decode_cursor, fetch_page
-from pacefolk.core.prepared_statements import build_constant
+from pacefolk.core.prepared_statements import build_constant, force_custom_plans
 from pacefolk.core.subqueries import is_in_array
 from pacefolk.core.text_search import contains_text
 from pacefolk.media.schemas import Photo
@@ -91,6 +91,7 @@ async def search_ads(
     page: PageRequest,
 ) -> ClassifiedAdPage:
     """Return the unsold ads that contain every word of query, in area or in its own town."""
+    await force_custom_plans(session)
     origin_town_id = area.town_id or (await find_nearest_town(session, area.origin)).id
     is_in_area = or_(
         is_within_radius(Town.location, area.origin, area.radius_m), Town.id == origin_town_id

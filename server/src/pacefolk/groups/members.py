@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.core.prepared_statements import force_custom_plans
 from pacefolk.core.text_search import contains_text
 from pacefolk.groups import succession
 from pacefolk.groups.details import SECTION_NAME_CURSOR, is_member_list_visible
@@ -63,6 +64,7 @@ async def list_members(
     if membership is None or not membership.is_admin:
         statement = statement.where(is_visible_user(viewer, User.id))
     if query is not None:
+        await force_custom_plans(session)
         statement = statement.where(
             *(contains_text(User.search_name, word) for word in query.split())
         )

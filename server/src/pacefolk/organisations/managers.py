@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.core.prepared_statements import force_custom_plans
 from pacefolk.core.text_search import contains_text
 from pacefolk.follows.models import Follow
 from pacefolk.notifications.models import NotificationKind
@@ -58,6 +59,7 @@ async def list_candidates(
             Follow.organisation_id == organisation_id
         )
         return await fetch_user_page(session, followers, FOLLOW_KEYSET, page)
+    await force_custom_plans(session)
     is_follower = User.id.in_(select(Follow.follower_id).filter_by(organisation_id=organisation_id))
     statement = statement.where(
         contains_text(User.search_name, query), or_(User.is_discoverable, is_follower)

@@ -13,7 +13,7 @@ from sqlalchemy.orm import defer
 
 from pacefolk.core.geography import build_geography, is_within_radius
 from pacefolk.core.pagination import Keyset, PageRequest, decode_cursor, fetch_page
-from pacefolk.core.prepared_statements import build_constant
+from pacefolk.core.prepared_statements import build_constant, force_custom_plans
 from pacefolk.core.schemas import Activity, SearchText
 from pacefolk.core.text_search import matches_name
 from pacefolk.routes.models import Route
@@ -51,6 +51,7 @@ async def build_filter_conditions(
 ) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = []
     if filters.query is not None:
+        await force_custom_plans(session)
         town_ids = [town.id for town in await search_towns(session, filters.query)]
         conditions.append(
             or_(matches_name(Route.search_name, filters.query), Route.start_town_id.in_(town_ids))

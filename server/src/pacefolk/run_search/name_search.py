@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.geography import Point, build_distance_m, is_within_radius
+from pacefolk.core.prepared_statements import force_custom_plans
 from pacefolk.core.text_search import (
     MIN_TYPO_QUERY_LENGTH,
     build_name_rank,
@@ -118,6 +119,7 @@ async def search_names(
     session: AsyncSession, viewer: User, query: str, origin: Point
 ) -> NameSearchResult:
     """Search every section, at any distance. origin only orders equal matches."""
+    await force_custom_plans(session)
     is_group_run = Run.type == RunType.GROUP_RUN
     return NameSearchResult(
         events=await search_runs(session, viewer, query, origin, ~is_group_run),
