@@ -92,6 +92,8 @@ export function createAppStore(services: Services) {
       getDefaultEnhancers().prepend(
         rememberEnhancer(services.keyValueStorage, PERSISTED_SLICES, {
           prefix: STORAGE_KEY_PREFIX,
+          // With a delay, closing the app could keep a refused response or lose a queued message.
+          persistThrottle: 0,
         }),
       ),
   });
