@@ -9,7 +9,7 @@ import { createEvent, createOrganisation } from './support/organisations';
 import { pickDate, pickTime } from './support/pickers';
 import { chooseMeetingPoint, getFutureDate } from './support/runs';
 import { getRunCards, searchByName } from './support/runSearch';
-import { subscribe } from './support/subscriptions';
+import { createSubscription } from './support/subscriptions';
 
 // 80 km from the centre of Gävle and 120 km from the centre of Sundsvall.
 const MEETING_POINT = { lat: 61.358, lng: 16.662 };
@@ -71,7 +71,7 @@ test('acceptance 10: a promoted event is pinned for a runner 80 km away and not 
 }) => {
   const manager = await createUser();
   const club = await createOrganisation(manager);
-  await subscribe(manager, 'club', club.id);
+  await createSubscription(manager, 'club', club.id);
   const event = await createEvent(manager, club.id, MEETING_POINT);
   const managerPage = await openApp(manager, {
     path: `/organisations/${club.id}`,

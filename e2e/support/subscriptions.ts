@@ -2,7 +2,7 @@ import type { Plan } from '../../src/api/generated';
 import { callApi, type TestUser } from './api';
 
 /** Buys plan in the fake store and submits the receipt. A yearly plan needs organisationId. */
-export async function subscribe(
+export async function createSubscription(
   user: TestUser,
   plan: Plan,
   organisationId?: string,

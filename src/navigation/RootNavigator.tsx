@@ -11,7 +11,7 @@ import type { RootParamList } from './types';
 const Stack = createNativeStackNavigator<RootParamList>();
 
 function renderScreens(
-  definitions: ScreenDefinitions<RootParamList>,
+  definitions: Partial<ScreenDefinitions<RootParamList>>,
 ): ReactElement[] {
   const entries = Object.entries(definitions) as [
     keyof RootParamList,

@@ -10,5 +10,5 @@ export interface ScreenDefinition<Name extends keyof RootParamList> {
 }
 
 export type ScreenDefinitions<ParamList> = {
-  [Name in keyof ParamList & keyof RootParamList]?: ScreenDefinition<Name>;
+  [Name in keyof ParamList & keyof RootParamList]: ScreenDefinition<Name>;
 };

@@ -17,7 +17,7 @@ import { Field } from '../common/Field';
 import { FormScreen } from '../common/FormScreen';
 import { FormTextField } from '../common/FormTextField';
 import { PhotoField } from '../media/PhotoField';
-import { TownField } from '../towns/TownField';
+import { FormTownField } from '../towns/FormTownField';
 import {
   classifiedAdFormSchema,
   MAX_DESCRIPTION_LENGTH,
@@ -137,18 +137,7 @@ export function ClassifiedAdForm({
         placeholder="Size, condition and how much you’ve used it"
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
-      <Controller
-        control={control}
-        name="town"
-        render={({ field, fieldState }) => (
-          <TownField
-            label="Town"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormTownField control={control} name="town" label="Town" />
     </FormScreen>
   );
 }

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import type { GroupInput } from '../../api/generated';
-import { ACTIVITY_OPTIONS } from '../../config/activities';
 import { LEVEL_OPTIONS } from '../../config/levels';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ChipGroup } from '../common/ChipGroup';
 import { Field } from '../common/Field';
 import { FormScreen } from '../common/FormScreen';
+import { FormActivityField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
 import { SwitchRow } from '../common/SwitchRow';
-import { TownField } from '../towns/TownField';
+import { FormTownField } from '../towns/FormTownField';
 import {
   groupFormSchema,
   MAX_DESCRIPTION_LENGTH,
@@ -71,31 +71,8 @@ export function GroupForm({
         multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
-      <Controller
-        control={control}
-        name="town"
-        render={({ field, fieldState }) => (
-          <TownField
-            label="Town"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="activity"
-        render={({ field }) => (
-          <Field label="Activity">
-            <ChipGroup
-              options={ACTIVITY_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormTownField control={control} name="town" label="Town" />
+      <FormActivityField control={control} name="activity" />
       <Controller
         control={control}
         name="level"

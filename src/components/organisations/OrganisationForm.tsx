@@ -5,17 +5,17 @@ import type {
   OrganisationKind,
   Photo,
 } from '../../api/generated';
-import { ACTIVITY_OPTIONS } from '../../config/activities';
 import { ORGANISATION_KINDS } from '../../config/organisationKinds';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
-import { ChipGroup, MultiChipGroup } from '../common/ChipGroup';
+import { ChipGroup } from '../common/ChipGroup';
 import { Field } from '../common/Field';
 import { FormScreen } from '../common/FormScreen';
+import { FormActivitiesField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
 import { FormUrlField } from '../common/FormUrlField';
 import { PhotoField } from '../media/PhotoField';
-import { TownField } from '../towns/TownField';
+import { FormTownField } from '../towns/FormTownField';
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_NAME_LENGTH,
@@ -108,18 +108,7 @@ export function OrganisationForm({
         placeholder="What you offer, and who it suits"
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
-      <Controller
-        control={control}
-        name="town"
-        render={({ field, fieldState }) => (
-          <TownField
-            label="Town"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormTownField control={control} name="town" label="Town" />
       <Controller
         control={control}
         name="position"
@@ -132,19 +121,7 @@ export function OrganisationForm({
           />
         )}
       />
-      <Controller
-        control={control}
-        name="activities"
-        render={({ field, fieldState }) => (
-          <Field label="Activities" error={fieldState.error?.message}>
-            <MultiChipGroup
-              options={ACTIVITY_OPTIONS}
-              values={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormActivitiesField control={control} name="activities" />
       <FormUrlField
         control={control}
         name="websiteUrl"

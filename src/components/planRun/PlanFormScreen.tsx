@@ -1,10 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
-import { ACTIVITY_OPTIONS } from '../../config/activities';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
-import { ChipGroup } from '../common/ChipGroup';
-import { Field } from '../common/Field';
 import { FormScreen } from '../common/FormScreen';
+import { FormActivityField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
 import { RouteField } from '../routes/RouteField';
 import { useRoutePrefill } from '../routes/useRoutePrefill';
@@ -81,19 +79,7 @@ export function PlanFormScreen({
       <StartFields />
       <MeetingPointField />
       {children}
-      <Controller
-        control={control}
-        name="activity"
-        render={({ field }) => (
-          <Field label="Activity">
-            <ChipGroup
-              options={ACTIVITY_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormActivityField control={control} name="activity" />
       <FormTextField
         control={control}
         name="description"

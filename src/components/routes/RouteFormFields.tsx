@@ -1,7 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
-import { ACTIVITY_OPTIONS } from '../../config/activities';
 import { ChipGroup, type Option } from '../common/ChipGroup';
 import { Field } from '../common/Field';
+import { FormActivityField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
 import { MAX_ROUTE_NAME_LENGTH, type RouteFormValues } from './routeForm';
 
@@ -18,7 +18,6 @@ interface RouteFormFieldsProps {
 }
 
 export function RouteFormFields({ control }: RouteFormFieldsProps) {
-  const activity = useController({ control, name: 'activity' }).field;
   const isShared = useController({ control, name: 'isShared' }).field;
   return (
     <>
@@ -30,13 +29,7 @@ export function RouteFormFields({ control }: RouteFormFieldsProps) {
         maxLength={MAX_ROUTE_NAME_LENGTH}
         returnKeyType="done"
       />
-      <Field label="Activity">
-        <ChipGroup
-          options={ACTIVITY_OPTIONS}
-          value={activity.value}
-          onChange={activity.onChange}
-        />
-      </Field>
+      <FormActivityField control={control} name="activity" />
       <Field
         label="Who can see it"
         hint={

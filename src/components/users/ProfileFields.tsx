@@ -1,11 +1,10 @@
 import { Controller, type Control } from 'react-hook-form';
 import type { ProfileInput } from '../../api/generated';
-import { ACTIVITY_OPTIONS } from '../../config/activities';
-import { MultiChipGroup } from '../common/ChipGroup';
 import { Field } from '../common/Field';
+import { FormActivitiesField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
 import { SwitchRow } from '../common/SwitchRow';
-import { TownField } from '../towns/TownField';
+import { FormTownField } from '../towns/FormTownField';
 import { LevelPicker } from './LevelPicker';
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileFormValues } from './profileForm';
 
@@ -24,18 +23,7 @@ export function IdentityFields({ control }: ProfileFieldsProps) {
         autoCapitalize="words"
         maxLength={MAX_DISPLAY_NAME_LENGTH}
       />
-      <Controller
-        control={control}
-        name="homeTown"
-        render={({ field, fieldState }) => (
-          <TownField
-            label="Home town"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormTownField control={control} name="homeTown" label="Home town" />
       <Controller
         control={control}
         name="isDiscoverable"
@@ -55,19 +43,7 @@ export function IdentityFields({ control }: ProfileFieldsProps) {
 export function RunningFields({ control }: ProfileFieldsProps) {
   return (
     <>
-      <Controller
-        control={control}
-        name="activities"
-        render={({ field, fieldState }) => (
-          <Field label="Activities" error={fieldState.error?.message}>
-            <MultiChipGroup
-              options={ACTIVITY_OPTIONS}
-              values={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
-      />
+      <FormActivitiesField control={control} name="activities" />
       <Controller
         control={control}
         name="level"

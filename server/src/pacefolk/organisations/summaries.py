@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from pacefolk.core.geography import Point, compute_distance_m
-from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import Activity, ApiModel
 from pacefolk.media.schemas import Photo
 from pacefolk.organisations.models import Organisation, OrganisationKind
@@ -23,10 +22,6 @@ class OrganisationSummary(OrganisationReference):
     description: str
     activities: list[Activity]
     distance_from_origin_m: int
-
-
-class OrganisationPage(Page[OrganisationSummary]):
-    pass
 
 
 def build_organisation_summary(organisation: Organisation, origin: Point) -> OrganisationSummary:

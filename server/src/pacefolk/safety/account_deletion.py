@@ -49,6 +49,8 @@ async def delete_account(session: AsyncSession, media_directory: Path, account_i
     # It precedes withdraw_user, whose notices have a reason of their own.
     await erase_cancellation_reasons(session, account_id)
     await withdraw_user(session, account_id)
+    # From this lock on, a concurrent join cannot add a participation that the loop misses.
+    await session.execute(select(User.id).where(User.id == account_id).with_for_update())
     # A cascade would leave the participant_count of past and cancelled runs too high.
     for run in await lock_runs(session, is_on_roster(account_id)):
         await delete_from_roster(session, run, [account_id])

@@ -33,8 +33,3 @@ async def get_subscription_expiry(session: AsyncSession, organisation_id: UUID) 
         )
     )
     return expires_at
-
-
-async def has_active_subscription(session: AsyncSession, organisation_id: UUID) -> bool:
-    expires_at = await get_subscription_expiry(session, organisation_id)
-    return expires_at is not None and expires_at > get_current_time()
