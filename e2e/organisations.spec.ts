@@ -35,7 +35,7 @@ test('acceptance 9: a verified association without a subscription publishes a ra
   openApp,
 }) => {
   const title = createUniqueName('Lakeside 10K');
-  const manager = await createUser({ townName: 'Östersund' });
+  const manager = await createUser({ townName: 'Umeå' });
   const association = await createOrganisation(manager, {
     kind: 'association',
     townId: manager.homeTown.id,
@@ -56,10 +56,10 @@ test('acceptance 9: a verified association without a subscription publishes a ra
   await page.getByLabel('Registration link').fill('www.example.com/entry');
   await getButton(page, 'Publish race').click();
   await expect(getButton(page, 'Register')).toBeVisible();
-  const runnerPage = await openApp(
-    await createUser({ townName: 'Östersund' }),
-    { path: '/runs', fakeSettings: WITHOUT_LOCATION },
-  );
+  const runnerPage = await openApp(await createUser({ townName: 'Umeå' }), {
+    path: '/runs',
+    fakeSettings: WITHOUT_LOCATION,
+  });
 
   await expect(getRunCards(runnerPage, title)).toContainText(
     '1500 places left',

@@ -50,7 +50,10 @@ test('journey: find and join a run', async ({ openApp }) => {
     { title: 'Early birds', localStartsAt: `${getNextDate(TUESDAY)}T06:30` },
     { title: 'Midweek 8', localStartsAt: `${getNextDate(WEDNESDAY)}T18:30` },
   ]);
-  const page = await openApp(await createUser({ townName: 'Östersund' }));
+  const page = await openApp(await createUser({ townName: 'Östersund' }), {
+    // The fake position is in Göteborg, where the demo promotes a race.
+    fakeSettings: { Location: 'denied' },
+  });
 
   await openTab(page, 'Runs & Events');
   await getButton(page, 'Filters').click();
