@@ -117,6 +117,7 @@ it('posts as a managed organisation', async () => {
   expect((await waitForRequest(requests, 'POST /posts')).body).toEqual({
     text: 'Track night is on',
     organisationId: 'club-id',
+    idempotencyKey: expect.any(String),
   });
 });
 

@@ -4,17 +4,18 @@ import {
   buildGroupSummary,
 } from '../../support/factories/groups';
 import { GOTHENBURG } from '../../support/factories/users';
-import { buildPage } from '../../support/fakeApi';
+import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import { findRequests, GROUP_PATH, pressButtons } from '../../support/groups';
 import { renderApp } from '../../support/renderApp';
 
-function renderMyGroups(groups) {
+function renderMyGroups(groups, routes = {}) {
   return renderApp({
     path: 'me/groups',
     routes: {
       'GET /me/groups': buildPage(groups),
       'POST /groups': buildGroupSummary(),
       [`GET ${GROUP_PATH}`]: buildGroupDetail({ viewerStatus: 'admin' }),
+      ...routes,
     },
   });
 }
@@ -59,4 +60,26 @@ it('creates a group in the home town by default', async () => {
     name: 'Hill Crew',
     townId: GOTHENBURG.id,
   });
+});
+
+it('retries a failed creation with the same idempotency key', async () => {
+  const createGroup = jest
+    .fn(() => buildGroupSummary())
+    .mockImplementationOnce(() =>
+      buildErrorResponse(503, 'service_unavailable'),
+    );
+  const { requests } = renderMyGroups([], { 'POST /groups': createGroup });
+  await pressButtons('Start a group');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hill Crew');
+  await pressButtons('Create group');
+  await screen.findByText(/having trouble/);
+
+  await pressButtons('Create group');
+
+  await screen.findByText('You are an admin');
+  const [firstKey, secondKey] = findRequests(requests, 'POST /groups').map(
+    ({ body }) => body.idempotencyKey,
+  );
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
 });

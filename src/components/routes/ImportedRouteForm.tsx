@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 import { getErrorCode } from '../../api/errors';
 import type { RouteDetail } from '../../api/generated';
@@ -31,6 +32,7 @@ export function ImportedRouteForm({
   const showToast = useToast();
   const { uploadFile } = useMediaUpload();
   const [saveRoute] = useSaveRouteMutation();
+  const [idempotencyKey] = useState(() => nanoid());
   const [error, setError] = useState<unknown>();
   // Kept across attempts, so that a retry does not upload the file again.
   const uploadIdRef = useRef<string | null>(null);
@@ -48,6 +50,7 @@ export function ImportedRouteForm({
       const route = await saveRoute({
         ...values,
         points: track.points,
+        idempotencyKey,
         originalFileId: uploadIdRef.current,
       }).unwrap();
       allowClose();

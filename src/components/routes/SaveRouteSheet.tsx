@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import type { RouteDetail } from '../../api/generated';
 import { useSaveRouteMutation } from '../../api/routeTransfers';
 import type { TrackPoint } from '../../utils/routeMetrics';
@@ -19,9 +21,14 @@ export function SaveRouteSheet({
 }: SaveRouteSheetProps) {
   const showToast = useToast();
   const [saveRoute, { error }] = useSaveRouteMutation();
+  const [idempotencyKey] = useState(() => nanoid());
 
   async function handleSubmit(values: RouteFormValues): Promise<void> {
-    const { data: route } = await saveRoute({ ...values, points });
+    const { data: route } = await saveRoute({
+      ...values,
+      points,
+      idempotencyKey,
+    });
     if (route) {
       showToast('Route saved');
       onSaved(route);

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { useCreateClassifiedAdMutation } from '../../api/generated';
 import { ClassifiedAdForm } from '../../components/classifieds/ClassifiedAdForm';
 import { useToast } from '../../components/common/ToastProvider';
@@ -11,6 +13,7 @@ export function CreateClassifiedAdScreen({
   const homeTown = useOwnProfile()?.homeTown;
   const showToast = useToast();
   const [createAd, { error }] = useCreateClassifiedAdMutation();
+  const [idempotencyKey] = useState(() => nanoid());
 
   function handleSaved(classifiedAdId: string): void {
     showToast('Your ad is live');
@@ -30,7 +33,9 @@ export function CreateClassifiedAdScreen({
         town: homeTown ?? null,
       }}
       error={error}
-      saveAd={classifiedAdInput => createAd({ classifiedAdInput })}
+      saveAd={input =>
+        createAd({ classifiedAdCreation: { ...input, idempotencyKey } })
+      }
       onSaved={handleSaved}
     />
   );

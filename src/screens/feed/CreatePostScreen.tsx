@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -48,6 +50,7 @@ export function CreatePostScreen({ navigation }: ScreenProps<'CreatePost'>) {
   const showToast = useToast();
   const uploads = usePhotoUploads();
   const [createPost, { error }] = useCreatePostMutation();
+  const [idempotencyKey] = useState(() => nanoid());
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(postFormSchema),
     defaultValues: { text: '', organisation: null },
@@ -63,6 +66,7 @@ export function CreatePostScreen({ navigation }: ScreenProps<'CreatePost'>) {
         text,
         organisationId: organisation?.id,
         photoId: uploads.photoIds[0],
+        idempotencyKey,
       },
     });
     if (result.data) {

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { useCreateGroupMutation, type GroupInput } from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { GroupForm } from '../../components/groups/GroupForm';
@@ -8,10 +10,10 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
   const profile = useOwnProfile();
   const showToast = useToast();
   const [createGroup, { error }] = useCreateGroupMutation();
+  const [idempotencyKey] = useState(() => nanoid());
 
-  async function saveGroup(
-    groupInput: GroupInput,
-  ): Promise<string | undefined> {
+  async function saveGroup(input: GroupInput): Promise<string | undefined> {
+    const groupInput = { ...input, idempotencyKey };
     return (await createGroup({ groupInput })).data?.id;
   }
 

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import { useCreateOrganisationMutation } from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { OrganisationForm } from '../../components/organisations/OrganisationForm';
@@ -10,6 +12,7 @@ export function CreateOrganisationScreen({
   const profile = useOwnProfile();
   const showToast = useToast();
   const [createOrganisation, { error }] = useCreateOrganisationMutation();
+  const [idempotencyKey] = useState(() => nanoid());
 
   function handleSaved(organisationId: string): void {
     showToast('Organisation created');
@@ -30,8 +33,12 @@ export function CreateOrganisationScreen({
         websiteUrl: '',
       }}
       error={error}
-      saveOrganisation={async organisationInput =>
-        (await createOrganisation({ organisationInput })).data?.id
+      saveOrganisation={async input =>
+        (
+          await createOrganisation({
+            organisationCreation: { ...input, idempotencyKey },
+          })
+        ).data?.id
       }
       onSaved={handleSaved}
     />

@@ -6,6 +6,7 @@ from pacefolk.accounts.dependencies import Viewer
 from pacefolk.classifieds import queries, service
 from pacefolk.classifieds.models import ClassifiedCategory
 from pacefolk.classifieds.schemas import (
+    ClassifiedAdCreation,
     ClassifiedAdDetail,
     ClassifiedAdInput,
     ClassifiedAdPage,
@@ -40,7 +41,7 @@ async def list_own_classified_ads(
 
 @router.post("/classifieds", status_code=201)
 async def create_classified_ad(
-    session: DatabaseSession, viewer: Viewer, body: ClassifiedAdInput
+    session: DatabaseSession, viewer: Viewer, body: ClassifiedAdCreation
 ) -> ClassifiedAdDetail:
     ad = await service.create_ad(session, viewer, body)
     return await queries.get_ad_detail(session, viewer, ad.id)

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from pacefolk.classifieds.models import MAX_PHOTO_COUNT, ClassifiedCategory, Currency
+from pacefolk.core.idempotency import IdempotentCreation
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, ApiModel
 from pacefolk.media.schemas import Photo
@@ -22,6 +23,10 @@ class ClassifiedAdInput(ApiModel):
     currency: Currency
     photo_ids: Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
     town_id: TownId
+
+
+class ClassifiedAdCreation(ClassifiedAdInput, IdempotentCreation):
+    pass
 
 
 class SoldStateInput(ApiModel):

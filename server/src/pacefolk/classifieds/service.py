@@ -6,10 +6,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.classifieds.models import ClassifiedAd, ClassifiedAdPhoto
-from pacefolk.classifieds.schemas import ClassifiedAdInput
+from pacefolk.classifieds.schemas import ClassifiedAdCreation, ClassifiedAdInput
 from pacefolk.classifieds.visibility import get_visible_classified_ad
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.errors import ForbiddenError
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.media.models import MediaKind
 from pacefolk.media.service import require_own_media
 from pacefolk.towns.service import get_town
@@ -44,8 +45,14 @@ async def save_ad(session: AsyncSession, ad: ClassifiedAd, body: ClassifiedAdInp
     await session.flush()
 
 
-async def create_ad(session: AsyncSession, viewer: User, body: ClassifiedAdInput) -> ClassifiedAd:
-    ad = ClassifiedAd(seller_id=viewer.id)
+async def create_ad(
+    session: AsyncSession, viewer: User, body: ClassifiedAdCreation
+) -> ClassifiedAd:
+    ad_id = await lock_new_id(session, viewer.id, body.idempotency_key)
+    if existing_ad := await session.get(ClassifiedAd, ad_id):
+        return existing_ad
+
+    ad = ClassifiedAd(id=ad_id, seller_id=viewer.id)
     await save_ad(session, ad, body)
     return ad
 

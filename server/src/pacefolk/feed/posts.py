@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, case, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.errors import ForbiddenError
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.feed.entries import select_managed_organisation_ids
 from pacefolk.feed.models import Post
 from pacefolk.feed.schemas import FeedPost, PostInput
@@ -29,11 +30,15 @@ def build_feed_post(post: Post, *, can_delete: bool) -> FeedPost:
 
 
 async def create_post(session: AsyncSession, viewer: User, body: PostInput) -> FeedPost:
+    post_id = await lock_new_id(session, viewer.id, body.idempotency_key)
+    if existing_post := await session.get(Post, post_id):
+        return build_feed_post(existing_post, can_delete=True)
+
     if body.organisation_id is not None:
         await lock_managed_organisation(session, viewer, body.organisation_id)
     if body.photo_id is not None:
         await require_own_media(session, viewer.id, body.photo_id, MediaKind.PHOTO)
-    post = Post(author_id=viewer.id, **body.model_dump())
+    post = Post(id=post_id, author_id=viewer.id, **body.model_dump())
     session.add(post)
     await session.flush()
     return build_feed_post(post, can_delete=True)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from pacefolk.core.idempotency import IdempotentCreation
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, ApiModel
 from pacefolk.groups.schemas import GroupReference
@@ -13,7 +14,7 @@ from pacefolk.runs.schemas import RunSummary
 from pacefolk.users.schemas import UserReference, UserSummary
 
 
-class PostInput(ApiModel):
+class PostInput(IdempotentCreation):
     text: Annotated[str, Field(min_length=1, max_length=2000), NORMALIZED_TEXT]
     photo_id: UUID | None = None
     organisation_id: UUID | None = None

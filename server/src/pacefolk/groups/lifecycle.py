@@ -8,9 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.groups.models import Group, Membership, MembershipStatus
 from pacefolk.groups.requests import apply_decision
-from pacefolk.groups.schemas import GroupInput, GroupUpdate, RequestDecision
+from pacefolk.groups.schemas import GroupFields, GroupInput, GroupUpdate, RequestDecision
 from pacefolk.groups.visibility import lock_administered_group
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
@@ -19,14 +20,18 @@ from pacefolk.towns.service import get_town
 from pacefolk.users.models import User
 
 
-async def build_group_values(session: AsyncSession, body: GroupInput) -> dict[str, Any]:
+async def build_group_values(session: AsyncSession, body: GroupFields) -> dict[str, Any]:
     town = await get_town(session, body.town_id)
-    input_values = body.model_dump(include=set(GroupInput.model_fields))
+    input_values = body.model_dump(include=set(GroupFields.model_fields))
     return input_values | {"town_name": town.name, "lat": town.lat, "lng": town.lng}
 
 
 async def create_group(session: AsyncSession, viewer: User, body: GroupInput) -> Group:
-    group = Group(**await build_group_values(session, body))
+    group_id = await lock_new_id(session, viewer.id, body.idempotency_key)
+    if existing_group := await session.get(Group, group_id):
+        return existing_group
+
+    group = Group(id=group_id, **await build_group_values(session, body))
     session.add(group)
     await session.flush()
     session.add(

@@ -7,7 +7,13 @@ from pacefolk.core.database import DatabaseSession
 from pacefolk.core.pagination import Pagination
 from pacefolk.groups import details, lifecycle
 from pacefolk.groups.membership_router import router as membership_router
-from pacefolk.groups.schemas import GroupDetail, GroupInput, GroupPage, GroupReference, GroupUpdate
+from pacefolk.groups.schemas import (
+    GroupDetail,
+    GroupInput,
+    GroupPage,
+    GroupReference,
+    GroupUpdate,
+)
 from pacefolk.runs.schemas import RunPage
 from pacefolk.towns.search_area import ViewerOrigin
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from pacefolk.core.idempotency import IdempotentCreation
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Level
 from pacefolk.groups.models import MembershipStatus
@@ -69,7 +70,7 @@ class GroupDetail(GroupSummary):
     """Set while viewer_status is rejected."""
 
 
-class GroupInput(ApiModel):
+class GroupFields(ApiModel):
     name: Annotated[str, Field(min_length=1, max_length=60), NORMALIZED_TEXT]
     description: Annotated[str, Field(max_length=1000), NORMALIZED_TEXT] = ""
     activity: Activity
@@ -79,7 +80,11 @@ class GroupInput(ApiModel):
     join_question: Annotated[str, Field(max_length=150), NORMALIZED_TEXT] = ""
 
 
-class GroupUpdate(GroupInput):
+class GroupInput(GroupFields, IdempotentCreation):
+    pass
+
+
+class GroupUpdate(GroupFields):
     is_admission_confirmed: bool = False
     """Confirms that turning requires_approval off admits the pending requests."""
 

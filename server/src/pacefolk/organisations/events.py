@@ -10,12 +10,12 @@ from pacefolk.core.clock import get_current_time
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ForbiddenError
 from pacefolk.core.geography import Point
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.core.pagination import PageRequest
 from pacefolk.organisations.permissions import lock_managed_organisation
 from pacefolk.organisations.publishing_rights import can_publish_events
 from pacefolk.organisations.schemas import EventCreation, EventInput, EventPeriod
 from pacefolk.organisations.visibility import get_visible_organisation
-from pacefolk.runs.creation import lock_new_run_id
 from pacefolk.runs.editing import apply_plan
 from pacefolk.runs.models import PAST_AFTER, Run
 from pacefolk.runs.pages import START_TIME_KEYSET, fetch_run_page
@@ -30,7 +30,7 @@ from pacefolk.users.models import User
 
 async def create_event(session: AsyncSession, viewer: User, body: EventCreation) -> UUID:
     """Publish the event with viewer as its contact person, who does not become a participant."""
-    run_id = await lock_new_run_id(session, viewer, body.idempotency_key)
+    run_id = await lock_new_id(session, viewer.id, body.idempotency_key)
     if await session.get(Run, run_id) is not None:
         return run_id
 

@@ -7,11 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.errors import InvalidRequestError
 from pacefolk.core.geography import compute_distance_m
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.media.models import MediaKind
 from pacefolk.media.service import require_own_media
 from pacefolk.organisations.models import Organisation, OrganisationManager
 from pacefolk.organisations.permissions import lock_managed_organisation
-from pacefolk.organisations.schemas import OrganisationInput
+from pacefolk.organisations.schemas import OrganisationCreation, OrganisationInput
 from pacefolk.organisations.succession import delete_organisation
 from pacefolk.organisations.verification import revoke_verification
 from pacefolk.towns.service import get_town
@@ -38,10 +39,18 @@ async def build_organisation_values(
     }
 
 
-async def create_organisation(session: AsyncSession, viewer: User, body: OrganisationInput) -> UUID:
+async def create_organisation(
+    session: AsyncSession, viewer: User, body: OrganisationCreation
+) -> UUID:
+    organisation_id = await lock_new_id(session, viewer.id, body.idempotency_key)
+    if await session.get(Organisation, organisation_id) is not None:
+        return organisation_id
+
     if body.logo_id is not None:
         await require_own_media(session, viewer.id, body.logo_id, MediaKind.PHOTO)
-    organisation = Organisation(**await build_organisation_values(session, body))
+    organisation = Organisation(
+        id=organisation_id, **await build_organisation_values(session, body)
+    )
     session.add(organisation)
     await session.flush()
     session.add(OrganisationManager(organisation_id=organisation.id, user_id=viewer.id))

@@ -11,6 +11,7 @@ from pacefolk.core.schemas import SearchText
 from pacefolk.organisations import details, lifecycle, managers, verification
 from pacefolk.organisations.schemas import (
     ManagerPage,
+    OrganisationCreation,
     OrganisationDetail,
     OrganisationInput,
     OwnOrganisationPage,
@@ -31,7 +32,7 @@ async def list_own_organisations(
 
 @router.post("/organisations", status_code=201, tags=["discover"])
 async def create_organisation(
-    session: DatabaseSession, viewer: Viewer, body: OrganisationInput
+    session: DatabaseSession, viewer: Viewer, body: OrganisationCreation
 ) -> OrganisationDetail:
     organisation_id = await lifecycle.create_organisation(session, viewer, body)
     return await details.get_organisation_detail(session, viewer, organisation_id)

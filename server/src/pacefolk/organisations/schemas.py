@@ -5,13 +5,14 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, HttpUrl
 
+from pacefolk.core.idempotency import IdempotencyKey, IdempotentCreation
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Coordinates
 from pacefolk.follows.schemas import FollowerSummary
 from pacefolk.organisations.models import OrganisationKind, VerificationStatus
 from pacefolk.organisations.summaries import OrganisationReference
 from pacefolk.runs.models import RunType
-from pacefolk.runs.schemas import IdempotencyKey, RunPlanInput
+from pacefolk.runs.schemas import RunPlanInput
 from pacefolk.towns.schemas import TownId, TownSummary
 from pacefolk.users.schemas import UserSummary
 
@@ -55,6 +56,10 @@ class OrganisationInput(ApiModel):
     position: OrganisationPosition | None = None
     """Defaults to the centre of the town."""
     website_url: HttpsUrl | None = None
+
+
+class OrganisationCreation(OrganisationInput, IdempotentCreation):
+    pass
 
 
 class VerificationInput(ApiModel):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from pacefolk.core.idempotency import IdempotentCreation
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Coordinates
 from pacefolk.users.schemas import UserReference
@@ -18,7 +19,7 @@ class TrackPoint(Coordinates):
     elevation_m: Annotated[float, Field(ge=-500, le=9000)] | None
 
 
-class RouteInput(ApiModel):
+class RouteInput(IdempotentCreation):
     name: RouteName
     activity: Activity
     is_shared: bool = False

@@ -2,11 +2,12 @@
 
 import asyncio
 from collections.abc import Sequence
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.errors import ForbiddenError, InvalidRequestError
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.media.models import MediaKind
 from pacefolk.media.service import require_own_media
 from pacefolk.routes.geometry import build_coarse_profile, build_line, build_outline, build_profile
@@ -56,11 +57,15 @@ def build_track(route_id: UUID, points: Sequence[TrackPoint]) -> RouteTrack:
 async def create_route(
     session: AsyncSession, owner: User, body: RouteInput, route_id: UUID | None = None
 ) -> Route:
+    route_id = route_id or await lock_new_id(session, owner.id, body.idempotency_key)
+    if existing_route := await session.get(Route, route_id):
+        return existing_route
+
     if body.original_file_id is not None:
         await require_own_media(session, owner.id, body.original_file_id, MediaKind.TRACK)
     route = await asyncio.to_thread(build_measured_route, body.points)
     start_town = await find_nearest_town(session, route)
-    route.id = route_id or uuid4()
+    route.id = route_id
     route.owner_id = owner.id
     route.name = body.name
     route.activity = body.activity

@@ -1,11 +1,12 @@
 """Creates a run or a weekly series."""
 
 from dataclasses import asdict
-from uuid import UUID, uuid5
+from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pacefolk.core.idempotency import lock_new_id
 from pacefolk.groups.models import Group, Membership, MembershipStatus
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
@@ -37,16 +38,9 @@ async def announce_group_run(session: AsyncSession, run: Run) -> None:
     )
 
 
-async def lock_new_run_id(session: AsyncSession, viewer: User, idempotency_key: str) -> UUID:
-    """Return the run id that idempotency_key maps to, and serialize the requests that use it."""
-    run_id = uuid5(viewer.id, idempotency_key)
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(run_id)))))
-    return run_id
-
-
 async def create_run(session: AsyncSession, viewer: User, body: RunCreation) -> UUID:
     """Return the id of the new run, or of the run that body.idempotency_key already created."""
-    run_id = await lock_new_run_id(session, viewer, body.idempotency_key)
+    run_id = await lock_new_id(session, viewer.id, body.idempotency_key)
     if await session.get(Run, run_id) is not None:
         return run_id
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, NaiveDatetime, model_validator
 
+from pacefolk.core.idempotency import IdempotencyKey
 from pacefolk.core.pagination import Page
 from pacefolk.core.schemas import NORMALIZED_TEXT, Activity, ApiModel, Latitude, Level, Longitude
 from pacefolk.organisations.summaries import OrganisationReference
@@ -13,8 +14,6 @@ from pacefolk.runs.models import RunStatus, RunType
 from pacefolk.users.schemas import UserReference, UserSummary
 
 START_YEARS = range(2000, 2100)
-
-IdempotencyKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$", max_length=64)]
 
 
 class ViewerRunStatus(StrEnum):
