@@ -73,3 +73,17 @@ async def test_cancellation_hides_an_earlier_reminder(client, database, task_con
     await database.execute(update(Run).values(status=RunStatus.CANCELLED))
 
     assert await list_notifications(client, database, participant) == []
+
+
+async def test_postponed_run_has_one_reminder_for_the_new_start(
+    client, database, task_context, participant
+):
+    await create_run(database, organiser=participant, starts_at=EVENING_START)
+    await create_run_reminders(task_context)
+    await database.execute(update(Run).values(starts_at=EVENING_START + timedelta(minutes=30)))
+
+    await create_run_reminders(task_context)
+    await create_run_reminders(task_context)
+
+    [reminder] = await list_notifications(client, database, participant)
+    assert "19:00" in reminder["body"]

@@ -45,6 +45,7 @@ class Notification(IdentityMixin, Base):
             "uq_notifications_reminder",
             "run_id",
             "recipient_id",
+            "run_starts_at",
             unique=True,
             postgresql_where=text("kind = 'run_reminder'"),
         ),

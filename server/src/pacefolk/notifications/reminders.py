@@ -1,4 +1,4 @@
-"""One reminder for each participant of a run that starts soon."""
+"""One reminder for each participant and start time of a run that starts soon."""
 
 from datetime import time, timedelta
 from uuid import UUID
@@ -41,10 +41,16 @@ def is_reminder_due() -> ColumnElement[bool]:
 
 
 def select_unreminded_user_ids() -> Select[UUID]:
-    is_reminded = exists().where(
-        Notification.kind == NotificationKind.RUN_REMINDER,
-        Notification.run_id == Participation.run_id,
-        Notification.recipient_id == Participation.user_id,
+    """Select from the participations of Run, which the caller joins or correlates."""
+    is_reminded = (
+        exists()
+        .where(
+            Notification.kind == NotificationKind.RUN_REMINDER,
+            Notification.run_id == Participation.run_id,
+            Notification.recipient_id == Participation.user_id,
+            Notification.run_starts_at == Run.starts_at,
+        )
+        .correlate_except(Notification)
     )
     return (
         select(Participation.user_id)
@@ -63,7 +69,9 @@ async def remind_participants(session: AsyncSession, run_id: UUID) -> None:
     if run is None:
         return
     user_ids = await session.scalars(
-        select_unreminded_user_ids().where(Participation.run_id == run_id)
+        select_unreminded_user_ids()
+        .join(Run, Run.id == Participation.run_id)
+        .where(Run.id == run_id)
     )
     await create_notifications(
         session,

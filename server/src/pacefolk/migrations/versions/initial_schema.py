@@ -1632,7 +1632,7 @@ def upgrade() -> None:
     op.create_index(
         "uq_notifications_reminder",
         "notifications",
-        ["run_id", "recipient_id"],
+        ["run_id", "recipient_id", "run_starts_at"],
         unique=True,
         postgresql_where=sa.text("kind = 'run_reminder'"),
     )
