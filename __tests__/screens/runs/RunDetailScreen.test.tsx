@@ -90,6 +90,17 @@ it('shares the deep link', async () => {
   );
 });
 
+it.each(['race', 'event'])(
+  'names the type %s in the share button',
+  async type => {
+    renderRun({ type });
+
+    expect(
+      await screen.findByRole('button', { name: `Share ${type}` }),
+    ).toBeOnTheScreen();
+  },
+);
+
 it('shares the calendar file', async () => {
   const file = { fileName: 'run.ics', content: 'BEGIN:VCALENDAR' };
   const { services } = renderRun(

@@ -45,3 +45,14 @@ async def test_former_manager_cannot_cancel_their_event(api, database, manager, 
     await api.remove_manager(await add_manager(database, club), club, manager)
 
     assert (await api.cancel_run(manager, event)).status_code == 403
+
+
+async def test_second_manager_deletes_a_comment_on_an_event(api, database, runner, club, event):
+    path = f"/runs/{event.id}/comments"
+    body = {"clientId": "comment-key", "text": "Is there a bag drop?"}
+    comment = (await api.send_request(runner, "POST", path, body)).json()
+    second_manager = await add_manager(database, club)
+
+    response = await api.send_request(second_manager, "DELETE", f"{path}/{comment['id']}")
+
+    assert response.status_code == 204

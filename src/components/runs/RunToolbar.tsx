@@ -8,6 +8,7 @@ import { sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { CancelRunSheet } from './CancelRunSheet';
+import { getRunNoun } from './runText';
 import { useRunMenu } from './useRunMenu';
 import { useRunSharing } from './useRunSharing';
 
@@ -48,7 +49,7 @@ export function RunToolbar({ run, topInset, isOverMap }: RunToolbarProps) {
       </AppText>
       <IconButton
         icon="share-variant-outline"
-        label="Share run"
+        label={`Share ${getRunNoun(run)}`}
         variant={variant}
         onPress={shareRun}
       />
