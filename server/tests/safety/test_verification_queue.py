@@ -1,6 +1,6 @@
 import pytest
 
-from pacefolk.organisations.models import Organisation, OrganisationKind
+from pacefolk.organisations.models import Organisation, OrganisationKind, OrganisationManager
 from tests.factories.organisations import create_organisation, create_verification_request
 from tests.responses import get_error
 
@@ -59,3 +59,17 @@ async def test_second_decision_is_refused(decide_verification):
     await decide_verification(isApproved=True)
 
     assert get_error(await decide_verification(isApproved=True)) == (409, "already_decided")
+
+
+class TestModeratorManagesAssociation:
+    @pytest.fixture(autouse=True)
+    async def add_moderator_as_manager(self, database, moderator, verification):
+        await database.add(
+            OrganisationManager(organisation_id=verification.organisation_id, user_id=moderator.id)
+        )
+
+    async def test_queue_omits_the_request(self, api, moderator):
+        assert await api.list_items(moderator, QUEUE_PATH) == []
+
+    async def test_decision_is_refused(self, decide_verification):
+        assert get_error(await decide_verification(isApproved=True)) == (403, "forbidden")

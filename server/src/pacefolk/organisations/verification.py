@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.error_codes import ErrorCode
-from pacefolk.core.errors import ConflictError, NotFoundError
+from pacefolk.core.errors import ConflictError, ForbiddenError, NotFoundError
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.organisations.models import (
@@ -17,6 +17,7 @@ from pacefolk.organisations.models import (
     VerificationStatus,
 )
 from pacefolk.organisations.permissions import (
+    is_manager,
     list_manager_ids,
     lock_managed_organisation,
     lock_organisation,
@@ -86,6 +87,8 @@ async def decide_verification(
     organisation_id = (await get_request(session, request_id)).organisation_id
     await lock_organisation(session, organisation_id)
     organisation = await get_visible_organisation(session, organisation_id)
+    if await is_manager(session, organisation_id, moderator.id):
+        raise ForbiddenError(f"user_id={moderator.id} manages organisation_id={organisation_id}")
     # A rename or another decision may have been committed during the lock wait.
     request = await get_request(session, request_id)
     if request.status != VerificationStatus.PENDING:

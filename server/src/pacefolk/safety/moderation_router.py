@@ -44,9 +44,9 @@ async def decide_report(
 
 @router.get("/verifications", tags=["verifications"])
 async def list_verification_requests(
-    session: DatabaseSession, page: Pagination, is_decided: DecidedFlag = False
+    session: DatabaseSession, moderator: Viewer, page: Pagination, is_decided: DecidedFlag = False
 ) -> VerificationReviewPage:
-    return await verification_queue.list_verification_requests(session, is_decided, page)
+    return await verification_queue.list_verification_requests(session, moderator, is_decided, page)
 
 
 @router.post(

@@ -1,10 +1,15 @@
 """The moderators' queue of associations that ask for verification."""
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
-from pacefolk.organisations.models import Organisation, VerificationRequest, VerificationStatus
+from pacefolk.organisations.models import (
+    Organisation,
+    OrganisationManager,
+    VerificationRequest,
+    VerificationStatus,
+)
 from pacefolk.safety.moderation import TIME_CURSOR
 from pacefolk.safety.schemas import VerificationReview, VerificationReviewPage
 from pacefolk.users.models import User
@@ -16,15 +21,23 @@ DECIDED_KEYSET = Keyset(
 
 
 async def list_verification_requests(
-    session: AsyncSession, is_decided: bool, page: PageRequest
+    session: AsyncSession, moderator: User, is_decided: bool, page: PageRequest
 ) -> VerificationReviewPage:
-    """Return the pending requests, oldest first, or the decided ones, latest decision first."""
+    """Return the pending requests, oldest first, or the decided ones, latest decision first.
+
+    The requests of an association that moderator manages are excluded.
+    """
     is_pending = VerificationRequest.status == VerificationStatus.PENDING
+    is_managed = exists().where(
+        OrganisationManager.organisation_id == Organisation.id,
+        OrganisationManager.user_id == moderator.id,
+    )
     statement = (
         select(VerificationRequest, Organisation, User)
         .join(Organisation, Organisation.id == VerificationRequest.organisation_id)
         .outerjoin(User, User.id == VerificationRequest.decided_by_id)
         .where(Organisation.removed_at.is_(None), ~is_pending if is_decided else is_pending)
+        .where(~is_managed)
     )
     keyset = DECIDED_KEYSET if is_decided else PENDING_KEYSET
     rows, next_cursor = await fetch_page(session, statement, keyset, page)
