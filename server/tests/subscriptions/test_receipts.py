@@ -192,6 +192,12 @@ class TestOrganisationPlan:
         assert get_error(response) == (403, "not_organisation_manager")
         assert await list_entitlements(database) == []
 
+    @pytest.mark.parametrize("plan", [Plan.COACH, Plan.ORGANISATION])
+    async def test_plan_of_another_kind_is_refused(self, client, buyer, headers, club, plan):
+        response = await submit_receipt(client, headers, create_receipt(buyer, plan, club))
+
+        assert get_error(response) == (422, "invalid_receipt")
+
     async def test_yearly_plan_requires_an_organisation(self, client, buyer, headers):
         response = await submit_receipt(client, headers, create_receipt(buyer, Plan.CLUB))
 

@@ -6,10 +6,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError, ForbiddenError, InvalidRequestError
-from pacefolk.organisations.models import OrganisationManager
+from pacefolk.organisations.models import Organisation, OrganisationKind, OrganisationManager
 from pacefolk.subscriptions.models import Entitlement, Plan
 from pacefolk.subscriptions.receipts import ReceiptVerifier, VerifiedPurchase
 from pacefolk.users.models import User
+
+PLAN_BY_ORGANISATION_KIND = {
+    OrganisationKind.CLUB: Plan.CLUB,
+    OrganisationKind.COACH: Plan.COACH,
+    OrganisationKind.SHOP: Plan.ORGANISATION,
+    OrganisationKind.ORGANISER: Plan.ORGANISATION,
+    OrganisationKind.ASSOCIATION: Plan.ORGANISATION,
+}
 
 
 async def check_organisation(session: AsyncSession, purchase: VerifiedPurchase) -> None:
@@ -30,6 +38,12 @@ async def check_organisation(session: AsyncSession, purchase: VerifiedPurchase) 
             f"buyer_id={purchase.buyer_id} does not manage "
             f"organisation_id={purchase.organisation_id}",
             ErrorCode.NOT_ORGANISATION_MANAGER,
+        )
+    organisation = await session.get_one(Organisation, purchase.organisation_id)
+    if purchase.plan != PLAN_BY_ORGANISATION_KIND[organisation.kind]:
+        raise InvalidRequestError(
+            f"plan={purchase.plan} does not match kind={organisation.kind}",
+            ErrorCode.INVALID_RECEIPT,
         )
 
 
