@@ -80,7 +80,7 @@ export function SheetPanel({
       >
         <View style={styles.handle} />
         <View style={[layout.row, layout.screenPadding, styles.header]}>
-          <AppText variant="figure" role="heading" style={layout.fill}>
+          <AppText variant="figure" role="heading" style={styles.title}>
             {title}
           </AppText>
           {headerAction}
@@ -116,6 +116,7 @@ const useStyles = defineStyles(colors => ({
     backgroundColor: colors.divider,
   },
   header: { minHeight: sizes.button },
+  title: { flex: 1, paddingVertical: spacing.md },
   content: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 2,

@@ -5,6 +5,7 @@ import {
 } from '../../api/safetyPages';
 import { EmptyView } from '../common/EmptyView';
 import { PaginatedList } from '../common/PaginatedList';
+import { QueueItemSkeleton } from './QueueItemSkeleton';
 import { ReportListItem } from './ReportListItem';
 import { VerificationListItem } from './VerificationListItem';
 
@@ -31,6 +32,7 @@ export function ReportQueue({ isDecided }: QueueFilter) {
   return (
     <PaginatedList
       query={query}
+      ItemSkeleton={QueueItemSkeleton}
       renderItem={report => <ReportListItem report={report} />}
       emptyView={<EmptyView {...(isDecided ? NO_DECISIONS : NO_REPORTS)} />}
     />
@@ -42,6 +44,7 @@ export function VerificationQueue({ isDecided }: QueueFilter) {
   return (
     <PaginatedList
       query={query}
+      ItemSkeleton={QueueItemSkeleton}
       renderItem={request => <VerificationListItem request={request} />}
       emptyView={<EmptyView {...(isDecided ? NO_DECISIONS : NO_REQUESTS)} />}
     />
