@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGroupDetail } from './factories/groups';
 import { EMPTY_PAGE } from './fakeApi';
+import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 export const GROUP_PATH = '/groups/group-id';
@@ -22,7 +22,7 @@ export function renderGroup(
 
 export async function pressButtons(...names) {
   for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
   }
 }
 
