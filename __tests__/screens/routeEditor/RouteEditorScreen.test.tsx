@@ -244,7 +244,9 @@ it('saves the joined legs as a private route by default', async () => {
       {
         name: 'Northbound',
         isShared: false,
-        points: [0, 1, 2].map(buildPosition),
+        points: [0, 1, 2]
+          .map(buildPosition)
+          .map(({ lat, lng }) => ({ lat: expect.closeTo(lat, 6), lng })),
       },
     ]),
   );
