@@ -5,6 +5,7 @@ import { useAppSelector } from '../store/hooks';
 import type { ScreenDefinition, ScreenDefinitions } from './screenDefinition';
 import { signedInScreens } from './screens';
 import { signedOutScreens } from './screens/signedOut';
+import { extendStackRouter } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 import type { RootParamList } from './types';
 
@@ -34,6 +35,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      UNSTABLE_router={extendStackRouter}
       screenOptions={{ headerShown: false }}
     >
       {grant === null && renderScreens(signedOutScreens)}

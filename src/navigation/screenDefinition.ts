@@ -7,6 +7,8 @@ export interface ScreenDefinition<Name extends keyof RootParamList> {
   isModal?: boolean;
   /** The deep-link path pattern, such as 'runs/:runId'. */
   path?: string;
+  /** Navigating to another value of this param opens a second screen, so the first keeps its state. */
+  idParam?: string;
 }
 
 export type ScreenDefinitions<ParamList> = {

@@ -8,6 +8,14 @@ export type MessageParamList = {
 };
 
 export const messageScreens: ScreenDefinitions<MessageParamList> = {
-  Thread: { component: ThreadScreen, path: 'messages/:userId' },
-  Comments: { component: CommentsScreen, path: 'runs/:runId/comments' },
+  Thread: {
+    component: ThreadScreen,
+    path: 'messages/:userId',
+    idParam: 'userId',
+  },
+  Comments: {
+    component: CommentsScreen,
+    path: 'runs/:runId/comments',
+    idParam: 'runId',
+  },
 };

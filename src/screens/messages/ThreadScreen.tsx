@@ -26,12 +26,7 @@ import { useEnqueue, useQueuedMessages } from '../../offline/useSendQueue';
 
 const MAX_MESSAGE_LENGTH = 2000;
 
-export function ThreadScreen(props: ScreenProps<'Thread'>) {
-  // A link to another thread changes the params of this screen. The draft must not carry over.
-  return <Thread key={props.route.params.userId} {...props} />;
-}
-
-function Thread({ navigation, route }: ScreenProps<'Thread'>) {
+export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
   const { userId } = route.params;
   const query = useMessagePagesInfiniteQuery({ userId });
   const conversationPages =
