@@ -28,7 +28,9 @@ test('journey: report and moderate', async ({ openApp }) => {
   await page.getByRole('radio', { name: /Spam or scam/ }).click();
   await page.getByLabel('Details (optional)').fill('Not about the run');
   await getButton(page, 'Send report').click();
-  await expect(getVisibleText(page, /moderator will take a look/)).toBeVisible();
+  await expect(
+    getVisibleText(page, /moderator will take a look/),
+  ).toBeVisible();
 
   const moderatorPage = await openApp(await signInDemoUser('greta'), {
     path: '/me',

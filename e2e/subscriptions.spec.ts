@@ -80,7 +80,9 @@ test('ads stop with unlimited access', async ({ openApp }) => {
   await expect(page.getByText('Advertisement')).toHaveCount(0);
 });
 
-test('a yearly plan is bound to the chosen organisation', async ({ openApp }) => {
+test('a yearly plan is bound to the chosen organisation', async ({
+  openApp,
+}) => {
   const user = await createUser();
   await createOrganisation(user, { name: createUniqueName('Avenue Club') });
   const club = await createOrganisation(user);
@@ -93,5 +95,7 @@ test('a yearly plan is bound to the chosen organisation', async ({ openApp }) =>
 
   await expect(getVisibleText(page, 'You’re unlimited')).toBeVisible();
   const { subscriptions } = await callApi(user, 'GET', '/me/subscriptions');
-  expect(subscriptions).toMatchObject([{ plan: 'club', organisation: { id: club.id } }]);
+  expect(subscriptions).toMatchObject([
+    { plan: 'club', organisation: { id: club.id } },
+  ]);
 });

@@ -3,10 +3,7 @@ import { createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 import { createOrganisation } from '../support/organisations';
 import { exhaustLibraryQuota } from '../support/routes';
-import {
-  captureScreen,
-  failRequests,
-} from '../support/screenshots';
+import { captureScreen, failRequests } from '../support/screenshots';
 
 const PAYWALL_PATH = '/subscriptions';
 
@@ -55,9 +52,14 @@ test('paywall and purchase outcomes', async ({ openApp }) => {
 test('paywall for an organisation', async ({ openApp }) => {
   const user = await createUser({ townName: 'Lund' });
   const townId = user.homeTown.id;
-  const club = await createOrganisation(user, { name: 'Lund Cathedral Harriers', townId });
+  const club = await createOrganisation(user, {
+    name: 'Lund Cathedral Harriers',
+    townId,
+  });
   await createOrganisation(user, { name: 'Sankt Hans Hill Runners', townId });
-  const page = await openApp(user, { path: `${PAYWALL_PATH}?organisationId=${club.id}` });
+  const page = await openApp(user, {
+    path: `${PAYWALL_PATH}?organisationId=${club.id}`,
+  });
   await expect(getButton(page, /^Subscribe/)).toBeVisible();
   await captureScreen(page, 'paywall-organisation');
   await getButton(page, 'Change organisation').click();
@@ -65,7 +67,9 @@ test('paywall for an organisation', async ({ openApp }) => {
 });
 
 test('paywall of a subscribed manager', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('elin'), { path: PAYWALL_PATH });
+  const page = await openApp(await signInDemoUser('elin'), {
+    path: PAYWALL_PATH,
+  });
   await expect(getVisibleText(page, 'For organisations')).toBeVisible();
   await captureScreen(page, 'paywall-organisation-subscribed');
 });

@@ -1,4 +1,8 @@
-import type { ReportDecision, ReportReason, ReportTargetType } from '../api/generated';
+import type {
+  ReportDecision,
+  ReportReason,
+  ReportTargetType,
+} from '../api/generated';
 import type { IconName } from '../components/common/Icon';
 import type { Tone } from '../styles/tones';
 
@@ -54,7 +58,10 @@ export const REPORT_REASONS: Record<ReportReason, ReportReasonInfo> = {
   other: { label: 'Something else', description: 'Tell us in your own words' },
 };
 
-export const REPORT_DECISIONS: Record<ReportDecision, { label: string; tone: Tone }> = {
+export const REPORT_DECISIONS: Record<
+  ReportDecision,
+  { label: string; tone: Tone }
+> = {
   dismiss: { label: 'Report dismissed', tone: 'neutral' },
   remove_content: { label: 'Content removed', tone: 'warning' },
   suspend_user: { label: 'User suspended', tone: 'error' },

@@ -17,7 +17,10 @@ const REPORT_DECISION = 'POST /moderation/reports/report-id/decision';
 const VERIFICATION_DECISION =
   'POST /moderation/verifications/request-id/decision';
 
-function renderModeration({ report = buildReport(), path = 'moderation' } = {}) {
+function renderModeration({
+  report = buildReport(),
+  path = 'moderation',
+} = {}) {
   const decidedReport = buildReport({
     decision: 'suspend_user',
     decidedAt: '2027-01-06T10:00:00Z',
@@ -28,7 +31,9 @@ function renderModeration({ report = buildReport(), path = 'moderation' } = {}) 
     routes: {
       'GET /me/account': buildOwnAccount({ isModerator: true }),
       'GET /moderation/reports': ({ params }) =>
-        buildPage([params.get('isDecided') === 'true' ? decidedReport : report]),
+        buildPage([
+          params.get('isDecided') === 'true' ? decidedReport : report,
+        ]),
       'GET /moderation/verifications': buildPage([buildVerificationReview()]),
       [REPORT_DECISION]: null,
       [VERIFICATION_DECISION]: null,

@@ -33,7 +33,13 @@ export function GroupActions({ group }: GroupActionsProps) {
           onPress={openMenu}
         />
       )}
-{group.viewerStatus !== 'admin' && group.viewerStatus !== 'member' && (<ReportMenuButton name={group.name} targetType="group" targetId={group.id} />)}
+      {group.viewerStatus !== 'admin' && group.viewerStatus !== 'member' && (
+        <ReportMenuButton
+          name={group.name}
+          targetType="group"
+          targetId={group.id}
+        />
+      )}
     </>
   );
 }

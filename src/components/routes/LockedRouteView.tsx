@@ -11,7 +11,8 @@ interface LockedRouteViewProps {
 export function LockedRouteView({ routeId }: LockedRouteViewProps) {
   const { data: quota } = useGetLibraryQuotaQuery();
   const { requestAccess, pendingRouteId } = useRouteUnlock();
-  const handleOpenPress = () => requestAccess({ id: routeId, access: 'locked' });
+  const handleOpenPress = () =>
+    requestAccess({ id: routeId, access: 'locked' });
   if (quota && quota.usedCount >= quota.freeCount) {
     return (
       <EmptyView
@@ -22,7 +23,7 @@ export function LockedRouteView({ routeId }: LockedRouteViewProps) {
         <Button
           label="Go unlimited"
           isBusy={pendingRouteId !== null}
- onPress={handleOpenPress}
+          onPress={handleOpenPress}
         />
       </EmptyView>
     );

@@ -84,4 +84,7 @@ function DecisionButtons({ report }: ReportListItemProps) {
   );
 }
 
-const styles = StyleSheet.create({ item: { gap: spacing.md }, button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  item: { gap: spacing.md },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -6,7 +6,11 @@ import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { OrganisationPicker } from './OrganisationPicker';
-import { formatIneligibility, formatPlanPrice, listEligibleOrganisations } from './planSelection';
+import {
+  formatIneligibility,
+  formatPlanPrice,
+  listEligibleOrganisations,
+} from './planSelection';
 import type { Checkout, CheckoutState } from './useCheckout';
 
 const BUSY_LABELS: Partial<Record<CheckoutState['status'], string>> = {

@@ -10,9 +10,13 @@ export function formatPlanPrice({ formattedPrice, period }: StorePlan): string {
   return `${formattedPrice} a ${period}`;
 }
 
-function isSubscribed({ subscriptions }: SubscriptionOverview, organisationId: string): boolean {
+function isSubscribed(
+  { subscriptions }: SubscriptionOverview,
+  organisationId: string,
+): boolean {
   return subscriptions.some(
-    ({ organisation, isActive }) => isActive && organisation?.id === organisationId,
+    ({ organisation, isActive }) =>
+      isActive && organisation?.id === organisationId,
   );
 }
 
@@ -22,7 +26,8 @@ export function listEligibleOrganisations(
   plan: Plan,
 ): OrganisationReference[] {
   return overview.managedOrganisations.filter(
-    ({ id, kind }) => PLAN_BY_ORGANISATION_KIND[kind] === plan && !isSubscribed(overview, id),
+    ({ id, kind }) =>
+      PLAN_BY_ORGANISATION_KIND[kind] === plan && !isSubscribed(overview, id),
   );
 }
 
@@ -31,16 +36,25 @@ export function getDefaultPlan(
   overview: SubscriptionOverview,
   organisationId: string | undefined,
 ): Plan | null {
-  const organisation = overview.managedOrganisations.find(({ id }) => id === organisationId);
+  const organisation = overview.managedOrganisations.find(
+    ({ id }) => id === organisationId,
+  );
   if (!organisation) {
     return 'unlimited_library';
   }
-  return isSubscribed(overview, organisation.id) ? null : PLAN_BY_ORGANISATION_KIND[organisation.kind];
+  return isSubscribed(overview, organisation.id)
+    ? null
+    : PLAN_BY_ORGANISATION_KIND[organisation.kind];
 }
 
 /** Returns the reason that no managed organisation is eligible for plan. */
-export function formatIneligibility({ managedOrganisations }: SubscriptionOverview, plan: Plan): string {
-  const organisation = managedOrganisations.find(({ kind }) => PLAN_BY_ORGANISATION_KIND[kind] === plan);
+export function formatIneligibility(
+  { managedOrganisations }: SubscriptionOverview,
+  plan: Plan,
+): string {
+  const organisation = managedOrganisations.find(
+    ({ kind }) => PLAN_BY_ORGANISATION_KIND[kind] === plan,
+  );
   return organisation
     ? `${organisation.name} already has a subscription.`
     : 'You don’t manage an organisation of this kind yet. Create its profile first.';

@@ -34,7 +34,14 @@ export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>) {
         <EmailConfirmationPrompt />
         <Divider />
         <View>
-{account?.isModerator && (<ListRow icon="shield-check-outline" title="Moderation" subtitle="Reports and association requests" onPress={() => navigation.navigate('Moderation')} />)}
+          {account?.isModerator && (
+            <ListRow
+              icon="shield-check-outline"
+              title="Moderation"
+              subtitle="Reports and association requests"
+              onPress={() => navigation.navigate('Moderation')}
+            />
+          )}
           <ListRow
             icon="calendar-check-outline"
             title="My runs"

@@ -26,7 +26,14 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
 
   return (
     <Screen>
-      <ScreenHeader>{loadedProfile && !isOwnProfile && (<ProfileMenuButton user={loadedProfile} onBlocked={navigation.goBack} />)}</ScreenHeader>
+      <ScreenHeader>
+        {loadedProfile && !isOwnProfile && (
+          <ProfileMenuButton
+            user={loadedProfile}
+            onBlocked={navigation.goBack}
+          />
+        )}
+      </ScreenHeader>
       <QueryView
         query={profileQuery}
         notFoundTitle="This profile isn’t available"

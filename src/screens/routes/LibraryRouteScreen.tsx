@@ -34,7 +34,13 @@ export function LibraryRouteScreen({
         {loadedRoute?.access === 'own' && (
           <RouteMenuButton route={loadedRoute} onDeleted={navigation.goBack} />
         )}
-{loadedRoute && loadedRoute.access !== 'own' && (<ReportMenuButton name={loadedRoute.name} targetType="route" targetId={routeId} />)}
+        {loadedRoute && loadedRoute.access !== 'own' && (
+          <ReportMenuButton
+            name={loadedRoute.name}
+            targetType="route"
+            targetId={routeId}
+          />
+        )}
       </ScreenHeader>
       {isLocked ? (
         <LockedRouteView routeId={routeId} />
