@@ -25,7 +25,7 @@ export const CURRENCIES: Record<Currency, CurrencyDetails> = {
 
 export const CURRENCY_CODES = Object.keys(CURRENCIES) as Currency[];
 
-export function getDefaultCurrency(country: string | undefined): Currency {
+export function getDefaultCurrency(country: string): Currency {
   return (
     CURRENCY_CODES.find(code => CURRENCIES[code].country === country) ?? 'EUR'
   );

@@ -4,6 +4,7 @@ import {
   buildMessage,
   buildMessagePage,
 } from '../../support/factories/messages';
+import { buildOwnProfile } from '../../support/factories/users';
 import {
   buildErrorResponse,
   buildPage,
@@ -52,6 +53,25 @@ async function publishAd(price, response = buildClassifiedAd()) {
   await pressButton('Publish ad');
   return requests;
 }
+
+it('defaults to the home town when the profile loads after the form was opened', async () => {
+  let resolveProfile;
+  const profileResponse = new Promise(resolve => (resolveProfile = resolve));
+  renderApp({
+    path: 'classifieds',
+    routes: {
+      'GET /classifieds': EMPTY_PAGE,
+      'GET /me/profile': () => profileResponse,
+    },
+  });
+  await pressButton('Sell something');
+
+  resolveProfile(buildOwnProfile());
+
+  expect(
+    await screen.findByRole('button', { name: 'Town: Göteborg' }),
+  ).toBeOnTheScreen();
+});
 
 it('searches by text and category', async () => {
   const { requests } = renderApp({

@@ -3,14 +3,15 @@ import { useState } from 'react';
 import { useCreateClassifiedAdMutation } from '../../api/generated';
 import { ClassifiedAdForm } from '../../components/classifieds/ClassifiedAdForm';
 import { useToast } from '../../components/common/ToastProvider';
+import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import { getDefaultCurrency } from '../../config/currencies';
-import { useOwnProfile } from '../../hooks/useOwnProfile';
 import type { ScreenProps } from '../../navigation/types';
+
+const TITLE = 'New ad';
 
 export function CreateClassifiedAdScreen({
   navigation,
 }: ScreenProps<'CreateClassifiedAd'>) {
-  const homeTown = useOwnProfile()?.homeTown;
   const showToast = useToast();
   const [createAd, { error }] = useCreateClassifiedAdMutation();
   const [idempotencyKey] = useState(() => nanoid());
@@ -21,22 +22,27 @@ export function CreateClassifiedAdScreen({
   }
 
   return (
-    <ClassifiedAdForm
-      title="New ad"
-      submitLabel="Publish ad"
-      defaultValues={{
-        title: '',
-        category: null,
-        description: '',
-        price: '',
-        currency: getDefaultCurrency(homeTown?.country),
-        town: homeTown ?? null,
-      }}
-      error={error}
-      saveAd={input =>
-        createAd({ classifiedAdCreation: { ...input, idempotencyKey } })
-      }
-      onSaved={handleSaved}
+    <ProfileFormLoader
+      title={TITLE}
+      renderForm={({ homeTown }) => (
+        <ClassifiedAdForm
+          title={TITLE}
+          submitLabel="Publish ad"
+          defaultValues={{
+            title: '',
+            category: null,
+            description: '',
+            price: '',
+            currency: getDefaultCurrency(homeTown.country),
+            town: homeTown,
+          }}
+          error={error}
+          saveAd={input =>
+            createAd({ classifiedAdCreation: { ...input, idempotencyKey } })
+          }
+          onSaved={handleSaved}
+        />
+      )}
     />
   );
 }

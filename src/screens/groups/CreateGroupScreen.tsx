@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useCreateGroupMutation, type GroupInput } from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { GroupForm } from '../../components/groups/GroupForm';
-import { useOwnProfile } from '../../hooks/useOwnProfile';
+import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import type { ScreenProps } from '../../navigation/types';
 
+const TITLE = 'Create group';
+
 export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
-  const profile = useOwnProfile();
   const showToast = useToast();
   const [createGroup, { error }] = useCreateGroupMutation();
   const [idempotencyKey] = useState(() => nanoid());
@@ -23,21 +24,26 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
   }
 
   return (
-    <GroupForm
-      title="Create group"
-      submitLabel="Create group"
-      defaultValues={{
-        name: '',
-        description: '',
-        town: profile?.homeTown ?? null,
-        activity: profile?.activities[0] ?? 'road',
-        level: profile?.level ?? 2,
-        requiresApproval: true,
-        joinQuestion: '',
-      }}
-      error={error}
-      saveGroup={saveGroup}
-      onSaved={handleSaved}
+    <ProfileFormLoader
+      title={TITLE}
+      renderForm={profile => (
+        <GroupForm
+          title={TITLE}
+          submitLabel="Create group"
+          defaultValues={{
+            name: '',
+            description: '',
+            town: profile.homeTown,
+            activity: profile.activities[0],
+            level: profile.level,
+            requiresApproval: true,
+            joinQuestion: '',
+          }}
+          error={error}
+          saveGroup={saveGroup}
+          onSaved={handleSaved}
+        />
+      )}
     />
   );
 }

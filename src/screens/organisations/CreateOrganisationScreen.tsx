@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useCreateOrganisationMutation } from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { OrganisationForm } from '../../components/organisations/OrganisationForm';
-import { useOwnProfile } from '../../hooks/useOwnProfile';
+import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import type { ScreenProps } from '../../navigation/types';
+
+const TITLE = 'New organisation';
 
 export function CreateOrganisationScreen({
   navigation,
 }: ScreenProps<'CreateOrganisation'>) {
-  const profile = useOwnProfile();
   const showToast = useToast();
   const [createOrganisation, { error }] = useCreateOrganisationMutation();
   const [idempotencyKey] = useState(() => nanoid());
@@ -20,27 +21,32 @@ export function CreateOrganisationScreen({
   }
 
   return (
-    <OrganisationForm
-      title="New organisation"
-      submitLabel="Create organisation"
-      defaultValues={{
-        kind: 'club',
-        name: '',
-        description: '',
-        activities: profile?.activities ?? [],
-        town: profile?.homeTown ?? null,
-        position: null,
-        websiteUrl: '',
-      }}
-      error={error}
-      saveOrganisation={async input =>
-        (
-          await createOrganisation({
-            organisationCreation: { ...input, idempotencyKey },
-          })
-        ).data?.id
-      }
-      onSaved={handleSaved}
+    <ProfileFormLoader
+      title={TITLE}
+      renderForm={profile => (
+        <OrganisationForm
+          title={TITLE}
+          submitLabel="Create organisation"
+          defaultValues={{
+            kind: 'club',
+            name: '',
+            description: '',
+            activities: profile.activities,
+            town: profile.homeTown,
+            position: null,
+            websiteUrl: '',
+          }}
+          error={error}
+          saveOrganisation={async input =>
+            (
+              await createOrganisation({
+                organisationCreation: { ...input, idempotencyKey },
+              })
+            ).data?.id
+          }
+          onSaved={handleSaved}
+        />
+      )}
     />
   );
 }

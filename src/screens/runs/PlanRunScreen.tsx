@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import {
   useGetOrganisationQuery,
-  useGetOwnProfileQuery,
   useGetRunQuery,
   type RunDetail,
 } from '../../api/generated';
@@ -17,6 +16,7 @@ import {
   buildRunValues,
 } from '../../components/planRun/formValues';
 import { RunForm } from '../../components/planRun/RunForm';
+import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -25,9 +25,6 @@ export function PlanRunScreen({ route }: ScreenProps<'PlanRun'>) {
     route.params ?? {};
   const runId = editedRunId ?? duplicatedRunId;
   const units = useUnitFormat();
-  const profileQuery = useGetOwnProfileQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-  });
   const runQuery = useGetRunQuery(runId ? { runId } : skipToken);
   const organisationQuery = useGetOrganisationQuery(
     organisationId ? { organisationId } : skipToken,
@@ -79,10 +76,8 @@ export function PlanRunScreen({ route }: ScreenProps<'PlanRun'>) {
     );
   }
   return (
-    <FormLoader
+    <ProfileFormLoader
       title="Plan run"
-      query={profileQuery}
-      isCachedDataAccepted
       renderForm={profile => (
         <RunForm
           initialValues={buildNewRunValues(profile, groupId)}
