@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { buildNotification } from '../support/factories/accounts';
+import { createFakeServices } from '../support/fakeServices';
 import { acceptSocket } from '../support/fakeSocket';
 import { waitForRequest } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -10,8 +11,8 @@ const PUSH_MESSAGE = { id, title, body, path };
 
 it('registers the device token', async () => {
   const push = {
+    ...createFakeServices().push,
     registerDevice: async () => 'device-token',
-    onMessage: () => () => {},
   };
   const { requests } = renderApp({ services: { push } });
 

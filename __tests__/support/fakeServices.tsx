@@ -62,6 +62,8 @@ export function createFakeServices(overrides = {}) {
     push: {
       registerDevice: jest.fn(async () => null),
       onMessage: jest.fn(() => () => {}),
+      onPress: jest.fn(() => () => {}),
+      clearNotifications: jest.fn(async () => {}),
       showLocalNotification: jest.fn(async () => {}),
     },
     socialSignIn: { providers: [], signIn: jest.fn(async () => null) },

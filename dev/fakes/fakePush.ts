@@ -3,9 +3,7 @@ import type { Push, PushMessage } from '../../src/services/push';
 import { defineFakeAction } from './controls';
 
 /** Adds a device token and test messages to localPush, which displays the notifications. */
-export function createFakePush(
-  localPush: Pick<Push, 'registerDevice' | 'showLocalNotification'>,
-): Push {
+export function createFakePush(localPush: Omit<Push, 'onMessage'>): Push {
   const deviceToken = `fake-${nanoid()}`;
   const listeners = new Set<(message: PushMessage) => void>();
 
@@ -20,6 +18,7 @@ export function createFakePush(
   });
 
   return {
+    ...localPush,
     async registerDevice() {
       await localPush.registerDevice();
       return deviceToken;
@@ -28,6 +27,5 @@ export function createFakePush(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    showLocalNotification: localPush.showLocalNotification,
   };
 }

@@ -15,7 +15,7 @@ import { browserMapsApp, browserShare } from './browserSharing';
 import { fakeCamera } from './fakeCamera';
 import { fakeLocation } from './fakeLocation';
 import { LeafletMapView } from './LeafletMapView';
-import { showSystemBanner } from './systemBanner';
+import { removeSystemBanners, showSystemBanner } from './systemBanner';
 
 const browserStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -50,6 +50,9 @@ export const browserServices: Services = {
   maps: browserMapsApp,
   push: createFakePush({
     registerDevice: async () => null,
+    // A banner is a link, which the browser opens.
+    onPress: () => () => {},
+    clearNotifications: async () => removeSystemBanners(),
     showLocalNotification: async ({ title, body, path }) =>
       showSystemBanner(title, body, path),
   }),

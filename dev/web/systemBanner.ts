@@ -17,3 +17,9 @@ export function showSystemBanner(
   document.body.append(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }
+
+export function removeSystemBanners(): void {
+  document
+    .querySelectorAll('.system-banner')
+    .forEach(banner => banner.remove());
+}

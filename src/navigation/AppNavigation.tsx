@@ -4,11 +4,13 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useDeviceEvents } from '../hooks/useDeviceEvents';
 import { useIncomingNotifications } from '../hooks/useIncomingNotifications';
+import { useServices } from '../services';
 import { useAppSelector } from '../store/hooks';
 import { useAppTheme, type AppTheme } from '../styles/theme';
-import { linking } from './linking';
+import { createLinkingOptions } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 function buildNavigationTheme({ isDark, colors }: AppTheme): Theme {
@@ -22,6 +24,12 @@ function buildNavigationTheme({ isDark, colors }: AppTheme): Theme {
 export function AppNavigation() {
   const theme = useAppTheme();
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
+  const { push } = useServices();
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(
+    () => createLinkingOptions(push, isReady),
+    [push, isReady],
+  );
   useDeviceEvents();
   useIncomingNotifications();
 
@@ -29,7 +37,11 @@ export function AppNavigation() {
     return null;
   }
   return (
-    <NavigationContainer theme={buildNavigationTheme(theme)} linking={linking}>
+    <NavigationContainer
+      theme={buildNavigationTheme(theme)}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

@@ -1,5 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { LINK_PREFIX } from '../config/links';
+import type { Push } from '../services/push';
 import { signedInScreens } from './screens';
 import type { RootParamList } from './types';
 
@@ -9,21 +11,47 @@ const screenPaths = Object.fromEntries(
   ),
 );
 
-export const linking: LinkingOptions<RootParamList> = {
-  prefixes: [LINK_PREFIX],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Discover: 'discover',
-          Runs: 'runs',
-          Routes: 'routes',
-          Feed: 'feed',
-          Messages: 'messages',
-        },
+const LINK_CONFIG: LinkingOptions<RootParamList>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Discover: 'discover',
+        Runs: 'runs',
+        Routes: 'routes',
+        Feed: 'feed',
+        Messages: 'messages',
       },
-      ...screenPaths,
     },
+    ...screenPaths,
   },
 };
+
+/** Returns the options that open deep links and pressed notifications. */
+export function createLinkingOptions(
+  push: Push,
+  isNavigationReady: boolean,
+): LinkingOptions<RootParamList> {
+  return {
+    prefixes: [LINK_PREFIX],
+    config: LINK_CONFIG,
+    // The default drops the link after 150 ms, which a cold start can exceed.
+    getInitialURL: () => Linking.getInitialURL(),
+    subscribe(openUrl) {
+      // The container would drop a link now, and push keeps a press until it has a listener.
+      if (!isNavigationReady) {
+        return undefined;
+      }
+      const linkSubscription = Linking.addEventListener('url', ({ url }) =>
+        openUrl(url),
+      );
+      const unsubscribeFromPresses = push.onPress(path =>
+        openUrl(LINK_PREFIX + path),
+      );
+      return () => {
+        linkSubscription.remove();
+        unsubscribeFromPresses();
+      };
+    },
+  };
+}

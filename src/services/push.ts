@@ -11,6 +11,12 @@ export interface Push {
   registerDevice(): Promise<string | null>;
   /** Calls listener for each remote message. Returns the unsubscribe function. */
   onMessage(listener: (message: PushMessage) => void): () => void;
-  /** Pressing the notification opens the deep link of message.path. */
+  /**
+   * Calls listener with the path of each pressed notification, starting with a press that came
+   * while there was no listener. Returns the unsubscribe function.
+   */
+  onPress(listener: (path: string) => void): () => void;
   showLocalNotification(message: PushMessage): Promise<void>;
+  /** Removes the app's notifications from the system's list. */
+  clearNotifications(): Promise<void>;
 }

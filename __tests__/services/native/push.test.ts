@@ -1,5 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
-import { Linking } from 'react-native';
+import { Platform } from 'react-native';
 import { createNativePush } from '../../../src/services/native/push';
 
 jest.mock('@notifee/react-native', () =>
@@ -13,26 +13,54 @@ const MESSAGE = {
   path: 'runs/1',
 };
 
-async function emitNotificationEvent(subscription, type) {
-  await createNativePush().showLocalNotification(MESSAGE);
+async function emitNotificationEvent(push, subscription, type) {
+  await push.showLocalNotification(MESSAGE);
   const [notification] = notifee.displayNotification.mock.lastCall;
   const [handleEvent] = notifee[subscription].mock.lastCall;
   await handleEvent({ type, detail: { notification } });
 }
 
+function recordPresses(push) {
+  const paths = [];
+  push.onPress(path => paths.push(path));
+  return paths;
+}
+
 beforeEach(() => jest.clearAllMocks());
 
 it.each(['onForegroundEvent', 'onBackgroundEvent'])(
-  'opens the deep link of a press from %s',
+  'reports the path of a press from %s',
   async subscription => {
-    await emitNotificationEvent(subscription, EventType.PRESS);
-    expect(Linking.openURL).toHaveBeenCalledWith('pacefolk://runs/1');
+    const push = createNativePush();
+    const paths = recordPresses(push);
+    await emitNotificationEvent(push, subscription, EventType.PRESS);
+    expect(paths).toEqual(['runs/1']);
   },
 );
 
-it('opens nothing when the notification is dismissed', async () => {
-  await emitNotificationEvent('onForegroundEvent', EventType.DISMISSED);
-  expect(Linking.openURL).not.toHaveBeenCalled();
+it('reports nothing when the notification is dismissed', async () => {
+  const push = createNativePush();
+  const paths = recordPresses(push);
+  await emitNotificationEvent(push, 'onForegroundEvent', EventType.DISMISSED);
+  expect(paths).toEqual([]);
+});
+
+it('reports an earlier press to the first listener only', async () => {
+  const push = createNativePush();
+  await emitNotificationEvent(push, 'onForegroundEvent', EventType.PRESS);
+  expect(recordPresses(push)).toEqual(['runs/1']);
+  expect(recordPresses(push)).toEqual([]);
+});
+
+it('reports the press that launched the app on Android', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  notifee.getInitialNotification.mockResolvedValueOnce({
+    notification: { data: { path: 'runs/1' } },
+  });
+  const paths = recordPresses(createNativePush());
+  platform.restore();
+  await jest.runAllTimersAsync();
+  expect(paths).toEqual(['runs/1']);
 });
 
 it('requests the permission and returns no device token', async () => {

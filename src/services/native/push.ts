@@ -2,9 +2,9 @@ import notifee, {
   AndroidImportance,
   EventType,
   type Event,
+  type Notification,
 } from '@notifee/react-native';
-import { Linking } from 'react-native';
-import { LINK_PREFIX } from '../../config/links';
+import { Platform } from 'react-native';
 import { lightPalette } from '../../styles/colors';
 import type { Push } from '../push';
 
@@ -14,23 +14,55 @@ const ANDROID_CHANNEL = {
   importance: AndroidImportance.HIGH,
 };
 
-async function openPressedNotification({ type, detail }: Event): Promise<void> {
-  const path = detail.notification?.data?.path;
-  if (type === EventType.PRESS && typeof path === 'string') {
-    await Linking.openURL(LINK_PREFIX + path);
-  }
-}
-
 /** Local notifications only. Without a push vendor there is no device token or remote message. */
 export function createNativePush(): Push {
-  notifee.onForegroundEvent(openPressedNotification);
-  notifee.onBackgroundEvent(openPressedNotification);
+  let pressListener: ((path: string) => void) | null = null;
+  let pendingPath: string | null = null;
+
+  function reportPress(notification: Notification | undefined): void {
+    const path = notification?.data?.path;
+    if (typeof path !== 'string') {
+      return;
+    }
+    if (pressListener) {
+      pressListener(path);
+    } else {
+      pendingPath = path;
+    }
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      reportPress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  // iOS queues the press that launched the app as an event. Android can drop that event.
+  if (Platform.OS === 'android') {
+    notifee
+      .getInitialNotification()
+      .then(launch => reportPress(launch?.notification));
+  }
+
   return {
     async registerDevice() {
       await notifee.requestPermission();
       return null;
     },
     onMessage: () => () => {},
+    onPress(listener) {
+      pressListener = listener;
+      if (pendingPath !== null) {
+        listener(pendingPath);
+        pendingPath = null;
+      }
+      return () => {
+        pressListener = null;
+      };
+    },
+    clearNotifications: () => notifee.cancelDisplayedNotifications(),
     async showLocalNotification({ id, title, body, path }) {
       await notifee.displayNotification({
         id,
