@@ -2,6 +2,8 @@ import type { Coordinates } from '../api/generated';
 
 export type PositionResult =
   | { status: 'available'; position: Coordinates }
+  /** The user has not been asked for the permission yet. */
+  | { status: 'unknown' }
   | { status: 'denied' }
   | { status: 'unavailable' };
 

@@ -1,6 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { createNativeLocation } from '../../../src/services/native/location';
+import { createFakeStorage } from '../../support/fakeServices';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
@@ -23,6 +24,17 @@ function mockPositionError(code) {
   );
 }
 
+function createLocation(storage = createFakeStorage()) {
+  return createNativeLocation(storage);
+}
+
+/** Requests the permission, and reads the position after a restart of the app. */
+async function readAfterRequest() {
+  const storage = createFakeStorage();
+  await createLocation(storage).requestPermission();
+  return createLocation(storage).getCurrentPosition();
+}
+
 afterEach(() => {
   jest.restoreAllMocks();
   Geolocation.requestAuthorization.mockReset();
@@ -30,9 +42,16 @@ afterEach(() => {
 });
 
 describe('iOS', () => {
+  it('returns unknown without a reading before the first request', async () => {
+    expect(await createLocation().getCurrentPosition()).toEqual({
+      status: 'unknown',
+    });
+    expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
   it('returns the position', async () => {
     mockPosition();
-    expect(await createNativeLocation().getCurrentPosition()).toEqual({
+    expect(await readAfterRequest()).toEqual({
       status: 'available',
       position: { lat: 57.7, lng: 11.9 },
     });
@@ -43,24 +62,24 @@ describe('iOS', () => {
     [TIMEOUT, 'unavailable'],
   ])('maps error code %i to %s', async (code, status) => {
     mockPositionError(code);
-    expect(await createNativeLocation().getCurrentPosition()).toEqual({
+    expect(await readAfterRequest()).toEqual({
       status,
     });
   });
 
   it('resolves a request as soon as the user allows it', async () => {
     Geolocation.requestAuthorization.mockImplementation(onGrant => onGrant());
-    expect(await createNativeLocation().requestPermission()).toBe(true);
+    expect(await createLocation().requestPermission()).toBe(true);
   });
 
   it('resolves a request that was already granted, which gets no callback', async () => {
     mockPosition();
-    expect(await createNativeLocation().requestPermission()).toBe(true);
+    expect(await createLocation().requestPermission()).toBe(true);
   });
 
   it('resolves a request that was already denied, which gets no callback', async () => {
     mockPositionError(PERMISSION_DENIED);
-    expect(await createNativeLocation().requestPermission()).toBe(false);
+    expect(await createLocation().requestPermission()).toBe(false);
   });
 });
 
@@ -79,23 +98,38 @@ describe('Android', () => {
 
   it('accepts a grant of approximate location', async () => {
     mockPermissions({ grantedOnRequest: [ACCESS_COARSE_LOCATION] });
-    expect(await createNativeLocation().requestPermission()).toBe(true);
+    expect(await createLocation().requestPermission()).toBe(true);
   });
 
   it('does not prompt again after a grant of approximate location', async () => {
     mockPermissions({ granted: [ACCESS_COARSE_LOCATION] });
-    await createNativeLocation().requestPermission();
+    await createLocation().requestPermission();
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
   });
 
   it('reports a refused request', async () => {
     mockPermissions({});
-    expect(await createNativeLocation().requestPermission()).toBe(false);
+    expect(await createLocation().requestPermission()).toBe(false);
   });
 
-  it('returns denied without the permission', async () => {
+  it('returns unknown before the first request', async () => {
     mockPermissions({});
-    expect(await createNativeLocation().getCurrentPosition()).toEqual({
+    expect(await createLocation().getCurrentPosition()).toEqual({
+      status: 'unknown',
+    });
+  });
+
+  it('returns the position after a grant in the system settings', async () => {
+    mockPermissions({ granted: [ACCESS_COARSE_LOCATION] });
+    mockPosition();
+    expect(await createLocation().getCurrentPosition()).toMatchObject({
+      status: 'available',
+    });
+  });
+
+  it('returns denied after a refused request', async () => {
+    mockPermissions({});
+    expect(await readAfterRequest()).toEqual({
       status: 'denied',
     });
   });

@@ -25,7 +25,7 @@ export function createNativeServices(): Services {
     keyValueStorage: AsyncStorage,
     secureStorage: keychainStorage,
     networkStatus: nativeNetworkStatus,
-    location: createNativeLocation(),
+    location: createNativeLocation(AsyncStorage),
     camera: nativeCamera,
     photoPicker: nativePhotoPicker,
     documentPicker: nativeDocumentPicker,
