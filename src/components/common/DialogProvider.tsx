@@ -2,17 +2,14 @@ import {
   createContext,
   useContext,
   useEffect,
+  useEffectEvent,
   useMemo,
   useState,
   type PropsWithChildren,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAndroidBackPress } from '../../hooks/useAndroidBackPress';
+import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -118,19 +115,17 @@ function DialogOverlay({ dialog, onRemove }: DialogOverlayProps) {
   }
 
   useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBackPress(closeDialog);
+
+  // A dialog belongs to the screens of the session that opened it.
+  const userId = useAppSelector(state => state.session.grant?.userId);
+  const [openingUserId] = useState(userId);
+  const handleSessionChange = useEffectEvent(closeDialog);
   useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
+    if (userId !== openingUserId) {
+      handleSessionChange();
     }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        closeDialog();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  });
+  }, [userId, openingUserId]);
 
   return (
     <View
