@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../services';
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
 import type { FieldProps } from './Field';
@@ -29,10 +28,7 @@ export function DateTimeField({
         {...fieldProps}
         value={text}
         icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <DateTimePicker

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { defineStyles } from '../../styles/theme';
 import { radii, sizes, spacing, typography } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { useFieldRegistration } from './FieldScrollView';
 
 export interface FieldProps {
   label: string;
@@ -17,10 +18,15 @@ export function Field({
   hint,
   error,
   style,
+  isFocused = false,
   children,
-}: PropsWithChildren<FieldProps>) {
+}: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
+  const viewRef = useFieldRegistration({
+    isInvalid: Boolean(error),
+    isFocused,
+  });
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       <AppText variant="secondaryStrong" color="onSurfaceVariant">
         {label}
       </AppText>

@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
@@ -11,7 +12,8 @@ interface FormScreenProps extends PropsWithChildren {
   title?: string;
   isModal?: boolean;
   submitLabel: string;
-  onSubmit: () => void;
+  /** If it validates asynchronously, it returns a promise, after which the first error is shown. */
+  onSubmit: () => unknown;
   isSubmitting: boolean;
   isSubmitDisabled?: boolean;
   /** A failed request's error, or text for the user. It shows above the button. */
@@ -28,10 +30,19 @@ export function FormScreen({
   error,
   children,
 }: FormScreenProps) {
+  const [submitCount, setSubmitCount] = useState(0);
+
+  async function handleSubmitPress(): Promise<void> {
+    // KeyboardAvoidingView on the next screen would not notice a keyboard that is already open.
+    Keyboard.dismiss();
+    await onSubmit();
+    setSubmitCount(count => count + 1);
+  }
+
   return (
     <Screen>
       <ScreenHeader title={title} isModal={isModal} />
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent submitCount={submitCount}>{children}</ScrollContent>
       <BottomBar>
         {error ? (
           <Notice
@@ -43,7 +54,7 @@ export function FormScreen({
           label={submitLabel}
           isBusy={isSubmitting}
           isDisabled={isSubmitDisabled}
-          onPress={onSubmit}
+          onPress={handleSubmitPress}
         />
       </BottomBar>
     </Screen>

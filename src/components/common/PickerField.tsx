@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { layout } from '../../styles/layout';
 import { AppText } from './AppText';
 import { Field, useInputStyles, type FieldProps } from './Field';
@@ -24,7 +25,10 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${value ?? placeholder}`}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
       >
         <Icon name={icon} size={20} color="onSurfaceVariant" />

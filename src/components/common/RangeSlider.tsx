@@ -12,7 +12,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 type Thumb = 'minimum' | 'maximum';
 
 /** A missing end is unbounded. */
-export type Range = Partial<Record<Thumb, number | null>>;
+type Range = Partial<Record<Thumb, number | null>>;
 
 interface RangeSliderProps {
   label: string;

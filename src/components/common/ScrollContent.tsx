@@ -1,18 +1,13 @@
-import type { Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/tokens';
-
-interface ScrollContentProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-}
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 
 /** The padded, scrolling body of a form or a detail screen. */
-export function ScrollContent(props: ScrollContentProps) {
+export function ScrollContent(props: FieldScrollViewProps) {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       {...props}
       contentContainerStyle={[
         styles.content,

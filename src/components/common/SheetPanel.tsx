@@ -8,7 +8,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,6 +17,7 @@ import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { MOTION_DURATION_MS, radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { FieldScrollView } from './FieldScrollView';
 
 const SLIDE_DISTANCE = 80;
 
@@ -57,6 +57,8 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the panel does not keep it above the keyboard.
+      keyboardVerticalOffset={-insets.bottom}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <Pressable
@@ -85,12 +87,9 @@ export function SheetPanel({
           </AppText>
           {headerAction}
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FieldScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
         {footer && <View style={[layout.stack, styles.footer]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>

@@ -26,7 +26,13 @@ export function TextField({
   const { colors, isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      style={style}
+      isFocused={isFocused}
+    >
       <View
         style={[
           styles.box,
