@@ -11,6 +11,8 @@ interface OpenAppOptions {
   path?: string;
   /** Values of the fakes' settings by label, such as { Location: 'denied' }. */
   fakeSettings?: Record<string, string>;
+  /** Matches a console error that the test causes on purpose. */
+  expectedError?: RegExp;
 }
 
 /** Opens the app on a new device, signed in as user or signed out. */
@@ -28,32 +30,37 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await use(async (user, { path = '/', fakeSettings = {} } = {}) => {
-      const context = await browser.newContext();
-      contexts.push(context);
-      await context.addInitScript(
-        ({ grant, settings }) => {
-          globalThis.fakeSettings = settings;
-          if (grant && !localStorage.getItem('e2e.isSeeded')) {
-            localStorage.setItem('e2e.isSeeded', 'true');
-            localStorage.setItem('pacefolk.session', JSON.stringify(grant));
+    await use(
+      async (user, { path = '/', fakeSettings = {}, expectedError } = {}) => {
+        const context = await browser.newContext();
+        contexts.push(context);
+        await context.addInitScript(
+          ({ grant, settings }) => {
+            globalThis.fakeSettings = settings;
+            if (grant && !localStorage.getItem('e2e.isSeeded')) {
+              localStorage.setItem('e2e.isSeeded', 'true');
+              localStorage.setItem('pacefolk.session', JSON.stringify(grant));
+            }
+          },
+          { grant: user?.grant, settings: fakeSettings },
+        );
+        const page = await context.newPage();
+        page.on('pageerror', error =>
+          consoleProblems.push(String(error.stack)),
+        );
+        page.on('console', message => {
+          if (
+            ['error', 'warning'].includes(message.type()) &&
+            !EXPECTED_MESSAGE.test(message.text()) &&
+            !expectedError?.test(message.text())
+          ) {
+            consoleProblems.push(message.text());
           }
-        },
-        { grant: user?.grant, settings: fakeSettings },
-      );
-      const page = await context.newPage();
-      page.on('pageerror', error => consoleProblems.push(String(error.stack)));
-      page.on('console', message => {
-        if (
-          ['error', 'warning'].includes(message.type()) &&
-          !EXPECTED_MESSAGE.test(message.text())
-        ) {
-          consoleProblems.push(message.text());
-        }
-      });
-      await page.goto(path);
-      return page;
-    });
+        });
+        await page.goto(path);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map(context => context.close()));
     expect(consoleProblems).toEqual([]);
