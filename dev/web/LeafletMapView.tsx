@@ -15,6 +15,7 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 // Leaflet adds a marker's y position in pixels to its z-index.
 const MARKER_Z_INDEX_STEP = 1000;
 const STREET_PANE = 'tilePane';
+const STREET_BOUNDS = Leaflet.latLngBounds([57.66, 11.88], [57.75, 12.05]);
 
 /** Draws the demo region's streets and trails, with widths that follow the zoom level. */
 async function drawStreets(
@@ -59,18 +60,20 @@ export function LeafletMapView({
   const { colors } = useAppTheme();
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Leaflet.Map | null>(null);
+  const [hasStreets, setHasStreets] = useState(true);
 
   const handleClick = useEffectEvent(({ latlng }: Leaflet.LeafletMouseEvent) =>
     onPress?.({ lat: latlng.lat, lng: latlng.lng }),
   );
-  const handleMove = useEffectEvent((visible: Leaflet.LatLngBounds) =>
+  const handleMove = useEffectEvent((visible: Leaflet.LatLngBounds) => {
+    setHasStreets(visible.intersects(STREET_BOUNDS));
     onBoundsChange?.({
       south: visible.getSouth(),
       west: visible.getWest(),
       north: visible.getNorth(),
       east: visible.getEast(),
-    }),
-  );
+    });
+  });
   const fitBounds = useEffectEvent((leafletMap: Leaflet.Map) =>
     leafletMap.fitBounds(
       [
@@ -139,6 +142,14 @@ export function LeafletMapView({
         aria-label="Map"
         style={{ ...CONTAINER_STYLE, background: colors.mapLand }}
       />
+      {!hasStreets && (
+        <div
+          className="map-caption"
+          style={{ color: colors.onSurfaceVariant, bottom: padding.bottom }}
+        >
+          The preview has no streets here
+        </div>
+      )}
       {map &&
         lines.map(line => <LeafletLine key={line.id} map={map} line={line} />)}
       {map &&

@@ -50,6 +50,15 @@ body {
   pointer-events: none;
 }
 
+.map-caption {
+  position: absolute;
+  inset-inline: 0;
+  padding: 8px;
+  font: 12px sans-serif;
+  text-align: center;
+  pointer-events: none;
+}
+
 .date-time-input {
   padding: 12px;
   border: 1px solid #848e97;
