@@ -4,8 +4,8 @@ import {
   buildRunDetail,
 } from '../../support/factories/runs';
 import { buildErrorResponse } from '../../support/fakeApi';
+import { pressButton, waitForRequest } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { findRequest, pressButton } from '../../support/runs';
 
 const GROUP = {
   id: 'group-id',
@@ -133,7 +133,8 @@ it('asks before making a public run members-only', async () => {
   await pressButton('Make members only');
 
   await screen.findByText('Changes saved');
-  expect(findRequest(requests, 'PUT /runs/run-id').body).toMatchObject({
+  const request = await waitForRequest(requests, 'PUT /runs/run-id');
+  expect(request.body).toMatchObject({
     groupId: GROUP.id,
     isMembersOnly: true,
     isRemovalConfirmed: true,

@@ -8,27 +8,73 @@ import {
 import { failConnection } from '../../support/offline';
 import { renderApp } from '../../support/renderApp';
 
-it('saves the changes made between a lost response and the retry', async () => {
-  const createRun = jest
-    .fn(() => buildRunDetail({ id: 'created-id' }))
-    .mockImplementationOnce(failConnection);
+/** Publishes a duplicate of run. The first response of creationRoute is lost. */
+async function publishWithLostResponse(run, creationRoute, updateRoute) {
   const { requests } = renderApp({
     path: 'plan-run?duplicatedRunId=run-id',
     routes: {
       'GET /me/admin-groups': [],
-      'GET /runs/run-id': buildRunDetail({ canManage: true }),
-      'POST /runs': createRun,
-      'PUT /runs/created-id': null,
+      'GET /runs/run-id': run,
+      [creationRoute]: jest
+        .fn(() => ({ ...run, id: 'created-id' }))
+        .mockImplementationOnce(failConnection),
+      [updateRoute]: null,
     },
   });
   await pressButton(/^Date: /);
   fireEvent(screen.getByLabelText('Picker'), 'confirm', new Date(2099, 5, 1));
-  await pressButton('Publish run');
+  await pressButton(/^Publish/);
   await screen.findByText(/needs a connection/);
-  await fillField('Title', 'Hill repeats');
+  return requests;
+}
 
-  await pressButton('Publish run');
+describe('a run', () => {
+  const updateRoute = 'PUT /runs/created-id';
+  const publishRun = () =>
+    publishWithLostResponse(buildRunDetail(), 'POST /runs', updateRoute);
 
-  const request = await waitForRequest(requests, 'PUT /runs/created-id');
-  expect(request.body.title).toBe('Hill repeats');
+  it('gets the title that was changed before the retry', async () => {
+    const requests = await publishRun();
+    await fillField('Title', 'Hill repeats');
+
+    await pressButton('Publish run');
+
+    const request = await waitForRequest(requests, updateRoute);
+    expect(request.body.title).toBe('Hill repeats');
+  });
+
+  it('gets the repetition that was turned on before the retry', async () => {
+    const requests = await publishRun();
+    fireEvent(
+      screen.getByRole('switch', { name: 'Repeat weekly' }),
+      'valueChange',
+      true,
+    );
+
+    await pressButton('Publish run');
+
+    const request = await waitForRequest(requests, updateRoute);
+    expect(request.body.isWeekly).toBe(true);
+  });
+});
+
+describe('a race', () => {
+  it('gets the title that was changed before the retry', async () => {
+    const race = buildRunDetail({
+      type: 'race',
+      organisation: { id: 'organisation-id', name: 'Solvik IF' },
+    });
+    const updateRoute = 'PUT /events/created-id';
+    const requests = await publishWithLostResponse(
+      race,
+      'POST /events',
+      updateRoute,
+    );
+    await fillField('Title', 'Harbour 10K');
+
+    await pressButton('Publish race');
+
+    const request = await waitForRequest(requests, updateRoute);
+    expect(request.body.title).toBe('Harbour 10K');
+  });
 });

@@ -11,6 +11,7 @@ from pacefolk.core.clock import get_current_time
 from pacefolk.groups.models import Group
 from pacefolk.notifications.models import Notification
 from pacefolk.notifications.models import NotificationKind as Kind
+from pacefolk.notifications.texts import format_meeting_point
 from pacefolk.runs.models import Participation, Run
 from pacefolk.runs.visibility import is_upcoming_run
 
@@ -24,7 +25,6 @@ class DemoNotification(NamedTuple):
     actor_key: str | None
     # A group's key, or an index into the recipient's upcoming runs.
     subject: str | int
-    detail: str | None = None
 
 
 DEMO_NOTIFICATIONS = [
@@ -52,7 +52,6 @@ async def add_notification(session: AsyncSession, demo: DemoNotification) -> Non
         recipient_id=build_demo_id(demo.recipient_key),
         kind=demo.kind,
         actor_id=build_demo_id(demo.actor_key) if demo.actor_key else None,
-        detail=demo.detail,
         created_at=created_at,
         read_at=None if demo.age_hours < UNREAD_AGE_HOURS else created_at,
     )
@@ -72,6 +71,8 @@ async def add_notification(session: AsyncSession, demo: DemoNotification) -> Non
             return
         notification.run_id, notification.subject_name = run.id, run.title
         notification.run_starts_at, notification.run_time_zone = run.starts_at, run.time_zone
+        if demo.kind == Kind.RUN_CHANGED:
+            notification.detail = format_meeting_point(run)
     session.add(notification)
 
 

@@ -65,6 +65,13 @@ async def test_changing_the_start_or_the_meeting_point_notifies_participants(
     assert await list_recipient_ids(database, NotificationKind.RUN_CHANGED) == [runner.id]
 
 
+async def test_change_notification_names_the_new_meeting_point(api, organiser, runner, run):
+    await api.update_run(organiser, run, meetingLabel="Heden")
+
+    [notification] = (await api.send_request(runner, "GET", "/notifications")).json()["items"]
+    assert notification["body"].endswith("Meet at Heden.")
+
+
 async def test_changing_the_description_notifies_nobody(api, database, organiser, run):
     await api.update_run(organiser, run, description="Bring a lamp.")
 

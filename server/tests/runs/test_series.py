@@ -116,3 +116,35 @@ async def test_moving_the_following_runs_changes_their_weekday_and_time(
 
     starts = [f"{run.local_starts_at:%a %H:%M}" for run in await list_runs(database)]
     assert starts == ["Tue 18:30"] + ["Thu 07:00"] * 8
+
+
+async def test_is_weekly_true_starts_a_series_from_a_single_run(
+    api, database, organiser, time_machine
+):
+    time_machine.move_to("2030-03-04T12:00Z")
+    run = await api.plan_run(organiser, localStartsAt="2030-03-05T18:30")
+
+    await api.update_run(organiser, run, isWeekly=True, localStartsAt="2030-03-06T07:00")
+
+    starts = [f"{occurrence.local_starts_at:%a %H:%M}" for occurrence in await list_runs(database)]
+    assert starts == ["Wed 07:00"] * 8
+
+
+async def test_is_weekly_true_adds_no_run_to_an_existing_series(api, database, organiser, runs):
+    await api.update_run(organiser, runs[0], isWeekly=True)
+
+    assert len(await list_runs(database)) == len(runs)
+
+
+async def test_is_weekly_false_leaves_one_open_run(api, database, organiser, runs, advance_weeks):
+    await api.update_run(organiser, runs[0], isWeekly=False, scope=FOLLOWING)
+    await advance_weeks(2)
+
+    statuses = [run.status for run in await list_runs(database)]
+    assert statuses == [RunStatus.SCHEDULED] + [RunStatus.CANCELLED] * 7
+
+
+async def test_is_weekly_false_detaches_the_run_from_its_series(api, organiser, runs):
+    await api.update_run(organiser, runs[0], isWeekly=False)
+
+    assert (await api.get_run(organiser, runs[0]))["seriesWeekday"] is None

@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import {
   useCreateEventMutation,
@@ -10,6 +8,7 @@ import {
   type RunDetail,
 } from '../../api/generated';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIdempotentCreation } from '../../hooks/useIdempotentCreation';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import type { ScreenProps } from '../../navigation/types';
 import type { Option } from '../common/ChipGroup';
@@ -45,10 +44,16 @@ export function EventForm({
   const navigation = useNavigation<ScreenProps<'PlanRun'>['navigation']>();
   const units = useUnitFormat();
   const showToast = useToast();
-  const [idempotencyKey] = useState(() => nanoid());
-  const [sentInputs] = useState(() => new Set<string>());
   const [createEvent, creation] = useCreateEventMutation();
   const [updateEvent, update] = useUpdateEventMutation();
+  const createEventOnce = useIdempotentCreation({
+    create: (input: EventInput, idempotencyKey) =>
+      createEvent({
+        eventCreation: { ...input, organisationId, idempotencyKey },
+      }),
+    update: (event: RunDetail, eventInput) =>
+      updateEvent({ runId: event.id, eventInput }),
+  });
   const participantCount = editedEvent?.participantCount ?? 0;
   const form = useForm({
     resolver: zodResolver(createEventFormSchema(units, participantCount)),
@@ -58,26 +63,12 @@ export function EventForm({
   const type = form.watch('type');
 
   async function publishEvent(input: EventInput): Promise<void> {
-    sentInputs.add(JSON.stringify(input));
-    const { data: event } = await createEvent({
-      eventCreation: { ...input, organisationId, idempotencyKey },
-    });
-    if (!event) {
-      return;
+    const event = await createEventOnce(input);
+    if (event) {
+      markSaved();
+      navigation.replace('RunDetail', { runId: event.id });
+      showToast(`Your ${input.type} is published`);
     }
-    // If an earlier request lost only its response, event has that request's values.
-    if (sentInputs.size > 1) {
-      const { error } = await updateEvent({
-        runId: event.id,
-        eventInput: input,
-      });
-      if (error) {
-        return;
-      }
-    }
-    markSaved();
-    navigation.replace('RunDetail', { runId: event.id });
-    showToast(`Your ${type} is published`);
   }
 
   async function saveEvent(

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
 import {
   useCreateRunMutation,
   useUpdateRunMutation,
+  type RunCreation,
   type RunDetail,
 } from '../../api/generated';
+import { useIdempotentCreation } from '../../hooks/useIdempotentCreation';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { useDialogs } from '../common/DialogProvider';
@@ -27,45 +27,33 @@ export function useRunSubmission(
   const units = useUnitFormat();
   const { confirm } = useDialogs();
   const showToast = useToast();
-  const [idempotencyKey] = useState(() => nanoid());
-  const [sentInputs] = useState(() => new Set<string>());
   const [createRun, creation] = useCreateRunMutation();
   const [updateRun, update] = useUpdateRunMutation();
-
-  async function publishRun(values: RunFormOutput): Promise<void> {
-    const input = buildRunInput(values, units);
-    sentInputs.add(JSON.stringify(input));
-    const { data: run } = await createRun({
-      runCreation: { ...input, idempotencyKey, isWeekly: values.isWeekly },
-    });
-    if (!run) {
-      return;
-    }
-    // If an earlier request lost only its response, run has that request's values.
-    if (sentInputs.size > 1) {
-      const { error } = await updateRun({
+  const createRunOnce = useIdempotentCreation({
+    create: (input: Omit<RunCreation, 'idempotencyKey'>, idempotencyKey) =>
+      createRun({ runCreation: { ...input, idempotencyKey } }),
+    update: (run: RunDetail, input) =>
+      updateRun({
         runId: run.id,
         runUpdate: {
           ...input,
           scope: 'this_and_following',
           isRemovalConfirmed: true,
         },
-      });
-      if (error) {
-        return;
-      }
-    }
-    onSaved();
-    navigation.replace('RunDetail', { runId: run.id });
-    const isWeekly = run.seriesWeekday !== null;
-    if (isWeekly === values.isWeekly) {
+      }),
+  });
+
+  async function publishRun(values: RunFormOutput): Promise<void> {
+    const { isWeekly } = values;
+    const run = await createRunOnce({
+      ...buildRunInput(values, units),
+      isWeekly,
+    });
+    if (run) {
+      onSaved();
+      navigation.replace('RunDetail', { runId: run.id });
       showToast(
         isWeekly ? 'Your weekly run is published' : 'Your run is published',
-      );
-    } else {
-      showToast(
-        `It was already published as a ${isWeekly ? 'weekly' : 'single'} run.`,
-        'error',
       );
     }
   }

@@ -10,6 +10,7 @@ from pacefolk.core.clock import get_current_time
 from pacefolk.core.tasks import TaskContext
 from pacefolk.notifications.models import Notification, NotificationKind
 from pacefolk.notifications.service import accepts_kind, create_notifications
+from pacefolk.notifications.texts import format_meeting_point
 from pacefolk.runs.models import Participation, Run
 from pacefolk.runs.visibility import is_upcoming_run
 from pacefolk.users.models import User
@@ -78,7 +79,7 @@ async def remind_participants(session: AsyncSession, run_id: UUID) -> None:
         NotificationKind.RUN_REMINDER,
         user_ids,
         run=run,
-        detail=f"Meet at {run.meeting_label}.",
+        detail=format_meeting_point(run),
     )
 
 

@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from pacefolk.notifications.models import Notification
 from pacefolk.notifications.models import NotificationKind as Kind
+from pacefolk.runs.models import Run
 
 
 class NotificationText(NamedTuple):
@@ -15,10 +16,10 @@ class NotificationText(NamedTuple):
 # The (title, body) of each kind. The notification's detail follows the body on its own line.
 TEMPLATES = {
     Kind.RUN_CANCELLED: ("{subject} is cancelled", "It was planned for {start}."),
-    Kind.RUN_CHANGED: ("{subject} has changed", "Check the plan for {start}."),
+    Kind.RUN_CHANGED: ("{subject} has changed", "It starts on {start}."),
     Kind.RUN_REMINDER: ("{subject} is coming up", "It starts on {start}."),
-    Kind.RUN_JOINED: ("{actor} joined your run", "{subject} · {start}"),
-    Kind.RUN_COMMENT: ("{actor} left a comment", "{subject} · {start}"),
+    Kind.RUN_JOINED: ("{actor} joined your run", "{subject}\n{start}"),
+    Kind.RUN_COMMENT: ("{actor} left a comment", "{subject}\n{start}"),
     Kind.WAITLIST_PROMOTED: ("You have a place on {subject}", "You’re now going on {start}."),
     Kind.REMOVED_FROM_RUN: (
         "You’re no longer on {subject}",
@@ -29,7 +30,7 @@ TEMPLATES = {
         "You no longer organise {subject}",
         "Another admin has taken over the run on {start}.",
     ),
-    Kind.GROUP_RUN_PLANNED: ("New run in your group", "{subject} · {start}"),
+    Kind.GROUP_RUN_PLANNED: ("New run in your group", "{subject}\n{start}"),
     Kind.MEMBERSHIP_REQUESTED: ("{actor} asks to join", "{subject}"),
     Kind.MEMBERSHIP_APPROVED: ("Welcome to {subject}", "You can now see and join all its runs."),
     Kind.MEMBERSHIP_REJECTED: (
@@ -46,7 +47,10 @@ TEMPLATES = {
     ),
     Kind.GROUP_DELETED: ("{subject} has closed", "The group and its upcoming runs are gone."),
     Kind.NEW_FOLLOWER: ("{actor} now follows you", "Your posts and runs appear in their feed."),
-    Kind.MANAGER_ADDED: ("You now manage {subject}", "You can edit its profile and events."),
+    Kind.MANAGER_ADDED: (
+        "You now manage {subject}",
+        "You can edit its profile and events, or step down under Managers.",
+    ),
     Kind.VERIFICATION_APPROVED: ("{subject} is verified", "You can publish races free of charge."),
     Kind.VERIFICATION_REJECTED: ("{subject} wasn’t verified", "A moderator declined the request."),
     Kind.CONTENT_REMOVED: (
@@ -54,6 +58,10 @@ TEMPLATES = {
         "A moderator reviewed it after a report.",
     ),
 }
+
+
+def format_meeting_point(run: Run) -> str:
+    return f"Meet at {run.meeting_label}."
 
 
 def format_run_start(notification: Notification) -> str:

@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.clock import get_current_time
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
-from pacefolk.runs.locks import lock_run_with_series
+from pacefolk.runs.locks import LockedRun, lock_run_with_series
 from pacefolk.runs.models import Run, RunStatus
 from pacefolk.runs.participation import require_open_run
 from pacefolk.runs.permissions import require_run_manager
 from pacefolk.runs.roster import list_roster_user_ids
-from pacefolk.runs.schemas import RunCancellation
+from pacefolk.runs.schemas import RunCancellation, SeriesScope
 from pacefolk.users.models import User
 
 
@@ -30,6 +30,17 @@ async def mark_run_cancelled(
         run=run,
         detail=reason,
     )
+
+
+async def stop_repetition(session: AsyncSession, viewer: User, locked: LockedRun) -> None:
+    """End the series, cancel the occurrences after locked.run and make it a single run."""
+    if locked.series is None:
+        return
+    for occurrence in locked.get_runs_in_scope(SeriesScope.THIS_AND_FOLLOWING):
+        if occurrence is not locked.run:
+            await mark_run_cancelled(session, occurrence, viewer.id, "It no longer repeats.")
+    locked.series.ended_at = get_current_time()
+    locked.run.series_id = None
 
 
 async def cancel_run(

@@ -11,11 +11,11 @@ from pacefolk.groups.models import Group, Membership, MembershipStatus
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.runs.locks import lock_groups
-from pacefolk.runs.models import Run, RunSeries
+from pacefolk.runs.models import Run
 from pacefolk.runs.permissions import require_group_admin
 from pacefolk.runs.plans import resolve_plan, resolve_start
 from pacefolk.runs.schemas import RunCreation
-from pacefolk.runs.series import SERIES_INTERVAL, add_due_occurrences, insert_run
+from pacefolk.runs.series import insert_run, start_series
 from pacefolk.users.models import User
 
 
@@ -48,24 +48,16 @@ async def create_run(session: AsyncSession, viewer: User, body: RunCreation) -> 
         await lock_groups(session, body.group_id)
         await require_group_admin(session, viewer, body.group_id)
     plan = await resolve_plan(session, viewer, body, body.capacity)
-    starts_at = resolve_start(body.local_starts_at, plan.time_zone)
-    shared_values = asdict(plan) | {
-        "organiser_id": viewer.id,
-        "group_id": body.group_id,
-        "is_members_only": body.is_members_only,
-    }
-
-    run = Run(id=run_id, starts_at=starts_at, **shared_values)
+    run = Run(
+        id=run_id,
+        organiser_id=viewer.id,
+        group_id=body.group_id,
+        is_members_only=body.is_members_only,
+        starts_at=resolve_start(body.local_starts_at, plan.time_zone),
+        **asdict(plan),
+    )
     if body.is_weekly:
-        series = RunSeries(
-            next_index=1,
-            next_local_starts_at=body.local_starts_at + SERIES_INTERVAL,
-            **shared_values,
-        )
-        session.add(series)
-        await session.flush()
-        await add_due_occurrences(session, series)
-        run.series_id = series.id
+        await start_series(session, run, plan)
     await insert_run(session, run)
 
     if run.group_id is not None:

@@ -12,6 +12,8 @@ from pacefolk.core.geography import compute_distance_m
 from pacefolk.groups.models import Membership, MembershipStatus
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
+from pacefolk.notifications.texts import format_meeting_point
+from pacefolk.runs.cancellation import stop_repetition
 from pacefolk.runs.creation import announce_group_run
 from pacefolk.runs.locks import LockedRun, lock_run_with_series
 from pacefolk.runs.models import Run, RunType
@@ -26,7 +28,7 @@ from pacefolk.runs.roster import (
     set_participant_count,
 )
 from pacefolk.runs.schemas import RunUpdate
-from pacefolk.runs.series import SERIES_INTERVAL, add_due_occurrences
+from pacefolk.runs.series import SERIES_INTERVAL, add_due_occurrences, start_series
 from pacefolk.users.models import User
 
 # A smaller move of the pin is a correction, and notifies nobody.
@@ -95,9 +97,13 @@ async def apply_plan(
     run.starts_at = starts_at
     set_participant_count(run, run.participant_count)
     if has_moved:
-        recipient_ids = await list_roster_user_ids(session, run)
         await create_notifications(
-            session, NotificationKind.RUN_CHANGED, recipient_ids, actor_id=viewer.id, run=run
+            session,
+            NotificationKind.RUN_CHANGED,
+            await list_roster_user_ids(session, run),
+            actor_id=viewer.id,
+            run=run,
+            detail=format_meeting_point(run),
         )
 
 
@@ -114,6 +120,8 @@ async def update_run(session: AsyncSession, viewer: User, run_id: UUID, body: Ru
     def get_local_start(series_index: int) -> datetime:
         return body.local_starts_at + (series_index - run.series_index) * SERIES_INTERVAL
 
+    if body.is_weekly is False:
+        await stop_repetition(session, viewer, locked)
     has_new_group = body.group_id not in (None, run.group_id)
     if (body.group_id, body.is_members_only) != (run.group_id, run.is_members_only):
         await change_audience(session, viewer, locked, body)
@@ -128,5 +136,7 @@ async def update_run(session: AsyncSession, viewer: User, run_id: UUID, body: Ru
         assign_plan(series, plan)
         series.next_local_starts_at = get_local_start(series.next_index)
         await add_due_occurrences(session, series)
+    if body.is_weekly and locked.series is None:
+        await start_series(session, run, plan)
     if has_new_group:
         await announce_group_run(session, run)

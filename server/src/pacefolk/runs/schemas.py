@@ -148,6 +148,8 @@ class RunUpdate(RunInput):
     scope: SeriesScope = SeriesScope.THIS
     is_removal_confirmed: bool = False
     """Must be true to make a run members-only, which removes the non-members."""
+    is_weekly: bool | None = None
+    """True starts a series with this run, false ends its series, and null changes nothing."""
 
 
 class RunCancellation(ApiModel):

@@ -3,6 +3,7 @@
 from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID, uuid5
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.clock import get_current_time
 from pacefolk.runs.locks import lock_groups, lock_series
 from pacefolk.runs.models import Participation, Run, RunSeries
-from pacefolk.runs.plans import convert_to_utc, extract_plan
+from pacefolk.runs.plans import RunPlan, convert_to_utc, extract_plan
 
 SERIES_INTERVAL = timedelta(weeks=1)
 SERIES_HORIZON = timedelta(weeks=8)
@@ -49,6 +50,23 @@ async def add_due_occurrences(session: AsyncSession, series: RunSeries) -> None:
             await insert_run(session, occurrence)
         series.next_index += 1
         series.next_local_starts_at += SERIES_INTERVAL
+
+
+async def start_series(session: AsyncSession, run: Run, plan: RunPlan) -> None:
+    """Make run the first occurrence of a new series of plan, and create the following ones."""
+    local_starts_at = run.starts_at.astimezone(ZoneInfo(plan.time_zone)).replace(tzinfo=None)
+    series = RunSeries(
+        organiser_id=run.organiser_id,
+        group_id=run.group_id,
+        is_members_only=run.is_members_only,
+        next_index=1,
+        next_local_starts_at=local_starts_at + SERIES_INTERVAL,
+        **asdict(plan),
+    )
+    session.add(series)
+    await session.flush()
+    run.series_id, run.series_index = series.id, 0
+    await add_due_occurrences(session, series)
 
 
 def is_due_series() -> ColumnElement[bool]:
