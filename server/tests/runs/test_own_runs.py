@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from pacefolk.core.clock import get_current_time
-from pacefolk.runs.models import Run, RunStatus, WaitlistEntry
+from pacefolk.runs.models import Run, RunStatus, RunType, WaitlistEntry
 from pacefolk.runs.tasks import mark_past_runs
 from tests.factories.runs import create_run
 from tests.responses import get_item_ids
@@ -34,6 +34,14 @@ async def test_started_run_stays_in_going(api, database, runner):
     run = await create_run(database, participants=[runner], starts_at=build_start(-5))
 
     assert await list_own_run_ids(api, runner, "going") == [str(run.id)]
+
+
+async def test_past_lists_a_race_that_its_organiser_did_not_join(api, database, runner):
+    race = await create_run(
+        database, type=RunType.RACE, organiser_id=runner.id, starts_at=build_start(-7)
+    )
+
+    assert await list_own_run_ids(api, runner, "past") == [str(race.id)]
 
 
 async def test_past_runs_are_listed_latest_first(api, database, runner):

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
@@ -22,13 +22,17 @@ async def list_own_runs(
     is_past = Run.starts_at <= get_current_time() - PAST_AFTER
     is_joined = is_in_array(Run.id, select(Participation.run_id).filter_by(user_id=viewer.id))
     is_waitlisted = is_in_array(Run.id, select(WaitlistEntry.run_id).filter_by(user_id=viewer.id))
+    # The organiser of a race or event is not one of its participants.
+    is_organiser = Run.organiser_id == viewer.id
     conditions = {
         OwnRunCategory.GOING: and_(
             is_joined, Run.organiser_id.is_distinct_from(viewer.id), ~is_past
         ),
         OwnRunCategory.WAITLISTED: and_(is_waitlisted, ~is_past),
-        OwnRunCategory.ORGANISING: and_(Run.organiser_id == viewer.id, ~is_past),
-        OwnRunCategory.PAST: and_(is_joined, is_past, Run.status != RunStatus.CANCELLED),
+        OwnRunCategory.ORGANISING: and_(is_organiser, ~is_past),
+        OwnRunCategory.PAST: and_(
+            or_(is_joined, is_organiser), is_past, Run.status != RunStatus.CANCELLED
+        ),
     }
     keyset = replace(START_TIME_KEYSET, is_descending=category == OwnRunCategory.PAST)
     return await fetch_run_page(session, viewer, conditions[category], origin, page, keyset)
