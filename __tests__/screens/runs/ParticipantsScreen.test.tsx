@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildRunDetail } from '../../support/factories/runs';
 import { buildUserSummary } from '../../support/factories/users';
 import { buildPage } from '../../support/fakeApi';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/runs';
 
 const PARTICIPANT = buildUserSummary({
   id: 'participant-id',
@@ -39,4 +39,10 @@ it('offers no removal to a runner who does not manage the run', async () => {
   await screen.findByText(/^Organiser/);
 
   expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
+});
+
+it('shows the not-found state for a hidden run', async () => {
+  renderApp({ path: 'runs/run-id/participants' });
+
+  expect(await screen.findByText('This run isn’t available')).toBeOnTheScreen();
 });

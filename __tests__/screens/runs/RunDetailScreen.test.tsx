@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   buildRouteSnapshot,
   buildRunDetail,
 } from '../../support/factories/runs';
 import { buildErrorResponse, EMPTY_PAGE } from '../../support/fakeApi';
+import { pressButton, waitForRequest } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { findRequest, pressButton } from '../../support/runs';
 
 const FULL_RUN = { status: 'full', remainingCapacity: 0 };
 const OWN_RUN = { viewerStatus: 'organiser', canManage: true };
@@ -49,6 +50,37 @@ it('disables the join button when status is full', async () => {
   ).toBeDisabled();
 });
 
+it('offers no waitlist once a full run has started', async () => {
+  renderRun({ ...FULL_RUN, startsAt: new Date().toISOString() });
+
+  expect(await screen.findByText('The waitlist has closed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join waitlist' })).toBeNull();
+});
+
+it.each([
+  [{ viewerStatus: 'organiser' }, 'Join race'],
+  [{ viewerStatus: 'participant' }, 'Leave race'],
+  [{ ...FULL_RUN, viewerStatus: 'none' }, 'Join waitlist'],
+  [
+    { ...FULL_RUN, viewerStatus: 'waitlisted', waitlistPosition: 1 },
+    'Leave waitlist',
+  ],
+])('offers the manager of a race with %j "%s"', async (overrides, name) => {
+  renderRun({ type: 'race', canManage: true, ...overrides });
+
+  await pressButton('More actions');
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('does not offer the organiser of a group run to join or leave it', async () => {
+  renderRun(OWN_RUN);
+
+  await pressButton('More actions');
+
+  expect(screen.queryByRole('button', { name: /^(Join|Leave)/ })).toBeNull();
+});
+
 it('shows the waitlist position', async () => {
   renderRun({ ...FULL_RUN, viewerStatus: 'waitlisted', waitlistPosition: 2 });
 
@@ -70,6 +102,38 @@ it('shows the cause of a refused join', async () => {
 
   expect(
     await screen.findByText('This run has just filled up.'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the join button busy until the run is refetched', async () => {
+  const getRun = jest
+    .fn(() => new Promise(() => {}))
+    .mockReturnValueOnce(buildRunDetail());
+  renderRun(
+    {},
+    { 'GET /runs/run-id': getRun, 'PUT /runs/run-id/participation': null },
+  );
+
+  await pressButton('Join run');
+
+  await screen.findByText('You’re going');
+  expect(
+    await screen.findByRole('button', { name: 'Join run', busy: true }),
+  ).toBeOnTheScreen();
+});
+
+it('returns to the first run after a link has opened another', async () => {
+  const otherRun = buildRunDetail({ id: 'other-id', title: 'Hill repeats' });
+  renderRun({}, { 'GET /runs/other-id': otherRun });
+  await screen.findByRole('heading', { name: 'Riverside easy 8' });
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+  await act(async () => handleLink({ url: 'pacefolk://runs/other-id' }));
+  await screen.findByRole('heading', { name: 'Hill repeats' });
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Riverside easy 8' }),
   ).toBeOnTheScreen();
 });
 
@@ -151,7 +215,8 @@ it('sends the reason and the scope of a cancellation', async () => {
   await pressButton('Cancel runs');
 
   await screen.findByText('Runs cancelled');
-  expect(findRequest(requests, route).body).toEqual({
+  const request = await waitForRequest(requests, route);
+  expect(request.body).toEqual({
     reason: 'Winter break',
     scope: 'this_and_following',
   });

@@ -3,7 +3,9 @@ import type { RunDetail } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import { getLevelLabel } from '../../config/levels';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
+import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
+import { computeDistanceM } from '../../utils/routeMetrics';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -13,13 +15,12 @@ import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
 import { WebLinkRow } from '../common/WebLinkRow';
 import { RUN_TYPE_LABELS } from '../runList/filterOptions';
+import { isRunOpen, isRunUpcoming } from './runStatus';
 import {
   buildRunFigures,
   formatRepetition,
   formatStart,
   getRunNoun,
-  isRunOpen,
-  isRunUpcoming,
 } from './runText';
 import { useRunSharing } from './useRunSharing';
 
@@ -60,6 +61,11 @@ export function RunOverview({ run }: RunOverviewProps) {
   const units = useUnitFormat();
   const { addToCalendar, openDirections } = useRunSharing(run);
   const figures = buildRunFigures(run, units);
+  const position = useAppSelector(state => state.location.position);
+  // A card measures from the searched town, so a distance from the position says so.
+  const distanceText = position
+    ? `${units.formatLength(computeDistanceM(position, run))} from you`
+    : units.formatDistanceAway(run.distanceFromOriginM);
 
   return (
     <View style={layout.stack}>
@@ -96,10 +102,7 @@ export function RunOverview({ run }: RunOverviewProps) {
         <ListRow
           icon="map-marker-outline"
           title={run.meetingLabel}
-          subtitle={joinDetails(
-            run.townName,
-            units.formatDistanceAway(run.distanceFromOriginM),
-          )}
+          subtitle={joinDetails(run.townName, distanceText)}
           action={<TextButton label="Directions" onPress={openDirections} />}
         />
         {run.registrationUrl && isRunOpen(run) && (

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { RunDetail } from '../../api/generated';
+import type { RunDetail, RunSummary } from '../../api/generated';
 import {
   countDaysFromToday,
   formatDayName,
@@ -11,18 +11,11 @@ import {
 import { formatCount, joinDetails } from '../../utils/text';
 import type { UnitFormat } from '../../utils/units';
 import type { Figure } from '../common/FigureRow';
+import { isRunOpen } from './runStatus';
 
 /** "run", "race" or "event" */
 export function getRunNoun({ type }: Pick<RunDetail, 'type'>): string {
   return type === 'group_run' ? 'run' : type;
-}
-
-export function isRunOpen({ status }: RunDetail): boolean {
-  return status === 'scheduled' || status === 'full';
-}
-
-export function isRunUpcoming(run: RunDetail): boolean {
-  return isRunOpen(run) && dayjs().isBefore(run.startsAt);
 }
 
 /** "Every Tuesday", or "Weekly" for an occurrence on another day than its series. */
@@ -57,7 +50,7 @@ export function formatStart({ startsAt, townName }: RunDetail): {
 }
 
 /** "9 going", or its past form. */
-export function formatParticipantCount(run: RunDetail): string {
+export function formatParticipantCount(run: RunSummary): string {
   return `${run.participantCount} ${isRunOpen(run) ? 'going' : 'joined'}`;
 }
 

@@ -7,7 +7,9 @@ import {
 import { useReportAction } from '../../hooks/useReportAction';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { useDialogs, type MenuAction } from '../common/DialogProvider';
-import { getRunNoun, isRunOpen, isRunUpcoming } from './runText';
+import { isRunOpen, isRunUpcoming } from './runStatus';
+import { getRunNoun } from './runText';
+import { useParticipation } from './useParticipation';
 import { useRunSharing } from './useRunSharing';
 
 /** Returns the function that opens the menu of what the viewer can do with the run. */
@@ -20,6 +22,7 @@ export function useRunMenu(
   const awaitWithFeedback = useRequestFeedback();
   const { addToCalendar, openDirections } = useRunSharing(run);
   const [takeOverRun] = useTakeOverRunMutation();
+  const { control } = useParticipation(run);
   const buildReportAction = useReportAction();
   const { id: runId, organisation } = run;
   const noun = getRunNoun(run);
@@ -61,6 +64,13 @@ export function useRunMenu(
         icon: 'bullhorn-outline',
         onPress: () =>
           navigation.navigate('Promote', { organisationId: organisation.id }),
+      },
+    // A manager's primary button edits the race or event, so they join and leave here.
+    run.canManage &&
+      control !== null && {
+        label: control.label,
+        icon: control.icon,
+        onPress: control.onPress,
       },
     run.canTakeOver && {
       label: 'Take over as organiser',

@@ -25,11 +25,16 @@ export type RunParamList = {
 };
 
 export const runScreens: ScreenDefinitions<RunParamList> = {
-  RunDetail: { component: RunDetailScreen, path: 'runs/:runId' },
+  RunDetail: {
+    component: RunDetailScreen,
+    path: 'runs/:runId',
+    idParam: 'runId',
+  },
   RunMap: { component: RunMapScreen },
   Participants: {
     component: ParticipantsScreen,
     path: 'runs/:runId/participants',
+    idParam: 'runId',
   },
   PlanRun: { component: PlanRunScreen, isModal: true, path: 'plan-run' },
   MyRuns: { component: MyRunsScreen, path: 'me/runs' },

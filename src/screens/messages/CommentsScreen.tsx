@@ -3,17 +3,17 @@ import { ChatList } from '../../components/chat/ChatList';
 import { Composer } from '../../components/chat/Composer';
 import { CommentItem } from '../../components/comments/CommentItem';
 import { useCommentRows } from '../../components/comments/useCommentRows';
-import { Button } from '../../components/common/Button';
 import { EmptyView } from '../../components/common/EmptyView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { RowSkeleton, Skeleton } from '../../components/common/Skeleton';
+import { RunUnavailableView } from '../../components/runs/RunUnavailableView';
 import type { ScreenProps } from '../../navigation/types';
 import { useEnqueue } from '../../offline/useSendQueue';
 
 const MAX_COMMENT_LENGTH = 1000;
 
-export function CommentsScreen({ navigation, route }: ScreenProps<'Comments'>) {
+export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   const { runId, isComposing } = route.params;
   const { query, rows } = useCommentRows(runId);
   const enqueue = useEnqueue();
@@ -40,15 +40,7 @@ export function CommentsScreen({ navigation, route }: ScreenProps<'Comments'>) {
             message="Ask a question or say hello. Everyone who can see the run can read it."
           />
         }
-        unavailableView={
-          <EmptyView
-            icon="comment-off-outline"
-            title="This run isn’t available"
-            message="It may have been removed, or it isn’t shared with you."
-          >
-            <Button label="Go back" onPress={navigation.goBack} />
-          </EmptyView>
-        }
+        unavailableView={<RunUnavailableView />}
       />
       {!isAccessError(query.error) && (
         <Composer

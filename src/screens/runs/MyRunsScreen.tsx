@@ -11,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { renderRunByDay } from '../../components/runList/renderRunByDay';
+import { RunListItemSkeleton } from '../../components/runList/RunListItemSkeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/tokens';
 
@@ -70,6 +71,7 @@ export function MyRunsScreen({ navigation }: ScreenProps<'MyRuns'>) {
         key={category}
         query={query}
         renderItem={renderRunByDay}
+        ItemSkeleton={RunListItemSkeleton}
         emptyView={
           <EmptyView {...EMPTY_STATES[category]}>
             {category === 'organising' ? (

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { isAccessError } from '../../api/errors';
 import {
   useGetRunQuery,
   useRemoveParticipantMutation,
@@ -14,11 +15,12 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { RowSkeleton } from '../../components/common/Skeleton';
+import { isRunOpen } from '../../components/runs/runStatus';
 import {
   formatAvailability,
   formatParticipantCount,
-  isRunOpen,
 } from '../../components/runs/runText';
+import { RunUnavailableView } from '../../components/runs/RunUnavailableView';
 import { UserRow } from '../../components/users/UserRow';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import type { ScreenProps } from '../../navigation/types';
@@ -69,6 +71,14 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>) {
     );
   }
 
+  if (isAccessError(query.error)) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <RunUnavailableView />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <ScreenHeader title={run?.title ?? 'Participants'} />

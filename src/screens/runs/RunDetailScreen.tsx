@@ -2,16 +2,9 @@ import { useGetRunQuery } from '../../api/generated';
 import { getVisibleData, QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import {
-  DetailSkeleton,
-  SkeletonBlock,
-} from '../../components/common/Skeleton';
 import { useIsSlow } from '../../components/common/StaleDataBanner';
-import {
-  MAP_HEIGHT,
-  RunDetailContent,
-} from '../../components/runs/RunDetailContent';
-import { TOOLBAR_HEIGHT } from '../../components/runs/RunToolbar';
+import { RunDetailContent } from '../../components/runs/RunDetailContent';
+import { RunDetailSkeleton } from '../../components/runs/RunDetailSkeleton';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -30,12 +23,7 @@ export function RunDetailScreen({ route }: ScreenProps<'RunDetail'>) {
       <QueryView
         query={query}
         notFoundTitle="This run isn’t available"
-        skeleton={
-          <>
-            <SkeletonBlock height={MAP_HEIGHT - TOOLBAR_HEIGHT} radius={0} />
-            <DetailSkeleton />
-          </>
-        }
+        skeleton={<RunDetailSkeleton />}
       >
         {run => <RunDetailContent run={run} isEdgeToEdge={isEdgeToEdge} />}
       </QueryView>
