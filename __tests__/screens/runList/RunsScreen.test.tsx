@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { buildRunSummary } from '../../support/factories/runs';
 import { buildRunSearchPage } from '../../support/factories/runSearch';
 import { buildErrorResponse } from '../../support/fakeApi';
@@ -98,6 +103,22 @@ describe('list', () => {
       await screen.findByRole('button', { name: /Riverside/ }),
     ).toHaveTextContent(expectedText);
   });
+
+  it.each([8200, null])(
+    'names the activity once for a run with distanceM=%s',
+    async distanceM => {
+      renderRunList(buildRunSearchPage([buildRunSummary({ distanceM })]));
+
+      const card = within(
+        await screen.findByRole('button', { name: /Riverside/ }),
+      );
+
+      expect([
+        ...card.queryAllByText('Road'),
+        ...card.queryAllByLabelText('Road'),
+      ]).toHaveLength(1);
+    },
+  );
 });
 
 describe('filters', () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import {
   useSearchNamesQuery,
   type NameSearchResult,
@@ -57,9 +58,12 @@ export function NameSearchResults({ text, onClear }: NameSearchResultsProps) {
         </Skeleton>
       }
     >
-      {result => (
-        <ScrollContent keyboardDismissMode="on-drag">
-          {isEmptyResult(result) && (
+      {result =>
+        isEmptyResult(result) ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+          >
             <EmptyView
               icon="magnify"
               title={`Nothing called “${searchedText}”`}
@@ -71,31 +75,34 @@ export function NameSearchResults({ text, onClear }: NameSearchResultsProps) {
                 onPress={onClear}
               />
             </EmptyView>
-          )}
-          <NameSearchSection
-            title="Races and events"
-            items={result.events}
-            renderItem={renderRun}
-          />
-          <NameSearchSection
-            title="Clubs and organisations"
-            items={result.organisations}
-            renderItem={organisation => (
-              <OrganisationListItem organisation={organisation} />
-            )}
-          />
-          <NameSearchSection
-            title="Groups"
-            items={result.groups}
-            renderItem={group => <GroupListItem group={group} />}
-          />
-          <NameSearchSection
-            title="Group runs"
-            items={result.groupRuns}
-            renderItem={renderRun}
-          />
-        </ScrollContent>
-      )}
+          </ScrollView>
+        ) : (
+          <ScrollContent keyboardDismissMode="on-drag">
+            <NameSearchSection
+              title="Races and events"
+              items={result.events}
+              renderItem={renderRun}
+            />
+            <NameSearchSection
+              title="Clubs and organisations"
+              items={result.organisations}
+              renderItem={organisation => (
+                <OrganisationListItem organisation={organisation} />
+              )}
+            />
+            <NameSearchSection
+              title="Groups"
+              items={result.groups}
+              renderItem={group => <GroupListItem group={group} />}
+            />
+            <NameSearchSection
+              title="Group runs"
+              items={result.groupRuns}
+              renderItem={renderRun}
+            />
+          </ScrollContent>
+        )
+      }
     </QueryView>
   );
 }

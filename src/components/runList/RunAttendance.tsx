@@ -4,15 +4,10 @@ import { layout } from '../../styles/layout';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
+import { isRunOpen } from '../runs/runStatus';
+import { formatParticipantCount } from '../runs/runText';
 
 const LOW_REMAINING_CAPACITY = 3;
-
-function formatAttendance({ status, participantCount }: RunSummary): string {
-  if (status === 'past' || status === 'cancelled') {
-    return `${participantCount} joined`;
-  }
-  return participantCount === 0 ? 'Be the first' : `${participantCount} going`;
-}
 
 interface RunAttendanceProps {
   run: RunSummary;
@@ -21,14 +16,16 @@ interface RunAttendanceProps {
 /** Who is going, and the places left while the run can be joined. */
 export function RunAttendance({ run }: RunAttendanceProps) {
   const { remainingCapacity, participantPreview } = run;
-  const isOpen = run.status === 'scheduled' || run.status === 'full';
+  const isOpen = isRunOpen(run);
   return (
     <View style={layout.row}>
       {participantPreview.length > 0 && (
         <AvatarStack users={participantPreview} />
       )}
       <AppText variant="secondary" style={layout.fill}>
-        {formatAttendance(run)}
+        {isOpen && run.participantCount === 0
+          ? 'Be the first'
+          : formatParticipantCount(run)}
       </AppText>
       {isOpen && remainingCapacity !== null && (
         <AppText

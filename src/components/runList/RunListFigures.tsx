@@ -6,8 +6,19 @@ import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { LevelBars } from '../common/LevelBars';
+
+const ICON_SIZE = 15;
+
+/** An icon that stands in for a word, which screen readers read. */
+function LabelledIcon({ name, label }: { name: IconName; label: string }) {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon name={name} size={ICON_SIZE} />
+    </View>
+  );
+}
 
 interface RunListFiguresProps {
   run: RunSummary;
@@ -20,11 +31,15 @@ export function RunListFigures({ run }: RunListFiguresProps) {
   return (
     <View style={[layout.wrappingRow, styles.figures]}>
       <View style={layout.tightRow}>
-        <View accessible role="img" aria-label={activity.label}>
-          <Icon name={activity.icon} size={15} />
-        </View>
+        {run.distanceM === null ? (
+          <Icon name={activity.icon} size={ICON_SIZE} />
+        ) : (
+          <LabelledIcon name={activity.icon} label={activity.label} />
+        )}
         <AppText variant="secondaryStrong">
-          {run.distanceM ? units.formatLength(run.distanceM) : activity.label}
+          {run.distanceM === null
+            ? activity.label
+            : units.formatLength(run.distanceM)}
         </AppText>
       </View>
       {run.paceSecPerKm !== null && (
@@ -34,9 +49,7 @@ export function RunListFigures({ run }: RunListFiguresProps) {
       )}
       {run.paceSecPerKm === null && run.gainM !== null && (
         <View style={layout.tightRow}>
-          <View accessible role="img" aria-label="Climb">
-            <Icon name="trending-up" size={15} />
-          </View>
+          <LabelledIcon name="trending-up" label="Climb" />
           <AppText variant="secondaryStrong">
             {units.formatElevation(run.gainM)}
           </AppText>

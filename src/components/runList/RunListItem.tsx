@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RunSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
@@ -13,12 +13,15 @@ import { Divider } from '../common/Divider';
 import { IconTile } from '../common/IconTile';
 import { Surface } from '../common/Surface';
 import { RouteOutline } from '../routes/RouteOutline';
+import { isRunOpen } from '../runs/runStatus';
 import { RUN_TYPE_LABELS } from './filterOptions';
 import { RunAttendance } from './RunAttendance';
 import { RunBadges } from './RunBadges';
 import { RunListFigures } from './RunListFigures';
 
 const TILE_SIZE = 72;
+const NARROW_TILE_SIZE = 44;
+const MIN_WIDTH_FOR_DETAILS_BESIDE_TILE = 380;
 // Beyond the largest search radius, the town says more than the meeting point.
 const MAX_LOCAL_DISTANCE_M = 50_000;
 
@@ -29,6 +32,23 @@ function formatHostOrLocation(run: RunSummary): string {
   return joinDetails(
     run.type !== 'group_run' && RUN_TYPE_LABELS[run.type],
     isLocal ? (hostName ?? run.meetingLabel) : run.townName,
+  );
+}
+
+function RunListDetails({ run }: { run: RunSummary }) {
+  const units = useUnitFormat();
+  return (
+    <>
+      <View style={layout.tightRow}>
+        <AppText variant="secondary" numberOfLines={1} style={layout.shrink}>
+          {formatHostOrLocation(run)}
+        </AppText>
+        <AppText variant="secondary" style={styles.distanceAway}>
+          · {units.formatDistanceAway(run.distanceFromOriginM)}
+        </AppText>
+      </View>
+      <RunListFigures run={run} />
+    </>
   );
 }
 
@@ -46,55 +66,48 @@ export const RunListItem = memo(function RunListItem({
   isPromoted = false,
 }: RunListItemProps) {
   const navigation = useNavigation();
-  const units = useUnitFormat();
   const isCancelled = run.status === 'cancelled';
-  const isOver = isCancelled || run.status === 'past';
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_DETAILS_BESIDE_TILE;
+  const tileSize = isNarrow ? NARROW_TILE_SIZE : TILE_SIZE;
+
   return (
     <Surface
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
       style={[styles.item, !isPromoted && styles.itemWithFooter]}
     >
-      <View style={styles.summary}>
-        <View style={styles.text}>
-          <View style={[layout.wrappingRow, styles.badges]}>
+      <View style={styles.content}>
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <View style={[layout.wrappingRow, styles.badges]}>
+              <AppText
+                variant="label"
+                color={isRunOpen(run) ? 'accentForeground' : 'onSurfaceVariant'}
+              >
+                {joinDetails(
+                  hasDate && formatShortDate(run.startsAt),
+                  formatWallTime(run.startsAt),
+                )}
+              </AppText>
+              <RunBadges run={run} isPromoted={isPromoted} />
+            </View>
             <AppText
-              variant="label"
-              color={isOver ? 'onSurfaceVariant' : 'accentForeground'}
+              variant="itemTitle"
+              color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
+              numberOfLines={2}
+              style={isCancelled && styles.cancelledTitle}
             >
-              {joinDetails(
-                hasDate && formatShortDate(run.startsAt),
-                formatWallTime(run.startsAt),
-              )}
+              {run.title}
             </AppText>
-            <RunBadges run={run} isPromoted={isPromoted} />
+            {!isNarrow && <RunListDetails run={run} />}
           </View>
-          <AppText
-            variant="itemTitle"
-            color={isCancelled ? 'onSurfaceVariant' : 'onSurface'}
-            numberOfLines={2}
-            style={isCancelled && styles.cancelledTitle}
-          >
-            {run.title}
-          </AppText>
-          <View style={layout.tightRow}>
-            <AppText
-              variant="secondary"
-              numberOfLines={1}
-              style={layout.shrink}
-            >
-              {formatHostOrLocation(run)}
-            </AppText>
-            <AppText variant="secondary" style={styles.distanceAway}>
-              · {units.formatDistanceAway(run.distanceFromOriginM)}
-            </AppText>
-          </View>
-          <RunListFigures run={run} />
+          {run.routeOutline ? (
+            <RouteOutline outline={run.routeOutline} size={tileSize} />
+          ) : (
+            <IconTile icon={ACTIVITIES[run.activity].icon} size={tileSize} />
+          )}
         </View>
-        {run.routeOutline ? (
-          <RouteOutline outline={run.routeOutline} size={TILE_SIZE} />
-        ) : (
-          <IconTile icon={ACTIVITIES[run.activity].icon} size={TILE_SIZE} />
-        )}
+        {isNarrow && <RunListDetails run={run} />}
       </View>
       {!isPromoted && (
         <>
@@ -111,6 +124,7 @@ const styles = StyleSheet.create({
   itemWithFooter: { paddingBottom: spacing.sm + 2 },
   summary: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: 2 },
+  content: { gap: 2 },
   badges: { columnGap: spacing.xs + 2, rowGap: 2 },
   cancelledTitle: { textDecorationLine: 'line-through' },
   distanceAway: { flexShrink: 0 },
