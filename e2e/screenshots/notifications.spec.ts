@@ -7,6 +7,7 @@ import {
 } from '../support/screenshots';
 
 const LIST_PATH = /^\/notifications$/;
+const PREFERENCES_PATH = /^\/me\/notification-preferences$/;
 
 test('notifications', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('maja'), {
@@ -36,4 +37,16 @@ test('notifications without data', async ({ openApp }) => {
   await getButton(page, 'Try again').click();
   await expect(getButton(page, 'Find a run')).toBeVisible();
   await captureScreen(page, 'notifications-empty');
+});
+
+test('notification settings without data', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await stallRequests(page, PREFERENCES_PATH);
+  await page.goto('/settings/notifications');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'notification-settings-loading');
+  await failRequests(page, PREFERENCES_PATH);
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'notification-settings-error');
 });

@@ -1,4 +1,4 @@
-import { signInDemoUser } from '../support/api';
+import { createUser, signInDemoUser } from '../support/api';
 import {
   expect,
   getButton,
@@ -90,4 +90,26 @@ test('failed run list', async ({ openApp }) => {
   await openTab(page, 'Runs & Events');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'runs-error');
+});
+
+test('run name search without data', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('maja'), { path: '/runs' });
+  await expect(getRunCards(page).first()).toBeVisible();
+  await stallRequests(page, /^\/name-search$/);
+  await searchByName(page, 'harbour');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'runs-search-loading');
+  await failRequests(page, /^\/name-search$/);
+  await searchByName(page, 'harbour half');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'runs-search-error');
+});
+
+test('run list in a town without runs', async ({ openApp }) => {
+  const page = await openApp(await createUser({ townName: 'Haparanda' }), {
+    path: '/runs',
+    fakeSettings: { Location: 'denied' },
+  });
+  await expect(getButton(page, 'Plan a run')).toBeVisible();
+  await captureScreen(page, 'runs-empty-town');
 });

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type { OwnRunCategory, RunSummary } from '../../src/api/generated';
 import {
   callApi,
@@ -7,11 +8,15 @@ import {
   type TestUser,
 } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { createRun, getFutureDate, joinRun } from '../support/runs';
 import {
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+
+// Keeps the runs of these tests off the first page of the other screenshots.
+const DISTANT_START = `${getFutureDate(70)}T18:30`;
 
 async function findRunPath(
   user: TestUser,
@@ -37,6 +42,11 @@ async function captureWhenVisible(
   name: string,
 ) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function captureWhenLoading(page: Page, name: string) {
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, name);
 }
 
@@ -93,8 +103,7 @@ test('run detail without data', async ({ openApp }) => {
   await captureWhenVisible(page, 'Try again', 'run-detail-error');
   await stallRequests(page, /^\/runs\//);
   await page.reload();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureScreen(page, 'run-detail-loading');
+  await captureWhenLoading(page, 'run-detail-loading');
 });
 
 test('organising a run', async ({ openApp }) => {
@@ -158,10 +167,89 @@ test('my runs', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Past' }).click();
   await captureWhenVisible(page, 'Friday bun run', 'my-runs-past');
 
+  await page.getByRole('radio', { name: 'Waitlisted' }).click();
+  await captureWhenVisible(page, /^Track night/, 'my-runs-waitlisted');
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, /^You’re offline/, 'my-runs-offline');
+});
+
+test('my runs without data', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/me/runs' });
+  await captureWhenVisible(page, 'No runs coming up', 'my-runs-empty');
+  await stallRequests(page, /^\/me\/runs/);
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await captureWhenLoading(page, 'my-runs-loading');
   await failRequests(page, /^\/me\/runs/);
   await page.getByRole('radio', { name: 'Waitlisted' }).click();
   await captureWhenVisible(page, 'Try again', 'my-runs-error');
+});
 
-  const emptyPage = await openApp(await createUser(), { path: '/me/runs' });
-  await captureWhenVisible(emptyPage, 'No runs coming up', 'my-runs-empty');
+for (const listName of ['participants', 'comments']) {
+  test(`run ${listName} without data`, async ({ openApp }) => {
+    const organiser = await createUser();
+    const run = await createRun(organiser, { localStartsAt: DISTANT_START });
+    const listPath = new RegExp(`/${listName}$`);
+    const page = await openApp(organiser);
+    await stallRequests(page, listPath);
+    await page.goto(`/runs/${run.id}/${listName}`);
+    await captureWhenLoading(page, `run-${listName}-loading`);
+    await failRequests(page, listPath);
+    await page.reload();
+    await captureWhenVisible(page, 'Try again', `run-${listName}-error`);
+  });
+}
+
+test('run without comments', async ({ openApp }) => {
+  const organiser = await createUser();
+  const run = await createRun(organiser, { localStartsAt: DISTANT_START });
+  const page = await openApp(organiser, { path: `/runs/${run.id}/comments` });
+  await captureWhenVisible(page, /^Ask a question/, 'run-comments-empty');
+});
+
+test('run with long names', async ({ openApp }) => {
+  const organiser = await createUser({
+    displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergström',
+  });
+  const runner = await createUser({
+    displayName: 'Bartholomew Featherstonehaugh-Cholmondeley Jr',
+  });
+  const run = await createRun(organiser, {
+    title:
+      'Midwinter archipelago ultra-distance reconnaissance with a sauna and soup stop',
+    meetingLabel:
+      'The north entrance of Stenpirens resecentrum, beside the ferry ticket machines',
+    activity: 'hiking',
+    level: 1,
+    localStartsAt: DISTANT_START,
+    distanceM: 104_500,
+    paceSecPerKm: 690,
+    capacity: 200,
+  });
+  await joinRun(runner, run.id);
+  await callApi(runner, 'POST', `/runs/${run.id}/comments`, {
+    clientId: randomUUID(),
+    text: 'The timetable is at https://www.example.com/ferries/southern-archipelago/winter',
+  });
+
+  const page = await openApp(organiser, { path: '/me/runs' });
+  await page.getByRole('radio', { name: 'Organising' }).click();
+  await captureWhenVisible(page, run.title, 'my-runs-long-names');
+  await getButton(page, new RegExp(run.title)).click();
+  await captureWhenVisible(page, 'Edit run', 'run-detail-long-names');
+  await getButton(page, 'See all comments').click();
+  await captureWhenVisible(page, /^The timetable/, 'run-comments-long-names');
+  await page.goto(`/runs/${run.id}/participants`);
+  await captureWhenVisible(page, /^Organiser/, 'run-participants-long-names');
+  await page.goto(`/plan-run?editedRunId=${run.id}`);
+  await captureWhenVisible(page, 'Save changes', 'run-edit-long-names');
+  await page.context().setOffline(true);
+  await getButton(page, 'Save changes').click();
+  await captureWhenVisible(page, /needs a connection/, 'run-edit-offline');
+  await page.context().setOffline(false);
+  await page.goto('/notifications');
+  await captureWhenVisible(
+    page,
+    /joined your run$/,
+    'notifications-long-names',
+  );
 });
