@@ -42,6 +42,15 @@ async def test_follow_notifies_the_followed_user(client, database, headers, user
     assert notification.recipient_id == user.id
 
 
+async def test_following_again_creates_no_second_notification(client, database, headers, user):
+    await client.put(f"/users/{user.id}/follow", headers=headers)
+    await client.delete(f"/users/{user.id}/follow", headers=headers)
+
+    await client.put(f"/users/{user.id}/follow", headers=headers)
+
+    assert len(await database.fetch_all(select(Notification))) == 1
+
+
 async def test_unfollow_removes_the_follower(client, headers, user):
     await client.put(f"/users/{user.id}/follow", headers=headers)
 

@@ -1,16 +1,35 @@
 """Following and unfollowing. Both are idempotent."""
 
-from sqlalchemy import delete
+from datetime import timedelta
+
+from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pacefolk.core.clock import get_current_time
 from pacefolk.core.errors import InvalidRequestError
 from pacefolk.follows.models import Follow
 from pacefolk.follows.queries import FollowTarget, is_follow_of
-from pacefolk.notifications.models import NotificationKind
+from pacefolk.notifications.models import Notification, NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.organisations.models import Organisation
 from pacefolk.users.models import User
+
+FOLLOW_NOTIFICATION_INTERVAL = timedelta(days=7)
+
+
+async def notify_followed_user(session: AsyncSession, user: User, follower: User) -> None:
+    """Notify user of follower, at most once per FOLLOW_NOTIFICATION_INTERVAL."""
+    is_already_notified = exists().where(
+        Notification.recipient_id == user.id,
+        Notification.kind == NotificationKind.NEW_FOLLOWER,
+        Notification.actor_id == follower.id,
+        Notification.created_at > get_current_time() - FOLLOW_NOTIFICATION_INTERVAL,
+    )
+    if not await session.scalar(select(is_already_notified)):
+        await create_notifications(
+            session, NotificationKind.NEW_FOLLOWER, [user.id], actor_id=follower.id
+        )
 
 
 async def follow_user(session: AsyncSession, viewer: User, user: User) -> None:
@@ -23,9 +42,7 @@ async def follow_user(session: AsyncSession, viewer: User, user: User) -> None:
         .returning(Follow.id)
     )
     if follow_id is not None:
-        await create_notifications(
-            session, NotificationKind.NEW_FOLLOWER, [user.id], actor_id=viewer.id
-        )
+        await notify_followed_user(session, user, viewer)
 
 
 async def follow_organisation(
