@@ -57,6 +57,10 @@ async def test_search_treats_percent_as_text(search_towns):
     assert await search_towns("%") == []
 
 
+async def test_search_without_a_name_before_the_comma_matches_nothing(search_towns):
+    assert await search_towns(", Sweden") == []
+
+
 async def test_import_excludes_districts(search_towns):
     assert await search_towns("Majorna") == []
 

@@ -54,6 +54,8 @@ async def search_towns(session: AsyncSession, query: str) -> list[Town]:
     Text after a comma names the region or country, as in "Paris, Texas".
     """
     raw_name, _, raw_qualifier = query.partition(",")
+    if not raw_name.strip():
+        return []
     name = build_search_text(" ".join(raw_name.split()))
     qualifier = raw_qualifier.strip()
 
