@@ -6,6 +6,8 @@ import {
 import { GOTHENBURG } from '../../support/factories/users';
 import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import { findRequests, GROUP_PATH, pressButtons } from '../../support/groups';
+import { fillField } from '../../support/interactions';
+import { failConnection } from '../../support/offline';
 import { renderApp } from '../../support/renderApp';
 
 function renderMyGroups(groups, routes = {}) {
@@ -82,4 +84,25 @@ it('retries a failed creation with the same idempotency key', async () => {
   );
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+it('saves the changes made between a lost response and the retry', async () => {
+  const updateRoute = `PUT ${GROUP_PATH}`;
+  const createGroup = jest
+    .fn(() => buildGroupSummary())
+    .mockImplementationOnce(failConnection);
+  const { requests } = renderMyGroups([], {
+    'POST /groups': createGroup,
+    [updateRoute]: null,
+  });
+  await pressButtons('Start a group');
+  await fillField('Name', 'Hill Crew');
+  await pressButtons('Create group');
+  await screen.findByText(/needs a connection/);
+  await fillField('Name', 'Ridge Crew');
+
+  await pressButtons('Create group');
+
+  await screen.findByText('You are an admin');
+  expect(findRequests(requests, updateRoute)[0].body.name).toBe('Ridge Crew');
 });

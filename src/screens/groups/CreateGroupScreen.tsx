@@ -1,22 +1,31 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { useCreateGroupMutation, type GroupInput } from '../../api/generated';
+import {
+  useCreateGroupMutation,
+  useUpdateGroupMutation,
+  type GroupInput,
+  type GroupReference,
+} from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { GroupForm } from '../../components/groups/GroupForm';
 import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
+import { useIdempotentCreation } from '../../hooks/useIdempotentCreation';
 import type { ScreenProps } from '../../navigation/types';
 
 const TITLE = 'Create group';
 
 export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
   const showToast = useToast();
-  const [createGroup, { error }] = useCreateGroupMutation();
-  const [idempotencyKey] = useState(() => nanoid());
-
-  async function saveGroup(input: GroupInput): Promise<string | undefined> {
-    const groupInput = { ...input, idempotencyKey };
-    return (await createGroup({ groupInput })).data?.id;
-  }
+  const [createGroup, creation] = useCreateGroupMutation();
+  const [updateGroup, update] = useUpdateGroupMutation();
+  const createOnce = useIdempotentCreation<GroupInput, GroupReference>({
+    create: (input, idempotencyKey) =>
+      createGroup({ groupInput: { ...input, idempotencyKey } }),
+    // If the retry turns approval off, it also admits whoever has asked since the first request.
+    update: (group, input) =>
+      updateGroup({
+        groupId: group.id,
+        groupUpdate: { ...input, isAdmissionConfirmed: true },
+      }),
+  });
 
   function handleSaved(groupId: string): void {
     showToast('Group created');
@@ -39,8 +48,8 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>) {
             requiresApproval: true,
             joinQuestion: '',
           }}
-          error={error}
-          saveGroup={saveGroup}
+          error={creation.error ?? update.error}
+          saveGroup={async input => (await createOnce(input))?.id}
           onSaved={handleSaved}
         />
       )}
