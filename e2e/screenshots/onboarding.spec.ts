@@ -15,6 +15,9 @@ test('onboarding', async ({ openApp }) => {
   await captureScreen(page, 'onboarding-identity');
   await getButton(page, 'Continue').click();
   await page.getByRole('checkbox', { name: 'Road' }).click();
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText(/^Choose the level/)).toBeVisible();
+  await captureScreen(page, 'onboarding-running-errors');
   await page.getByRole('radio', { name: /^Easy/ }).click();
   await captureScreen(page, 'onboarding-running');
   await getButton(page, 'Continue').click();

@@ -1,5 +1,6 @@
 import { Controller, type Control } from 'react-hook-form';
 import type { ProfileInput } from '../../api/generated';
+import { AppText } from '../common/AppText';
 import { Field } from '../common/Field';
 import { FormActivitiesField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
@@ -48,7 +49,13 @@ export function RunningFields({ control }: ProfileFieldsProps) {
         control={control}
         name="level"
         render={({ field, fieldState }) => (
-          <Field label="Level" error={fieldState.error?.message}>
+          <Field label="Level">
+            {/* Below the five options, the error would be off a small screen. */}
+            {fieldState.error && (
+              <AppText role="alert" variant="secondary" color="error">
+                {fieldState.error.message}
+              </AppText>
+            )}
             <LevelPicker value={field.value} onChange={field.onChange} />
           </Field>
         )}

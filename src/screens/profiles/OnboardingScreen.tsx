@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useSaveOwnProfileMutation } from '../../api/generated';
 import { Introduction } from '../../components/accounts/Introduction';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
+import { useDialogs } from '../../components/common/DialogProvider';
 import { EmptyView } from '../../components/common/EmptyView';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
@@ -19,24 +20,24 @@ import {
   RunningFields,
 } from '../../components/users/ProfileFields';
 import { profileFormSchema } from '../../components/users/profileForm';
+import { useAndroidBackPress } from '../../hooks/useAndroidBackPress';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../store/hooks';
 import { requestPosition } from '../../store/locationThunks';
 import { onboardingCompleted } from '../../store/sessionSlice';
 import { layout } from '../../styles/layout';
-import { defineStyles } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 
 const STEPS = ['identity', 'running', 'location'] as const;
 
 export function OnboardingScreen() {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { signOut } = useSession();
+  const { confirm } = useDialogs();
   const [stepIndex, setStepIndex] = useState(0);
   const [saveProfile, { error, isLoading }] = useSaveOwnProfileMutation();
-  const { control, handleSubmit, trigger } = useForm({
+  const { control, handleSubmit, trigger, formState } = useForm({
     resolver: zodResolver(profileFormSchema),
     mode: 'onChange',
     defaultValues: {
@@ -50,6 +51,25 @@ export function OnboardingScreen() {
   });
   const uploads = usePhotoUploads();
   const step = STEPS[stepIndex];
+  const hasInput = formState.isDirty || uploads.isChanged;
+  const openPreviousStep = () => setStepIndex(stepIndex - 1);
+  useAndroidBackPress(stepIndex > 0 ? openPreviousStep : undefined);
+
+  async function handleSignOut(): Promise<void> {
+    const isConfirmed =
+      !hasInput ||
+      (await confirm({
+        title: 'Sign out?',
+        message:
+          'You keep your account, but what you’ve entered here may be lost.',
+        confirmLabel: 'Sign out',
+        cancelLabel: 'Keep going',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      signOut();
+    }
+  }
 
   async function submitIdentity(): Promise<void> {
     if (await trigger(['displayName', 'homeTown'])) {
@@ -73,12 +93,12 @@ export function OnboardingScreen() {
     <Screen>
       <View style={[layout.row, styles.header]}>
         {stepIndex === 0 ? (
-          <IconButton icon="close" label="Sign out" onPress={signOut} />
+          <IconButton icon="close" label="Sign out" onPress={handleSignOut} />
         ) : (
           <IconButton
             icon="chevron-left"
             label="Back"
-            onPress={() => setStepIndex(stepIndex - 1)}
+            onPress={openPreviousStep}
           />
         )}
         <View style={layout.fill}>
@@ -145,6 +165,6 @@ export function OnboardingScreen() {
   );
 }
 
-const useStyles = defineStyles(() => ({
+const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.xl },
-}));
+});
