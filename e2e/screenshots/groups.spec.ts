@@ -8,6 +8,7 @@ import {
 } from '../support/screenshots';
 
 const GROUP_PATHS = /^\/groups\//;
+const OWN_GROUPS_PATH = /^\/me\/groups$/;
 
 async function openDemoGroup(
   openApp,
@@ -127,6 +128,17 @@ test('my groups', async ({ openApp }) => {
   await captureScreen(adminPage, 'my-groups-admin');
 });
 
+test('my groups loading and error', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/me' });
+  await failRequests(page, OWN_GROUPS_PATH);
+  await getButton(page, 'My groups').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'my-groups-error');
+  await stallRequests(page, OWN_GROUPS_PATH);
+  await getButton(page, 'Try again').click();
+  await captureScreen(page, 'my-groups-loading');
+});
+
 test('first group', async ({ openApp }) => {
   const page = await openApp(await createUser(), { path: '/me/groups' });
   await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
@@ -151,6 +163,10 @@ test('empty group with long text', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Runs' }).click();
   await expect(getVisibleText(page, 'No upcoming runs')).toBeVisible();
   await captureScreen(page, 'group-runs-empty');
+  await getButton(page, 'Group settings').click();
+  await getButton(page, 'Banned runners').click();
+  await expect(getVisibleText(page, 'Nobody is banned')).toBeVisible();
+  await captureScreen(page, 'group-bans-empty');
 });
 
 test('group offline, loading and error', async ({ openApp }) => {

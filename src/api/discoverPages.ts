@@ -17,7 +17,9 @@ export const { useDiscoverPagesInfiniteQuery } = generatedApi.injectEndpoints({
         url: '/discover',
         params: { ...queryArg, cursor: pageParam },
       }),
-      providesTags: ['discover'],
+      // A group's card shows the viewer's status and the next run that the viewer can see.
+      providesTags: (_result, _error, { segment }) =>
+        segment === 'groups' ? ['discover', 'groups'] : ['discover'],
     }),
   }),
 });

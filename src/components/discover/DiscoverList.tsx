@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscoverPagesInfiniteQuery } from '../../api/discoverPages';
 import type { ListDiscoverPinsApiArg } from '../../api/generated';
@@ -8,79 +8,92 @@ import { spacing } from '../../styles/tokens';
 import { EmailConfirmationPrompt } from '../accounts/EmailConfirmationPrompt';
 import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
-import { ListRow } from '../common/ListRow';
+import { LinkBanner } from '../common/LinkBanner';
 import { PaginatedList } from '../common/PaginatedList';
+import { SearchAreaSheet } from '../towns/SearchAreaSheet';
 import { WidenAreaButton } from '../towns/WidenAreaButton';
+import { SummaryCardSkeleton } from '../users/SummaryCardSkeleton';
 import { DiscoverListItem } from './DiscoverListItem';
 import { SEGMENTS } from './segments';
 
 interface DiscoverListProps {
   search: ListDiscoverPinsApiArg;
-  filterButton: ReactNode;
   /** Set while a filter is active. */
   onClearFilters?: () => void;
 }
 
-export function DiscoverList({
-  search,
-  filterButton,
-  onClearFilters,
-}: DiscoverListProps) {
+export function DiscoverList({ search, onClearFilters }: DiscoverListProps) {
   const navigation = useNavigation();
   const query = useDiscoverPagesInfiniteQuery(search);
+  // Not in the empty view, which unmounts as soon as the sheet changes the radius.
+  const [isAreaSheetVisible, setIsAreaSheetVisible] = useState(false);
   const { plural, icon } = SEGMENTS[search.segment];
-  const isGroupSegment = search.segment === 'groups';
-  const openGroupForm = () => navigation.navigate('CreateGroup');
+
+  const emptyView = onClearFilters ? (
+    <EmptyView
+      icon={icon}
+      title={`No ${plural} match`}
+      message="Try fewer filters or another area."
+    >
+      <WidenAreaButton />
+      <Button
+        label="Clear filters"
+        variant="secondary"
+        onPress={onClearFilters}
+      />
+    </EmptyView>
+  ) : (
+    <EmptyView
+      icon={icon}
+      title={`No ${plural} here yet`}
+      message="You may find some in another area."
+    >
+      <WidenAreaButton />
+      <Button
+        label="Try another town"
+        variant="secondary"
+        onPress={() => setIsAreaSheetVisible(true)}
+      />
+    </EmptyView>
+  );
 
   return (
-    <PaginatedList
-      key={search.segment}
-      query={query}
-      header={
-        <View style={[layout.screenPadding, styles.header]}>
-          <EmailConfirmationPrompt />
-          {isGroupSegment ? (
-            <ListRow
-              icon="account-multiple-plus-outline"
-              title="Start a group"
-              subtitle="Gather runners at your pace"
-              action={filterButton}
-              onPress={openGroupForm}
-            />
-          ) : (
-            <ListRow
-              icon="tag-outline"
-              title="Classifieds"
-              subtitle="Buy and sell running gear"
-              action={filterButton}
-              onPress={() => navigation.navigate('Classifieds')}
-            />
-          )}
-        </View>
-      }
-      renderItem={item => <DiscoverListItem item={item} />}
-      emptyView={
-        <EmptyView
-          icon={icon}
-          title={
-            onClearFilters ? `No ${plural} match` : `No ${plural} here yet`
-          }
-          message="Look a little farther out, or try another town."
-        >
-          <WidenAreaButton />
-          {onClearFilters && (
-            <Button
-              label="Clear filters"
-              variant="secondary"
-              onPress={onClearFilters}
-            />
-          )}
-        </EmptyView>
-      }
-    />
+    <>
+      <PaginatedList
+        key={search.segment}
+        query={query}
+        header={
+          <View style={[layout.screenPadding, styles.header]}>
+            <EmailConfirmationPrompt />
+            {search.segment === 'groups' ? (
+              <LinkBanner
+                icon="account-multiple-plus-outline"
+                title="Start a group"
+                detail="Set your own pace"
+                onPress={() => navigation.navigate('CreateGroup')}
+              />
+            ) : (
+              <LinkBanner
+                icon="tag-outline"
+                title="Classifieds"
+                detail="Buy and sell gear"
+                onPress={() => navigation.navigate('Classifieds')}
+              />
+            )}
+          </View>
+        }
+        renderItem={item => <DiscoverListItem item={item} />}
+        ItemSkeleton={SummaryCardSkeleton}
+        emptyView={emptyView}
+      />
+      <SearchAreaSheet
+        isVisible={isAreaSheetVisible}
+        onClose={() => setIsAreaSheetVisible(false)}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm, gap: spacing.sm },
+  header: { paddingBottom: spacing.md, gap: spacing.sm },
 });

@@ -12,7 +12,7 @@ import {
   type DiscoverPin,
   type ListDiscoverPinsApiArg,
 } from '../../api/generated';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useServices } from '../../services';
 import type { MapBounds, MapMarker } from '../../services/map';
 import { useAppSelector } from '../../store/hooks';
@@ -31,8 +31,8 @@ import {
 import { formatCount } from '../../utils/text';
 import { IconButton } from '../common/IconButton';
 import { MapPin } from '../common/MapPin';
-import { OfflineBanner } from '../common/OfflineBanner';
 import { PositionDot } from '../common/PositionDot';
+import { StaleDataBanner } from '../common/StaleDataBanner';
 import { MapMessage } from './MapMessage';
 import { PinResults } from './PinResults';
 import { SEGMENTS } from './segments';
@@ -66,32 +66,31 @@ function computeOverviewBounds(
   ]);
 }
 
-/** children are the controls that float at the top right. */
+/** children float over the map. */
 export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
   const { MapView } = useServices();
   const { isDark } = useAppTheme();
   const { width } = useWindowDimensions();
-  const isOffline = useIsOffline();
   const position = useAppSelector(state => state.location.position);
-  const {
-    currentData: pins,
-    error,
-    refetch,
-  } = useListDiscoverPinsQuery(search);
+  const query = useListDiscoverPinsQuery(search);
+  useRefetchOnFocus(query);
+  const pins = query.currentData;
   const { singular, plural, icon } = SEGMENTS[search.segment];
 
   const overviewBounds = useMemo(
     () => computeOverviewBounds(origin, pins),
     [origin, pins],
   );
-  // A zoom or a selection applies only to the pins that it was made on.
+  // A zoom applies only to the pins that it was made on.
   const [focus, setFocus] = useState<{
     pins?: DiscoverPin[];
     bounds: MapBounds;
   } | null>(null);
   const [pressedPin, setPressedPin] = useState<DiscoverPin | null>(null);
   const bounds = focus && focus.pins === pins ? focus.bounds : overviewBounds;
-  const selectedPin = pins?.find(pin => pin === pressedPin);
+  const selectedPin = pins?.find(
+    pin => pin.lat === pressedPin?.lat && pin.lng === pressedPin.lng,
+  );
   const [zoom, setZoom] = useState(() => computeZoom(bounds, width));
   const clusters = useMemo(() => clusterPins(pins ?? [], zoom), [pins, zoom]);
 
@@ -130,15 +129,18 @@ export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
     if (selectedPin) {
       return (
         <PinResults
-          key={`${selectedPin.lat},${selectedPin.lng}`}
+          key={[search.segment, selectedPin.lat, selectedPin.lng].join()}
           search={search}
           pin={selectedPin}
         />
       );
     }
     if (!pins) {
-      return error ? (
-        <MapMessage message={getErrorMessage(error)} onRetry={refetch} />
+      return query.error && !query.isFetching ? (
+        <MapMessage
+          message={getErrorMessage(query.error)}
+          onRetry={query.refetch}
+        />
       ) : (
         <MapMessage message={`Looking for ${plural}…`} />
       );
@@ -167,7 +169,7 @@ export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
     : [];
   return (
     <View style={layout.fill}>
-      {isOffline && pins && <OfflineBanner />}
+      {pins && <StaleDataBanner query={query} />}
       <View style={layout.fill}>
         <MapView
           bounds={bounds}
@@ -178,7 +180,7 @@ export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
             setZoom(computeZoom(visibleBounds, width))
           }
         />
-        <View style={[layout.row, styles.controls]}>{children}</View>
+        {children}
         <View style={styles.footer}>
           <View style={styles.recentre}>
             <IconButton
@@ -204,7 +206,6 @@ export function DiscoverMap({ search, origin, children }: DiscoverMapProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', top: spacing.md, right: spacing.lg },
   footer: {
     position: 'absolute',
     left: 0,

@@ -3,10 +3,11 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useDiscoverPagesInfiniteQuery } from '../../api/discoverPages';
 import { getErrorMessage } from '../../api/errors';
 import type { DiscoverPin, ListDiscoverPinsApiArg } from '../../api/generated';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { RowSkeleton } from '../common/Skeleton';
-import { Surface } from '../common/Surface';
+import { loadNextPage, LoadMoreFooter } from '../common/LoadMoreFooter';
+import { SummaryCardSkeleton } from '../users/SummaryCardSkeleton';
 import { DiscoverListItem } from './DiscoverListItem';
 import { MapMessage } from './MapMessage';
 
@@ -26,13 +27,14 @@ export function PinResults({ search, pin }: PinResultsProps) {
     pinLat: pin.lat,
     pinLng: pin.lng,
   });
+  useRefetchOnFocus(query);
   const items = query.currentData?.pages.flatMap(page => page.items);
   const width = Math.max(
     rowWidth - 2 * spacing.lg - (pin.resultCount > 1 ? NEXT_CARD_PEEK : 0),
     0,
   );
 
-  if (!items && query.error) {
+  if (!items && query.error && !query.isFetching) {
     return (
       <MapMessage
         message={getErrorMessage(query.error)}
@@ -54,16 +56,13 @@ export function PinResults({ search, pin }: PinResultsProps) {
           snapToInterval={width + spacing.sm}
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
-          onEndReached={() =>
-            query.hasNextPage && !query.isFetching && query.fetchNextPage()
-          }
+          ListFooterComponent={<LoadMoreFooter query={query} />}
+          onEndReached={() => loadNextPage(query)}
           contentContainerStyle={styles.cards}
         />
       ) : (
         <View style={layout.screenPadding}>
-          <Surface>
-            <RowSkeleton />
-          </Surface>
+          <SummaryCardSkeleton />
         </View>
       )}
     </View>

@@ -47,4 +47,6 @@ export const SEGMENTS: Record<DiscoverSegment, SegmentDescription> = {
   },
 };
 
-export const SEGMENT_ORDER = Object.keys(SEGMENTS) as DiscoverSegment[];
+export const SEGMENT_OPTIONS = (Object.keys(SEGMENTS) as DiscoverSegment[]).map(
+  value => ({ value, label: SEGMENTS[value].label }),
+);

@@ -11,7 +11,7 @@ import { Badge } from '../common/Badge';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
 import { Surface } from '../common/Surface';
-import { formatGroupDetails } from './formatGroupDetails';
+import { GroupSubtitle } from './GroupSubtitle';
 import { GroupStatusBadge } from './GroupStatusBadge';
 import { GroupTile } from './GroupTile';
 
@@ -40,7 +40,7 @@ export const GroupListItem = memo(function GroupListItem({
           <AppText variant="itemTitle" numberOfLines={2}>
             {group.name}
           </AppText>
-          <AppText variant="secondary">{formatGroupDetails(group)}</AppText>
+          <GroupSubtitle group={group} />
           <View style={[layout.wrappingRow, styles.badges]}>
             <GroupStatusBadge group={group} />
             {pendingRequestCount > 0 && (

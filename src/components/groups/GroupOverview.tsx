@@ -1,34 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { GroupDetail, UserSummary } from '../../api/generated';
+import type { GroupDetail } from '../../api/generated';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-import { formatCount } from '../../utils/text';
+import { formatUserNames } from '../../utils/userNames';
 import { AppText } from '../common/AppText';
 import { AvatarStack } from '../common/AvatarStack';
 import { Badge } from '../common/Badge';
 import { TextButton } from '../common/TextButton';
-import { formatGroupDetails } from './formatGroupDetails';
+import { NameHeading } from '../users/NameHeading';
+import { GroupSubtitle } from './GroupSubtitle';
 import { GroupStatusBadge } from './GroupStatusBadge';
 import { GroupTile } from './GroupTile';
 import { MembershipStatusPanel } from './MembershipStatusPanel';
 
 export const GROUP_TILE_SIZE = 72;
 const MAX_ADMIN_AVATAR_COUNT = 3;
-const LONG_NAME_LENGTH = 20;
+const MAX_ADMIN_NAME_COUNT = 2;
 const LONG_DESCRIPTION_LENGTH = 220;
 const COLLAPSED_LINE_COUNT = 4;
-
-function formatAdminNames([firstAdmin, ...otherAdmins]: UserSummary[]): string {
-  if (otherAdmins.length === 0) {
-    return firstAdmin.displayName;
-  }
-  const others =
-    otherAdmins.length === 1
-      ? otherAdmins[0].displayName
-      : formatCount(otherAdmins.length, 'other');
-  return `${firstAdmin.displayName} and ${others}`;
-}
 
 interface GroupOverviewProps {
   group: GroupDetail;
@@ -44,15 +34,8 @@ export function GroupOverview({ group }: GroupOverviewProps) {
       <View style={styles.identity}>
         <GroupTile group={group} size={GROUP_TILE_SIZE} />
         <View style={styles.titles}>
-          <AppText
-            variant={
-              group.name.length > LONG_NAME_LENGTH ? 'figure' : 'detailTitle'
-            }
-            role="heading"
-          >
-            {group.name}
-          </AppText>
-          <AppText variant="secondary">{formatGroupDetails(group)}</AppText>
+          <NameHeading name={group.name} />
+          <GroupSubtitle group={group} />
           <View style={[layout.wrappingRow, styles.badges]}>
             <GroupStatusBadge group={group} />
             {group.isMuted && <Badge icon="bell-off" label="Muted" />}
@@ -75,7 +58,7 @@ export function GroupOverview({ group }: GroupOverviewProps) {
         <View style={layout.row}>
           <AvatarStack users={group.admins.slice(0, MAX_ADMIN_AVATAR_COUNT)} />
           <AppText variant="secondary" style={layout.fill}>
-            Led by {formatAdminNames(group.admins)}
+            Led by {formatUserNames(group.admins, MAX_ADMIN_NAME_COUNT)}
           </AppText>
         </View>
       )}

@@ -3,7 +3,7 @@ import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { useDialogs } from '../common/DialogProvider';
-import { FindGroupsButton } from './FindGroupsButton';
+import { OpenDiscoverButton } from '../discover/OpenDiscoverButton';
 import { JoinGroupButton } from './JoinGroupButton';
 
 interface MembershipBarProps {
@@ -49,7 +49,11 @@ export function MembershipBar({ group }: MembershipBarProps) {
         />
       )}
       {(status === 'rejected' || status === 'banned') && (
-        <FindGroupsButton variant="secondary" label="Find other groups" />
+        <OpenDiscoverButton
+          segment="groups"
+          variant="secondary"
+          label="Find other groups"
+        />
       )}
     </BottomBar>
   );

@@ -2,16 +2,19 @@ import { useMembershipRequestPagesInfiniteQuery } from '../../api/groupPages';
 import { useRequestDecision } from '../../hooks/useRequestDecision';
 import { useShareGroup } from '../../hooks/useShareGroup';
 import { formatCount } from '../../utils/text';
+import { formatUserNames } from '../../utils/userNames';
 import { Button } from '../common/Button';
 import { useDialogs } from '../common/DialogProvider';
 import { EmptyView } from '../common/EmptyView';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextButton } from '../common/TextButton';
+import { SummaryCardSkeleton } from '../users/SummaryCardSkeleton';
 import { GroupTabList, type GroupTabProps } from './GroupTabList';
 import { MembershipRequestItem } from './MembershipRequestItem';
 
 // The API's limit on requestIds.
 const MAX_DECISION_BATCH_SIZE = 200;
+const MAX_CONFIRMED_NAME_COUNT = 6;
 
 export function PendingRequestsTab({
   group,
@@ -28,9 +31,13 @@ export function PendingRequestsTab({
   async function handleApproveAll(): Promise<void> {
     // Captured before the confirmation, so a request that arrives meanwhile is not admitted.
     const requests = displayedRequests.slice(0, MAX_DECISION_BATCH_SIZE);
+    const names = formatUserNames(
+      requests.map(request => request.user),
+      MAX_CONFIRMED_NAME_COUNT,
+    );
     const isConfirmed = await confirm({
       title: `Approve ${formatCount(requests.length, 'request')}?`,
-      message: `${requests.map(request => request.user.displayName).join(', ')} become members and see your members-only runs.`,
+      message: `${names} become members and see your members-only runs.`,
       confirmLabel: `Approve ${requests.length}`,
     });
     if (isConfirmed) {
@@ -50,6 +57,7 @@ export function PendingRequestsTab({
           request={request}
         />
       )}
+      ItemSkeleton={SummaryCardSkeleton}
       emptyView={
         <EmptyView
           icon="check-all"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Linking, View } from 'react-native';
 import type { TownSummary } from '../../api/generated';
 import { useOwnProfile } from '../../hooks/useOwnProfile';
@@ -13,16 +14,15 @@ import {
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { TextButton } from '../common/TextButton';
 import { RadiusControl } from './RadiusControl';
 import { formatTownArea, TownSearch } from './TownSearch';
 
-const AROUND_ME_SUBTITLES: Record<LocationState['status'], string> = {
-  unknown: 'Use your current position',
-  available: 'Use your current position',
-  denied: 'Location is off for Pacefolk',
-  unavailable: 'We can’t find your position. Tap to try again.',
+const LOCATION_PROBLEMS: Partial<Record<LocationState['status'], string>> = {
+  denied: 'Location is off for Pacefolk, so you search by town.',
+  unavailable: 'We can’t find your position. Tap “Around me” to try again.',
 };
 
 interface SearchAreaSheetProps {
@@ -37,6 +37,8 @@ export function SearchAreaSheet({ isVisible, onClose }: SearchAreaSheetProps) {
   const searchedTown = useAppSelector(state => state.searchArea.town);
   const locationStatus = useAppSelector(state => state.location.status);
   const isLocationDenied = locationStatus === 'denied';
+  const locationProblem = LOCATION_PROBLEMS[locationStatus];
+  const [isLocating, setIsLocating] = useState(false);
   const checkMark = <Icon name="check" color="accentForeground" />;
 
   function selectTown(town: TownSummary | null): void {
@@ -45,14 +47,14 @@ export function SearchAreaSheet({ isVisible, onClose }: SearchAreaSheetProps) {
   }
 
   async function selectAroundMe(): Promise<void> {
-    if ((await dispatch(requestPosition())).position) {
+    setIsLocating(true);
+    const { status, position } = await dispatch(requestPosition());
+    setIsLocating(false);
+    if (position) {
       dispatch(aroundMeSelected());
       onClose();
-    }
-  }
-
-  async function enableLocation(): Promise<void> {
-    if ((await dispatch(requestPosition())).status === 'denied') {
+    } else if (isLocationDenied && status === 'denied') {
+      // After an earlier refusal, the system may no longer show its prompt.
       await Linking.openSettings();
     }
   }
@@ -70,14 +72,18 @@ export function SearchAreaSheet({ isVisible, onClose }: SearchAreaSheetProps) {
           <ListRow
             icon="crosshairs-gps"
             title="Around me"
-            subtitle={AROUND_ME_SUBTITLES[locationStatus]}
+            subtitle={
+              isLocating
+                ? 'Finding your position…'
+                : 'Use your current position'
+            }
             trailing={params.isAroundMe && checkMark}
             action={
               isLocationDenied && (
-                <TextButton label="Turn on" onPress={enableLocation} />
+                <TextButton label="Turn on" onPress={selectAroundMe} />
               )
             }
-            isDisabled={isLocationDenied}
+            isDisabled={isLocationDenied || isLocating}
             onPress={selectAroundMe}
           />
           <ListRow
@@ -97,6 +103,13 @@ export function SearchAreaSheet({ isVisible, onClose }: SearchAreaSheetProps) {
             />
           )}
         </View>
+        {locationProblem && (
+          <Notice
+            tone="warning"
+            icon="crosshairs-off"
+            message={locationProblem}
+          />
+        )}
         <RadiusControl
           label="Distance"
           value={params.radiusKm}

@@ -7,20 +7,25 @@ import {
 } from '../../api/profilePages';
 import { ORGANISATION_KINDS } from '../../config/organisationKinds';
 import { joinDetails } from '../../utils/text';
-import { Button } from '../common/Button';
 import { EmptyView } from '../common/EmptyView';
 import { ListRow } from '../common/ListRow';
 import { PaginatedList } from '../common/PaginatedList';
 import { RowSkeleton } from '../common/Skeleton';
+import { OpenDiscoverButton } from '../discover/OpenDiscoverButton';
 import { OrganisationLogo } from '../organisations/OrganisationLogo';
 import { UserRow } from './UserRow';
 
 interface FollowListProps {
   path: FollowListPath;
   emptyTitle: string;
+  emptyMessage: string;
 }
 
-export function FollowList({ path, emptyTitle }: FollowListProps) {
+export function FollowList({
+  path,
+  emptyTitle,
+  emptyMessage,
+}: FollowListProps) {
   const navigation = useNavigation();
   const query = useFollowPagesInfiniteQuery(path);
 
@@ -57,14 +62,9 @@ export function FollowList({ path, emptyTitle }: FollowListProps) {
         <EmptyView
           icon="account-heart-outline"
           title={emptyTitle}
-          message="Following brings posts and new runs to your Feed."
+          message={emptyMessage}
         >
-          <Button
-            label="Find runners"
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })
-            }
-          />
+          <OpenDiscoverButton segment="runners" label="Find runners" />
         </EmptyView>
       }
     />

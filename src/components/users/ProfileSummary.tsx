@@ -1,44 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Profile } from '../../api/generated';
 import { layout } from '../../styles/layout';
-import { formatCount } from '../../utils/text';
+import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { TextButton } from '../common/TextButton';
 import { ActivityBadges } from './ActivityBadges';
+import { FollowCounts } from './FollowCounts';
 import { LevelAndTown } from './LevelAndTown';
+import { NameHeading } from './NameHeading';
+
+export const PROFILE_AVATAR_SIZE = 76;
 
 interface ProfileSummaryProps {
   profile: Profile;
 }
 
 export function ProfileSummary({ profile }: ProfileSummaryProps) {
-  const navigation = useNavigation();
-  const userId = profile.id;
   return (
-    <View style={layout.stack}>
+    <View style={styles.summary}>
       <View style={layout.wideRow}>
-        <Avatar user={profile} size={76} />
+        <Avatar user={profile} size={PROFILE_AVATAR_SIZE} />
         <View style={layout.fill}>
-          <AppText variant="detailTitle" role="heading">
-            {profile.displayName}
-          </AppText>
+          <NameHeading name={profile.displayName} />
           <LevelAndTown user={profile} />
         </View>
       </View>
-      <View style={layout.wideRow}>
-        <TextButton
-          label={formatCount(profile.followerCount, 'follower')}
-          onPress={() => navigation.navigate('Followers', { userId })}
-        />
-        <TextButton
-          label={`${profile.followedCount} following`}
-          onPress={() => navigation.navigate('Following', { userId })}
-        />
-      </View>
       {profile.bio ? <AppText>{profile.bio}</AppText> : null}
       <ActivityBadges activities={profile.activities} />
+      <FollowCounts profile={profile} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });

@@ -9,8 +9,9 @@ import { PaginatedList } from '../../components/common/PaginatedList';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { FindGroupsButton } from '../../components/groups/FindGroupsButton';
+import { OpenDiscoverButton } from '../../components/discover/OpenDiscoverButton';
 import { GroupListItem } from '../../components/groups/GroupListItem';
+import { SummaryCardSkeleton } from '../../components/users/SummaryCardSkeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 
@@ -44,13 +45,14 @@ export function MyGroupsScreen({ navigation }: ScreenProps<'MyGroups'>) {
       <PaginatedList
         query={query}
         renderItem={renderGroup}
+        ItemSkeleton={SummaryCardSkeleton}
         emptyView={
           <EmptyView
             icon="account-group-outline"
             title="No groups yet"
             message="Join a group to run with the same people every week, or start one of your own."
           >
-            <FindGroupsButton label="Find groups" />
+            <OpenDiscoverButton segment="groups" label="Find groups" />
             <Button
               variant="secondary"
               label="Start a group"

@@ -16,6 +16,7 @@ export function FollowersScreen({
             : `/organisations/${params.organisationId}/followers`
         }
         emptyTitle="No followers yet"
+        emptyMessage="Followers see this profile’s posts and new runs in their Feed."
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ export function FollowingScreen({ route }: ScreenProps<'Following'>) {
       <FollowList
         path={`/users/${route.params.userId}/following`}
         emptyTitle="Not following anyone yet"
+        emptyMessage="Following a runner or a club brings their posts and new runs to the Feed."
       />
     </Screen>
   );

@@ -1,9 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { DiscoverSegment } from '../../api/generated';
 import { Button, type ButtonProps } from '../common/Button';
 
-type FindGroupsButtonProps = Pick<ButtonProps, 'label' | 'variant'>;
+interface OpenDiscoverButtonProps extends Pick<
+  ButtonProps,
+  'label' | 'variant'
+> {
+  segment: DiscoverSegment;
+}
 
-export function FindGroupsButton(buttonProps: FindGroupsButtonProps) {
+export function OpenDiscoverButton({
+  segment,
+  ...buttonProps
+}: OpenDiscoverButtonProps) {
   const navigation = useNavigation();
   return (
     <Button
@@ -12,7 +21,7 @@ export function FindGroupsButton(buttonProps: FindGroupsButtonProps) {
         navigation.dispatch(
           StackActions.popTo('Tabs', {
             screen: 'Discover',
-            params: { segment: 'groups' },
+            params: { segment },
           }),
         )
       }
