@@ -17,7 +17,10 @@ export function useMemberMenu(groupId: string): (member: GroupMember) => void {
   const [removeMember] = useRemoveGroupMemberMutation();
   const [banFromGroup] = useBanFromGroupMutation();
 
-  async function handleGrant({ id, displayName }: GroupMember): Promise<void> {
+  async function confirmAdminGrant({
+    id,
+    displayName,
+  }: GroupMember): Promise<void> {
     const isConfirmed = await confirm({
       title: `Make ${displayName} an admin?`,
       message:
@@ -32,7 +35,10 @@ export function useMemberMenu(groupId: string): (member: GroupMember) => void {
     }
   }
 
-  async function handleRevoke({ id, displayName }: GroupMember): Promise<void> {
+  async function confirmAdminRevocation({
+    id,
+    displayName,
+  }: GroupMember): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${displayName} as admin?`,
       message:
@@ -48,7 +54,10 @@ export function useMemberMenu(groupId: string): (member: GroupMember) => void {
     }
   }
 
-  async function handleRemove({ id, displayName }: GroupMember): Promise<void> {
+  async function confirmRemoval({
+    id,
+    displayName,
+  }: GroupMember): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${displayName}?`,
       message:
@@ -64,7 +73,7 @@ export function useMemberMenu(groupId: string): (member: GroupMember) => void {
     }
   }
 
-  async function handleBan({ id, displayName }: GroupMember): Promise<void> {
+  async function confirmBan({ id, displayName }: GroupMember): Promise<void> {
     const isConfirmed = await confirm({
       title: `Ban ${displayName}?`,
       message:
@@ -86,24 +95,24 @@ export function useMemberMenu(groupId: string): (member: GroupMember) => void {
         ? {
             label: 'Remove as admin',
             icon: 'shield-off-outline',
-            onPress: () => handleRevoke(member),
+            onPress: () => confirmAdminRevocation(member),
           }
         : {
             label: 'Make admin',
             icon: 'shield-check-outline',
-            onPress: () => handleGrant(member),
+            onPress: () => confirmAdminGrant(member),
           },
       {
         label: 'Remove from group',
         icon: 'account-remove-outline',
         isDestructive: true,
-        onPress: () => handleRemove(member),
+        onPress: () => confirmRemoval(member),
       },
       {
         label: 'Ban from group',
         icon: 'cancel',
         isDestructive: true,
-        onPress: () => handleBan(member),
+        onPress: () => confirmBan(member),
       },
     ]);
 }

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { installAndroidBackButton } from '../../support/androidBackButton';
 import { GOTHENBURG } from '../../support/factories/users';
 import { fillField, pressButton } from '../../support/interactions';
 import { renderApp, SESSION_GRANT } from '../../support/renderApp';
@@ -19,8 +19,6 @@ async function completeIdentityStep() {
   await pressButton('Continue');
   await screen.findByText('How do you run?');
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 it('requires a home town', async () => {
   renderOnboarding();
@@ -48,14 +46,15 @@ it('asks before signing out discards the input', async () => {
   expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
 });
 
-it('returns to the previous step on the back button of Android', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  renderOnboarding();
-  await completeIdentityStep();
-  const [, handleBackPress] = addListener.mock.lastCall;
+describe('on Android', () => {
+  const pressBackButton = installAndroidBackButton();
 
-  await act(async () => handleBackPress());
+  it('returns to the previous step on the back button', async () => {
+    renderOnboarding();
+    await completeIdentityStep();
 
-  expect(screen.getByDisplayValue('Maja')).toBeOnTheScreen();
+    await pressBackButton();
+
+    expect(screen.getByDisplayValue('Maja')).toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,7 @@ import { spacing } from '../../styles/tokens';
 import { formatSelection } from '../../utils/selection';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipRow';
 import type { DiscoverFilters } from './discoverFilters';
 
 interface FilterChipProps {
@@ -16,15 +17,13 @@ interface FilterChipProps {
 
 function FilterChip({ title, selection, onPress }: FilterChipProps) {
   return (
-    <View style={layout.shrink}>
-      <Chip
-        role="button"
-        label={selection || title}
-        accessibilityLabel={`${title}: ${selection || 'Any'}`}
-        isSelected={selection !== ''}
-        onPress={onPress}
-      />
-    </View>
+    <Chip
+      role="button"
+      label={selection || title}
+      accessibilityLabel={`${title}: ${selection || 'Any'}`}
+      isSelected={selection !== ''}
+      onPress={onPress}
+    />
   );
 }
 
@@ -44,26 +43,40 @@ export function DiscoverToolbar({
   onOpenMap,
 }: DiscoverToolbarProps) {
   return (
-    <View style={[layout.row, layout.screenPadding, styles.toolbar]}>
-      <View style={[layout.row, layout.fill]}>
-        <FilterChip
-          title="Activity"
-          selection={formatSelection(ACTIVITY_OPTIONS, filters.activities)}
-          onPress={onOpenFilters}
-        />
-        {hasLevel && (
+    <View style={styles.toolbar}>
+      <View style={layout.fill}>
+        <ChipRow>
           <FilterChip
-            title="Level"
-            selection={formatSelection(LEVEL_OPTIONS, filters.levels)}
+            title="Activity"
+            selection={formatSelection(ACTIVITY_OPTIONS, filters.activities)}
             onPress={onOpenFilters}
           />
-        )}
+          {hasLevel && (
+            <FilterChip
+              title="Level"
+              selection={formatSelection(LEVEL_OPTIONS, filters.levels)}
+              onPress={onOpenFilters}
+            />
+          )}
+        </ChipRow>
       </View>
       {onOpenMap && (
-        <Button isCompact icon="map-outline" label="Map" onPress={onOpenMap} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="map-outline"
+          label="Map"
+          onPress={onOpenMap}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.lg,
+  },
+});

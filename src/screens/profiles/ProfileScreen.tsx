@@ -79,5 +79,9 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });
