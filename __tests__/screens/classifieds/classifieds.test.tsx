@@ -16,7 +16,7 @@ import {
   pressButton,
   waitForRequest,
 } from '../../support/interactions';
-import { sendText } from '../../support/offline';
+import { failConnection, sendText } from '../../support/offline';
 import { renderApp } from '../../support/renderApp';
 
 const THREAD_ROUTE = 'GET /conversations/peer-id/messages';
@@ -43,14 +43,18 @@ function renderOwnAds(routes = {}) {
   });
 }
 
-async function publishAd(price, response = buildClassifiedAd()) {
-  const { requests } = renderOwnAds({ 'POST /classifieds': () => response });
+async function submitNewAd(price) {
   await screen.findByText('Trail shoes');
   await pressButton('Sell something');
   await fillField('Title', 'Running vest');
   fireEvent.press(screen.getByRole('radio', { name: 'Packs' }));
   await fillField('Price', price);
   await pressButton('Publish ad');
+}
+
+async function publishAd(price, response = buildClassifiedAd()) {
+  const { requests } = renderOwnAds({ 'POST /classifieds': () => response });
+  await submitNewAd(price);
   return requests;
 }
 
@@ -136,6 +140,40 @@ it('keeps the input when publishing fails', async () => {
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('49,90')).toBeOnTheScreen();
+});
+
+it('stores the edits made after a lost response', async () => {
+  const { requests } = renderOwnAds({
+    'POST /classifieds': jest
+      .fn(() => buildClassifiedAd())
+      .mockImplementationOnce(failConnection),
+    'PUT /classifieds/ad-id': buildClassifiedAd(),
+  });
+  await submitNewAd('50');
+  await screen.findByText(/needs a connection/);
+
+  await fillField('Price', '40');
+  await pressButton('Publish ad');
+
+  expect(
+    (await waitForRequest(requests, 'PUT /classifieds/ad-id')).body.priceCents,
+  ).toBe(4000);
+});
+
+it('starts an edit from the refreshed ad, not from the cached one', async () => {
+  let title = 'Trail shoes';
+  renderAd(
+    {},
+    {
+      'GET /classifieds/ad-id': () => buildClassifiedAd({ isOwn: true, title }),
+    },
+  );
+  await pressButton('Ad options');
+  title = 'Road shoes';
+
+  await pressButton('Edit ad');
+
+  expect(await screen.findByDisplayValue('Road shoes')).toBeOnTheScreen();
 });
 
 it('saves an edit with the other fields unchanged', async () => {

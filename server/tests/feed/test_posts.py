@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import delete
 
+from pacefolk.organisations.models import OrganisationManager
 from tests.factories.media import create_photo
 from tests.factories.organisations import create_organisation
 from tests.factories.posts import create_post
@@ -56,6 +58,31 @@ async def test_only_a_manager_posts_as_the_organisation(client, database, header
     )
 
     assert get_error(response) == (403, "not_organisation_manager")
+
+
+async def test_repeated_creation_stores_the_latest_values(client, database, viewer, headers):
+    photo = await create_photo(database, viewer)
+    body = {"text": "Hi", "idempotencyKey": "same-key"}
+    await client.post("/posts", headers=headers, json=body | {"photoId": str(photo.id)})
+
+    await client.post("/posts", headers=headers, json=body | {"text": "Hello"})
+
+    [item] = (await client.get("/feed", headers=headers)).json()["items"]
+    assert (item["post"]["text"], item["post"]["photo"]) == ("Hello", None)
+
+
+async def test_former_manager_cannot_replace_an_organisation_post(
+    client, database, viewer, headers
+):
+    club = await create_organisation(database, manager=viewer)
+    body = {"text": "Hi", "idempotencyKey": "same-key"}
+    await client.post("/posts", headers=headers, json=body | {"organisationId": str(club.id)})
+    async with database.session_factory.begin() as session:
+        await session.execute(delete(OrganisationManager).filter_by(user_id=viewer.id))
+
+    response = await client.post("/posts", headers=headers, json=body)
+
+    assert get_error(response) == (403, "forbidden")
 
 
 async def test_author_deletes_own_post(client, database, viewer, headers):

@@ -105,6 +105,30 @@ async def test_another_users_upload_is_refused(client, database):
     assert get_error(response) == (422, "invalid_media")
 
 
+async def test_repeated_creation_stores_the_latest_values(client, database):
+    headers = await create_auth_headers(database)
+    await post_route(client, headers, idempotencyKey="same-key", isShared=True)
+
+    await post_route(
+        client, headers, idempotencyKey="same-key", name="Longer", points=build_points(length_km=8)
+    )
+
+    [route] = (await client.get("/me/routes", headers=headers)).json()["items"]
+    assert (route["name"], route["isShared"], route["distanceM"]) == ("Longer", False, 8000)
+
+
+async def test_repeated_creation_replaces_the_exported_points(client, database):
+    headers = await create_auth_headers(database)
+    await post_route(client, headers, idempotencyKey="same-key")
+
+    response = await post_route(
+        client, headers, idempotencyKey="same-key", points=build_points()[:3]
+    )
+
+    gpx = await client.get(f"/routes/{response.json()['id']}/gpx", headers=headers)
+    assert gpx.text.count("<trkpt") == 3
+
+
 @pytest.mark.parametrize("update", [{"name": "Renamed"}, {"isShared": False}])
 async def test_update_changes_only_the_given_field(client, database, update):
     owner = await create_user(database)

@@ -33,7 +33,8 @@ interface ClassifiedAdFormProps {
   defaultValues: ClassifiedAdFormValues;
   initialPhotos?: Photo[];
   error: unknown;
-  saveAd: (input: ClassifiedAdInput) => Promise<{ data?: ClassifiedAdDetail }>;
+  /** Resolves to undefined if the request fails. */
+  saveAd: (input: ClassifiedAdInput) => Promise<ClassifiedAdDetail | undefined>;
   onSaved: (adId: string) => void;
 }
 
@@ -57,10 +58,7 @@ export function ClassifiedAdForm({
   const hasInvalidField = Object.keys(formState.errors).length > 0;
 
   const submitForm = handleSubmit(async fields => {
-    const { data: ad } = await saveAd({
-      ...fields,
-      photoIds: uploads.photoIds,
-    });
+    const ad = await saveAd({ ...fields, photoIds: uploads.photoIds });
     if (ad) {
       markSaved();
       onSaved(ad.id);

@@ -1,10 +1,14 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { useCreateClassifiedAdMutation } from '../../api/generated';
+import {
+  useCreateClassifiedAdMutation,
+  useUpdateClassifiedAdMutation,
+  type ClassifiedAdDetail,
+  type ClassifiedAdInput,
+} from '../../api/generated';
 import { ClassifiedAdForm } from '../../components/classifieds/ClassifiedAdForm';
 import { useToast } from '../../components/common/ToastProvider';
 import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import { getDefaultCurrency } from '../../config/currencies';
+import { useIdempotentCreation } from '../../hooks/useIdempotentCreation';
 import type { ScreenProps } from '../../navigation/types';
 
 const TITLE = 'New ad';
@@ -13,8 +17,14 @@ export function CreateClassifiedAdScreen({
   navigation,
 }: ScreenProps<'CreateClassifiedAd'>) {
   const showToast = useToast();
-  const [createAd, { error }] = useCreateClassifiedAdMutation();
-  const [idempotencyKey] = useState(() => nanoid());
+  const [createAd, creation] = useCreateClassifiedAdMutation();
+  const [updateAd, update] = useUpdateClassifiedAdMutation();
+  const saveAd = useIdempotentCreation<ClassifiedAdInput, ClassifiedAdDetail>({
+    create: (input, idempotencyKey) =>
+      createAd({ classifiedAdCreation: { ...input, idempotencyKey } }),
+    update: ({ id: adId }, classifiedAdInput) =>
+      updateAd({ adId, classifiedAdInput }),
+  });
 
   function handleSaved(classifiedAdId: string): void {
     showToast('Your ad is live');
@@ -36,10 +46,8 @@ export function CreateClassifiedAdScreen({
             currency: getDefaultCurrency(homeTown.country),
             town: homeTown,
           }}
-          error={error}
-          saveAd={input =>
-            createAd({ classifiedAdCreation: { ...input, idempotencyKey } })
-          }
+          error={creation.error ?? update.error}
+          saveAd={saveAd}
           onSaved={handleSaved}
         />
       )}

@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import {
   useGetClassifiedAdQuery,
   useUpdateClassifiedAdMutation,
 } from '../../api/generated';
 import { ClassifiedAdForm } from '../../components/classifieds/ClassifiedAdForm';
-import { getVisibleData, QueryView } from '../../components/common/QueryView';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { FormLoader } from '../../components/common/FormLoader';
 import { useToast } from '../../components/common/ToastProvider';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPriceInput } from '../../utils/prices';
@@ -21,45 +18,37 @@ export function EditClassifiedAdScreen({
   const query = useGetClassifiedAdQuery({ adId });
   const [updateAd, { error }] = useUpdateClassifiedAdMutation();
   const showToast = useToast();
-  const [openedAt] = useState(Date.now);
-  // The form keeps its first values, so it must not start from an earlier response.
-  const isFresh = (query.fulfilledTimeStamp ?? 0) >= openedAt;
-  const ad = isFresh ? getVisibleData(query) : undefined;
 
   function handleSaved(): void {
     showToast('Ad updated');
     navigation.goBack();
   }
 
-  if (!ad) {
-    return (
-      <Screen>
-        <ScreenHeader title={TITLE} isModal />
-        <QueryView
-          query={{ ...query, currentData: undefined }}
-          notFoundTitle="This ad isn’t available"
-        >
-          {() => null}
-        </QueryView>
-      </Screen>
-    );
-  }
   return (
-    <ClassifiedAdForm
+    <FormLoader
       title={TITLE}
-      submitLabel="Save changes"
-      defaultValues={{
-        title: ad.title,
-        category: ad.category,
-        description: ad.description,
-        price: formatPriceInput(ad.priceCents),
-        currency: ad.currency,
-        town: { id: ad.townId, name: ad.townName },
-      }}
-      initialPhotos={ad.photos}
-      error={error}
-      saveAd={classifiedAdInput => updateAd({ adId, classifiedAdInput })}
-      onSaved={handleSaved}
+      query={query}
+      notFoundTitle="This ad isn’t available"
+      renderForm={ad => (
+        <ClassifiedAdForm
+          title={TITLE}
+          submitLabel="Save changes"
+          defaultValues={{
+            title: ad.title,
+            category: ad.category,
+            description: ad.description,
+            price: formatPriceInput(ad.priceCents),
+            currency: ad.currency,
+            town: { id: ad.townId, name: ad.townName },
+          }}
+          initialPhotos={ad.photos}
+          error={error}
+          saveAd={async classifiedAdInput =>
+            (await updateAd({ adId, classifiedAdInput })).data
+          }
+          onSaved={handleSaved}
+        />
+      )}
     />
   );
 }

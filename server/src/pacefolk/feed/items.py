@@ -10,7 +10,7 @@ from pacefolk.core.geography import Point
 from pacefolk.core.pagination import PageRequest
 from pacefolk.feed.entries import FeedEntry, fetch_entries
 from pacefolk.feed.models import Post
-from pacefolk.feed.posts import build_feed_post, is_deletable_post
+from pacefolk.feed.posts import build_feed_post, is_own_post
 from pacefolk.feed.schemas import FeedAuthor, FeedItem, FeedPage, FeedPost
 from pacefolk.groups.models import Group
 from pacefolk.groups.visibility import select_visible_groups
@@ -45,9 +45,7 @@ def get_author_id(entry: FeedEntry) -> UUID | None:
 async def load_posts(
     session: AsyncSession, viewer: User, post_ids: Sequence[UUID]
 ) -> dict[UUID, FeedPost]:
-    rows = await session.execute(
-        select(Post, is_deletable_post(viewer)).where(Post.id.in_(post_ids))
-    )
+    rows = await session.execute(select(Post, is_own_post(viewer)).where(Post.id.in_(post_ids)))
     return {post.id: build_feed_post(post, can_delete=can_delete) for post, can_delete in rows}
 
 

@@ -57,10 +57,8 @@ def build_track(route_id: UUID, points: Sequence[TrackPoint]) -> RouteTrack:
 async def create_route(
     session: AsyncSession, owner: User, body: RouteInput, route_id: UUID | None = None
 ) -> Route:
+    """Create a route. A repeated idempotency_key replaces that route's values and points."""
     route_id = route_id or await lock_new_id(session, owner.id, body.idempotency_key)
-    if existing_route := await session.get(Route, route_id):
-        return existing_route
-
     if body.original_file_id is not None:
         await require_own_media(session, owner.id, body.original_file_id, MediaKind.TRACK)
     route = await asyncio.to_thread(build_measured_route, body.points)
@@ -73,11 +71,11 @@ async def create_route(
     route.original_file_id = body.original_file_id
     route.start_town_id = start_town.id
     route.start_town_name = start_town.name
-    session.add(route)
+    stored_route = await session.merge(route)
     await session.flush()
-    session.add(await asyncio.to_thread(build_track, route.id, body.points))
+    await session.merge(await asyncio.to_thread(build_track, route_id, body.points))
     await session.flush()
-    return route
+    return stored_route
 
 
 async def get_route_detail(session: AsyncSession, viewer: User, route_id: UUID) -> RouteDetail:
