@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { buildOwnProfile } from '../../support/factories/users';
 import { buildErrorResponse } from '../../support/fakeApi';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const DEGREES_PER_KM = 1 / 111.195;
@@ -38,12 +40,12 @@ function refuseSnapping(code) {
     request.body.isStraight ? buildLeg(request) : buildErrorResponse(422, code);
 }
 
-async function openEditor({
+function renderEditor({
   handleLeg = buildLeg,
   routes = {},
   services = {},
 } = {}) {
-  const { requests } = renderApp({
+  return renderApp({
     path: 'route-editor',
     routes: { 'POST /geodata/legs': handleLeg, ...routes },
     services: {
@@ -51,6 +53,10 @@ async function openEditor({
       ...services,
     },
   });
+}
+
+async function openEditor(options) {
+  const { requests } = renderEditor(options);
   await screen.findByText('Tap the map to set your start');
   return route =>
     requests
@@ -66,13 +72,6 @@ function tapMap(...northKms) {
 
 function getButton(name) {
   return screen.getByRole('button', { name });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
 
 function findProfile(length) {
@@ -250,6 +249,21 @@ it('saves the joined legs as a private route by default', async () => {
       },
     ]),
   );
+});
+
+it('defaults to the user’s activity when the profile loads after the editor was opened', async () => {
+  let resolveProfile;
+  const profileResponse = new Promise(resolve => (resolveProfile = resolve));
+  renderEditor({ routes: { 'GET /me/profile': () => profileResponse } });
+  await screen.findByRole('button', { name: 'Close' });
+  resolveProfile(buildOwnProfile({ activities: ['hiking'] }));
+  await screen.findByLabelText('Map');
+  tapMap(0, 1);
+  await findProfile('1.0 km');
+
+  await pressButton('Save route');
+
+  expect(screen.getByRole('radio', { name: 'Hiking' })).toBeChecked();
 });
 
 it('asks before closing with a drawn route', async () => {

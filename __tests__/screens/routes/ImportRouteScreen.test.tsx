@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildGpx,
   buildRoute,
   buildTrackPoint,
 } from '../../support/factories/routes';
+import { buildOwnProfile } from '../../support/factories/users';
 import { buildErrorResponse, EMPTY_PAGE } from '../../support/fakeApi';
 import { pressButton } from '../../support/interactions';
 import { failConnection } from '../../support/offline';
@@ -72,6 +73,17 @@ it('saves a private route with the name in the file and its upload', async () =>
     isShared: false,
     originalFileId: 'upload-id',
   });
+});
+
+it('defaults to the user’s activity when the profile loads after the file was read', async () => {
+  let resolveProfile;
+  const profileResponse = new Promise(resolve => (resolveProfile = resolve));
+  await importText(buildGpx, { 'GET /me/profile': () => profileResponse });
+  await waitFor(() => expect(screen.queryByText('Reading file…')).toBeNull());
+
+  resolveProfile(buildOwnProfile({ activities: ['hiking'] }));
+
+  expect(await screen.findByRole('radio', { name: 'Hiking' })).toBeChecked();
 });
 
 it('retries a failed save without uploading again', async () => {

@@ -6,27 +6,27 @@ import { useSaveRouteMutation } from '../../api/routeTransfers';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
 import type { PickedFile } from '../../services/files';
-import type { ImportedTrack } from '../../utils/tracks/importTrack';
+import type { TrackPoint } from '../../utils/routeMetrics';
 import { FormScreen } from '../common/FormScreen';
 import { useToast } from '../common/ToastProvider';
-import {
-  MAX_ROUTE_NAME_LENGTH,
-  useRouteForm,
-  type RouteFormValues,
-} from './routeForm';
+import { useRouteForm, type RouteFormValues } from './routeForm';
 import { RouteFormFields } from './RouteFormFields';
 import { TrackPreview } from './TrackPreview';
 
 interface ImportedRouteFormProps {
+  title: string;
   file: PickedFile;
-  track: ImportedTrack;
+  points: TrackPoint[];
+  initialValues: RouteFormValues;
   onSaved: (route: RouteDetail) => void;
 }
 
 /** Previews an imported track. Saving uploads the file and then creates the route. */
 export function ImportedRouteForm({
+  title,
   file,
-  track,
+  points,
+  initialValues,
   onSaved,
 }: ImportedRouteFormProps) {
   const showToast = useToast();
@@ -36,10 +36,8 @@ export function ImportedRouteForm({
   const [error, setError] = useState<unknown>();
   // Kept across attempts, so that a retry does not upload the file again.
   const uploadIdRef = useRef<string | null>(null);
-  const { control, handleSubmit, formState } = useRouteForm({
-    name: [...track.name].slice(0, MAX_ROUTE_NAME_LENGTH).join(''),
-  });
-  const allowClose = useDiscardGuard(formState.isDirty);
+  const { control, handleSubmit, formState } = useRouteForm(initialValues);
+  const markSaved = useDiscardGuard(formState.isDirty);
 
   async function submitRoute(values: RouteFormValues): Promise<void> {
     setError(undefined);
@@ -49,11 +47,11 @@ export function ImportedRouteForm({
       ).id;
       const route = await saveRoute({
         ...values,
-        points: track.points,
+        points,
         idempotencyKey,
         originalFileId: uploadIdRef.current,
       }).unwrap();
-      allowClose();
+      markSaved();
       showToast('Route saved');
       onSaved(route);
     } catch (requestError) {
@@ -67,13 +65,13 @@ export function ImportedRouteForm({
   return (
     <FormScreen
       isModal
-      title="Import route"
+      title={title}
       submitLabel="Save route"
       onSubmit={handleSubmit(submitRoute)}
       isSubmitting={formState.isSubmitting}
       error={error}
     >
-      <TrackPreview points={track.points} />
+      <TrackPreview points={points} />
       <RouteFormFields control={control} />
     </FormScreen>
   );

@@ -8,7 +8,7 @@ import { RouteFormFields } from './RouteFormFields';
 interface RouteFormSheetProps {
   title: string;
   isVisible: boolean;
-  initialValues?: RouteFormValues;
+  initialValues: RouteFormValues;
   /** The error of the last failed request. */
   error: unknown;
   onSubmit: (values: RouteFormValues) => Promise<void>;

@@ -9,6 +9,7 @@ import { RouteFormSheet } from './RouteFormSheet';
 
 interface SaveRouteSheetProps {
   isVisible: boolean;
+  initialValues: RouteFormValues;
   points: TrackPoint[];
   onSaved: (route: RouteDetail) => void;
   onClose: () => void;

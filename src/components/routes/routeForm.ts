@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import type { Activity } from '../../api/generated';
-import { useOwnProfile } from '../../hooks/useOwnProfile';
+import type { Activity, OwnProfile } from '../../api/generated';
 
 export const MAX_ROUTE_NAME_LENGTH = 80;
 
@@ -21,13 +20,20 @@ const routeFormSchema = z.object({
 
 export type RouteFormValues = z.infer<typeof routeFormSchema>;
 
-/** By default a route is private and has the user's first activity. */
+/** A new route is private and has the user's first activity. */
+export function buildNewRouteValues(
+  profile: OwnProfile,
+  name = '',
+): RouteFormValues {
+  return {
+    name: [...name].slice(0, MAX_ROUTE_NAME_LENGTH).join(''),
+    activity: profile.activities[0] ?? 'road',
+    isShared: false,
+  };
+}
+
 export function useRouteForm(
-  initialValues?: Partial<RouteFormValues>,
+  defaultValues: RouteFormValues,
 ): UseFormReturn<RouteFormValues> {
-  const activity = useOwnProfile()?.activities[0] ?? 'road';
-  return useForm({
-    resolver: zodResolver(routeFormSchema),
-    defaultValues: { name: '', activity, isShared: false, ...initialValues },
-  });
+  return useForm({ resolver: zodResolver(routeFormSchema), defaultValues });
 }

@@ -8,12 +8,15 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { getUnreadableCause } from '../../components/routes/importCauses';
 import { ImportedRouteForm } from '../../components/routes/ImportedRouteForm';
+import { buildNewRouteValues } from '../../components/routes/routeForm';
 import { usePickTrackFile } from '../../components/routes/usePickTrackFile';
 import { useTrackImport } from '../../components/routes/useTrackImport';
+import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 
+const TITLE = 'Import route';
 const PROGRESS_LABELS = {
   reading: 'Reading file…',
   fetchingElevation: 'Looking up elevation…',
@@ -40,17 +43,25 @@ export function ImportRouteScreen({
   }
 
   if (trackImport.status === 'ready') {
+    const { name, points } = trackImport.track;
     return (
-      <ImportedRouteForm
-        file={file}
-        track={trackImport.track}
-        onSaved={handleSaved}
+      <ProfileFormLoader
+        title={TITLE}
+        renderForm={profile => (
+          <ImportedRouteForm
+            title={TITLE}
+            file={file}
+            points={points}
+            initialValues={buildNewRouteValues(profile, name)}
+            onSaved={handleSaved}
+          />
+        )}
       />
     );
   }
   return (
     <Screen>
-      <ScreenHeader isModal title="Import route" />
+      <ScreenHeader isModal title={TITLE} />
       {trackImport.status === 'unreadable' && (
         <EmptyView
           icon="file-alert-outline"
