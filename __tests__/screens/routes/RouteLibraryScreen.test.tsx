@@ -6,6 +6,7 @@ import {
   buildPage,
   EMPTY_PAGE,
 } from '../../support/fakeApi';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const UNLOCK = 'PUT /routes/route-id/unlock';
@@ -101,6 +102,20 @@ it('filters by the distance that a screen reader sets', async () => {
   await waitFor(() =>
     expect(getLastSearchParam(requests, 'minDistanceM')).toBe('3000'),
   );
+});
+
+it('does not call the library empty while filters are being cleared', async () => {
+  renderLibrary(buildRoute(), {
+    'GET /routes': ({ params }) =>
+      params.has('activities') ? EMPTY_PAGE : buildPage([buildRoute()]),
+  });
+  await pressButton('Activity: any');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Trail' }));
+  await pressButton('Show routes');
+
+  await pressButton('Clear search and filters');
+
+  expect(screen.queryByText('No routes here yet')).toBeNull();
 });
 
 it('explains an empty My routes', async () => {

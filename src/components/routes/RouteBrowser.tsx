@@ -23,6 +23,7 @@ import { WidenAreaButton } from '../towns/WidenAreaButton';
 import { QuotaBanner } from './QuotaBanner';
 import {
   buildFilterParams,
+  countFilters,
   formatFilters,
   NO_ROUTE_FILTERS,
   type RouteFilterName,
@@ -63,8 +64,9 @@ export function RouteBrowser({
   const [isOwnList, setIsOwnList] = useState(isOwnOnly);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
+  const appliedFilters = useDebouncedValue(filters);
   const params = {
-    ...buildFilterParams(useDebouncedValue(filters), unitSystem),
+    ...buildFilterParams(appliedFilters, unitSystem),
     query: useDebouncedValue(searchText.trim()) || undefined,
   };
   const libraryQuery = useLibraryRoutePagesInfiniteQuery(
@@ -75,7 +77,6 @@ export function RouteBrowser({
   const query = isOwnList ? ownQuery : libraryQuery;
   const hasRoutes = Boolean(query.currentData?.pages[0].items.length);
   const filterTexts = formatFilters(filters, unitSystem);
-  const filterCount = Object.values(filterTexts).filter(Boolean).length;
 
   async function handleRoutePress(route: RouteSummary): Promise<void> {
     if (await requestAccess(route)) {
@@ -93,7 +94,7 @@ export function RouteBrowser({
   }
 
   function renderEmptyView() {
-    if (params.query || filterCount > 0) {
+    if (params.query || countFilters(appliedFilters) > 0) {
       return (
         <EmptyView
           icon="map-search-outline"
@@ -141,7 +142,7 @@ export function RouteBrowser({
           variant="outlined"
           icon="tune-variant"
           label="Filters"
-          badgeCount={filterCount}
+          badgeCount={countFilters(filters)}
           onPress={() => setIsSheetVisible(true)}
         />
       </View>

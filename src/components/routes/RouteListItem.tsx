@@ -1,5 +1,10 @@
 import { memo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { RouteSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
@@ -18,6 +23,8 @@ import { RouteOutline } from './RouteOutline';
 
 const OUTLINE_SIZE = 92;
 const PROFILE_HEIGHT = 24;
+// In a narrower window, at a font scale of 1, a badge leaves the title too little width.
+const MIN_WIDTH_FOR_TITLE_BADGE = 360;
 
 interface RouteCardContentProps {
   route: RouteSummary;
@@ -31,7 +38,10 @@ const RouteCardContent = memo(function RouteCardContent({
 }: RouteCardContentProps) {
   const units = useUnitFormat();
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const isOwn = route.access === 'own';
+  const isBadgeBesideTitle =
+    !isOwn && width / fontScale >= MIN_WIDTH_FOR_TITLE_BADGE;
   return (
     <>
       <RouteOutline outline={route.outline} size={OUTLINE_SIZE} />
@@ -40,6 +50,7 @@ const RouteCardContent = memo(function RouteCardContent({
           <AppText variant="itemTitle" numberOfLines={2} style={layout.fill}>
             {route.name}
           </AppText>
+          {isBadgeBesideTitle && <RouteAccessBadge route={route} />}
           {isUnlocking && (
             <ActivityIndicator
               aria-label="Opening"
@@ -64,7 +75,7 @@ const RouteCardContent = memo(function RouteCardContent({
               </>
             )}
           </View>
-          <RouteAccessBadge route={route} />
+          {!isBadgeBesideTitle && <RouteAccessBadge route={route} />}
         </View>
         {route.coarseProfile ? (
           <ProfileArea profile={route.coarseProfile} height={PROFILE_HEIGHT} />
@@ -121,9 +132,9 @@ export function RouteListItemSkeleton() {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   text: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   beforeMenu: { paddingRight: spacing.xxl },
-  figures: { minHeight: 22, rowGap: 2 },
+  figures: { minHeight: 22, rowGap: spacing.xs },
   gain: { flexGrow: 1 },
   menu: { position: 'absolute', top: 2, right: 2 },
 });

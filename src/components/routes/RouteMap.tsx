@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { Coordinates } from '../../api/generated';
 import { useServices } from '../../services';
 import type { MapMarker } from '../../services/map';
@@ -24,6 +29,7 @@ export function RouteMap({
   style,
 }: RouteMapProps) {
   const { MapView } = useServices();
+  const { width } = useWindowDimensions();
   const bounds = useMemo(() => computeBoundsOfPoints(points), [points]);
   const lines = useMemo(() => [{ id: 'route', points }], [points]);
   const markers: MapMarker[] = [
@@ -44,7 +50,9 @@ export function RouteMap({
   }
   return (
     <View style={style}>
+      {/* The key fits the route again in a resized window, as on a folding phone. */}
       <MapView
+        key={width}
         bounds={bounds}
         lines={lines}
         markers={markers}

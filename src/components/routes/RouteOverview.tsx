@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { RouteDetail } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { decodeLine } from '../../utils/routeLine';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { ScrollContent } from '../common/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { DownloadGpxButton } from './DownloadGpxButton';
 import { ElevationChart } from './ElevationChart';
 import { RouteAccessBadge } from './RouteAccessBadge';
@@ -65,6 +66,18 @@ export function RouteOverview({ route }: RouteOverviewProps) {
         </View>
       </ScrollContent>
     </>
+  );
+}
+
+export function RouteOverviewSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={240} radius={radii.card} />
+      <SkeletonBlock width="65%" height={26} />
+      <SkeletonBlock width="45%" height={18} />
+      <SkeletonBlock height={64} radius={radii.card} />
+      <SkeletonBlock height={88} radius={radii.card} />
+    </Skeleton>
   );
 }
 

@@ -96,6 +96,18 @@ export function formatFilters(
   };
 }
 
+export function countFilters({
+  activities,
+  distance,
+  gain,
+}: RouteFilters): number {
+  const isBounded = ([minIndex, maxIndex]: StopRange) =>
+    minIndex > 0 || maxIndex < LAST_STOP_INDEX;
+  return [activities.length > 0, isBounded(distance), isBounded(gain)].filter(
+    Boolean,
+  ).length;
+}
+
 function getBoundsM(
   range: StopRange,
   { stops, metresPerUnit }: RangeScale,

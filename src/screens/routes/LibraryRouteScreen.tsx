@@ -7,7 +7,10 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { LockedRouteView } from '../../components/routes/LockedRouteView';
 import { RouteMenuButton } from '../../components/routes/RouteMenuButton';
-import { RouteOverview } from '../../components/routes/RouteOverview';
+import {
+  RouteOverview,
+  RouteOverviewSkeleton,
+} from '../../components/routes/RouteOverview';
 import { ReportMenuButton } from '../../components/safety/ReportMenuButton';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -45,7 +48,11 @@ export function LibraryRouteScreen({
       {isLocked ? (
         <LockedRouteView routeId={routeId} />
       ) : (
-        <QueryView query={query} notFoundTitle="This route isn’t available">
+        <QueryView
+          query={query}
+          notFoundTitle="This route isn’t available"
+          skeleton={<RouteOverviewSkeleton />}
+        >
           {libraryRoute => (
             <>
               <RouteOverview route={libraryRoute} />
