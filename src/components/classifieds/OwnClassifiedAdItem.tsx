@@ -10,10 +10,13 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { useDialogs } from '../common/DialogProvider';
 import { IconButton } from '../common/IconButton';
+import { SkeletonBlock } from '../common/Skeleton';
 import { Surface } from '../common/Surface';
 import { Touchable } from '../common/Touchable';
 import { ClassifiedAdPicture } from './ClassifiedAdPicture';
 import { useSellerActions } from './useSellerActions';
+
+const PICTURE_SIZE = 76;
 
 interface OwnClassifiedAdItemProps {
   ad: ClassifiedAdSummary;
@@ -61,9 +64,30 @@ export function OwnClassifiedAdItem({ ad }: OwnClassifiedAdItemProps) {
   );
 }
 
+export function OwnClassifiedAdItemSkeleton() {
+  return (
+    <Surface style={[layout.wideRow, styles.item]}>
+      <SkeletonBlock
+        width={PICTURE_SIZE}
+        height={PICTURE_SIZE}
+        radius={radii.input}
+      />
+      <View style={[layout.fill, layout.stack]}>
+        <SkeletonBlock width="75%" />
+        <SkeletonBlock width="35%" height={18} />
+        <SkeletonBlock width="55%" height={11} />
+      </View>
+    </Surface>
+  );
+}
+
 const styles = StyleSheet.create({
   item: { padding: spacing.sm + 2, paddingRight: spacing.xs },
-  picture: { width: 76, height: 76, borderRadius: radii.input },
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    borderRadius: radii.input,
+  },
   text: { flex: 1, gap: 2 },
   price: { rowGap: 0 },
 });

@@ -8,35 +8,70 @@ import { radii, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { RowSkeleton, Skeleton } from '../common/Skeleton';
+import { EmptyView } from '../common/EmptyView';
 import { SectionHeader } from '../common/SectionHeader';
+import { RowSkeleton, Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { TextButton } from '../common/TextButton';
 import { FollowButton } from '../users/FollowButton';
 import { UserRow } from '../users/UserRow';
 import { FeedAuthorRow } from './FeedAuthorRow';
 
-/** Suggests whom to follow. Without suggestions, the way to Discover remains. */
+const TITLE = 'Fill your Feed';
+const MESSAGE =
+  'Follow runners and clubs to see their posts and new runs here.';
+
+/** Suggests whom to follow. Without suggestions, it offers Discover and a first post. */
 export function EmptyFeed() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { data, isLoading } = useListFollowSuggestionsQuery();
   const { runners = [], clubs = [] } = data ?? {};
+
+  function openDiscover(): void {
+    navigation.navigate('Tabs', {
+      screen: 'Discover',
+      params: { segment: 'runners' },
+    });
+  }
+
+  function openPostForm(): void {
+    navigation.navigate('CreatePost');
+  }
+
+  if (isLoading) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={132} radius={radii.card} />
+        <RowSkeleton />
+        <RowSkeleton />
+        <RowSkeleton />
+      </Skeleton>
+    );
+  }
+  if (runners.length === 0 && clubs.length === 0) {
+    return (
+      <EmptyView
+        icon="newspaper-variant-outline"
+        title={TITLE}
+        message={MESSAGE}
+      >
+        <Button label="Find people" onPress={openDiscover} />
+        <Button variant="secondary" label="New post" onPress={openPostForm} />
+      </EmptyView>
+    );
+  }
   return (
     <View style={[layout.screenPadding, layout.wideStack]}>
       <View style={styles.introduction}>
         <AppText variant="figure" role="heading">
-          Fill your Feed
+          {TITLE}
         </AppText>
-        <AppText color="onSurfaceVariant">
-          Follow runners and clubs to see their posts and new runs here.
-        </AppText>
+        <AppText color="onSurfaceVariant">{MESSAGE}</AppText>
+        <View style={[layout.wrappingRow, styles.actions]}>
+          <TextButton label="Find people" onPress={openDiscover} />
+          <TextButton label="New post" onPress={openPostForm} />
+        </View>
       </View>
-      {isLoading && (
-        <Skeleton>
-          <RowSkeleton />
-          <RowSkeleton />
-          <RowSkeleton />
-        </Skeleton>
-      )}
       {runners.length > 0 && (
         <View style={layout.stack}>
           <SectionHeader title="Runners near you" />
@@ -77,23 +112,6 @@ export function EmptyFeed() {
           ))}
         </View>
       )}
-      <Button
-        variant="secondary"
-        icon="compass-outline"
-        label="Find people in Discover"
-        onPress={() =>
-          navigation.navigate('Tabs', {
-            screen: 'Discover',
-            params: { segment: 'runners' },
-          })
-        }
-      />
-      <Button
-        variant="secondary"
-        icon="pencil-outline"
-        label="New post"
-        onPress={() => navigation.navigate('CreatePost')}
-      />
     </View>
   );
 }
@@ -101,8 +119,10 @@ export function EmptyFeed() {
 const useStyles = defineStyles(colors => ({
   introduction: {
     padding: spacing.lg,
+    paddingBottom: spacing.xs,
     gap: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.primaryContainer,
   },
+  actions: { columnGap: spacing.xl },
 }));

@@ -24,7 +24,7 @@ export function PostContent({ post: { text, photo } }: PostContentProps) {
   const isCollapsed = isLong && !isExpanded;
   return (
     <View style={layout.stack}>
-      <View style={styles.text}>
+      <View>
         <AppText
           selectable={!isCollapsed}
           numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
@@ -32,7 +32,9 @@ export function PostContent({ post: { text, photo } }: PostContentProps) {
           {text}
         </AppText>
         {isCollapsed && (
-          <TextButton label="Read more" onPress={() => setIsExpanded(true)} />
+          <View style={styles.readMore}>
+            <TextButton label="Read more" onPress={() => setIsExpanded(true)} />
+          </View>
         )}
       </View>
       {photo && (
@@ -43,6 +45,6 @@ export function PostContent({ post: { text, photo } }: PostContentProps) {
 }
 
 const styles = StyleSheet.create({
-  text: { alignItems: 'flex-start' },
+  readMore: { alignSelf: 'flex-start' },
   photo: { aspectRatio: 3 / 2, borderRadius: radii.card },
 });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoUploads } from '../../hooks/usePhotoUploads';
 import { useServices } from '../../services';
-import { layout } from '../../styles/layout';
 import { radii, spacing } from '../../styles/tokens';
 import { useDialogs } from '../common/DialogProvider';
 import { Field, type FieldProps } from '../common/Field';
@@ -66,7 +65,7 @@ export function PhotoField({
 
   return (
     <Field {...fieldProps} error={failedUpload?.message ?? error}>
-      <View style={isGrid ? layout.wrappingRow : styles.single}>
+      <View style={isGrid ? styles.grid : styles.single}>
         {items.map((item, index) => (
           <PhotoTile
             key={item.key}
@@ -109,5 +108,11 @@ const styles = StyleSheet.create({
   square: { ...smallTile, borderRadius: radii.card },
   wide: { flex: 1, aspectRatio: 3 / 2, borderRadius: radii.card },
   emptyWide: { flex: 1, height: SMALL_TILE_SIZE, borderRadius: radii.card },
-  gridTile: { width: '48%', aspectRatio: 4 / 3, borderRadius: radii.input },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  gridTile: { width: '48.75%', aspectRatio: 4 / 3, borderRadius: radii.input },
 });

@@ -39,8 +39,10 @@ export function PhotoViewer({ onClose, ...pagerProps }: PhotoViewerProps) {
           <PhotoPager
             {...pagerProps}
             height={height - insets.bottom}
-            renderPhoto={photo => (
+            renderPhoto={(photo, index) => (
               <Image
+                accessible
+                accessibilityLabel={`Photo ${index + 1}`}
                 resizeMode="contain"
                 source={{ uri: getMediaUrl(photo.url) }}
                 style={layout.fill}

@@ -1,5 +1,8 @@
 import { useOwnClassifiedAdPagesInfiniteQuery } from '../../api/classifiedPages';
-import { OwnClassifiedAdItem } from '../../components/classifieds/OwnClassifiedAdItem';
+import {
+  OwnClassifiedAdItem,
+  OwnClassifiedAdItemSkeleton,
+} from '../../components/classifieds/OwnClassifiedAdItem';
 import { SellBar } from '../../components/classifieds/SellBar';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PaginatedList } from '../../components/common/PaginatedList';
@@ -14,6 +17,7 @@ export function MyClassifiedAdsScreen() {
       <PaginatedList
         query={query}
         renderItem={ad => <OwnClassifiedAdItem ad={ad} />}
+        ItemSkeleton={OwnClassifiedAdItemSkeleton}
         emptyView={
           <EmptyView
             icon="tag-outline"
