@@ -1,8 +1,14 @@
 import { createUniqueName, createUser } from './support/api';
 import { createClassifiedAd } from './support/classifieds';
-import { expect, getButton, getVisibleText, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  test,
+  type OpenApp,
+} from './support/fixtures';
 import { getThreadPath, listMessageTexts, sendText } from './support/messages';
-import { attachPhoto } from './support/photos';
+import { attachPhoto, swipeToNextPhoto } from './support/photos';
 
 // Outside the demo's area, so that these ads stay out of its screenshots.
 const SELLER = { townName: 'Uppsala' };
@@ -50,6 +56,39 @@ test('a published ad shows its photo and the price that was typed', async ({
   await expect(getButton(page, new RegExp(title))).toContainText(
     '1,200.50 SEK',
   );
+});
+
+test.describe('the photos of an ad', () => {
+  test.use({ hasTouch: true });
+
+  async function openAdWithThreePhotos(openApp: OpenApp) {
+    const page = await openApp(await createUser(), { path: '/classifieds' });
+    await getButton(page, /Carbon racing shoes/).click();
+    await expect(getVisibleText(page, '1 of 3')).toBeVisible();
+    return page;
+  }
+
+  test('a swipe shows the next photo', async ({ openApp }) => {
+    const page = await openAdWithThreePhotos(openApp);
+
+    await swipeToNextPhoto(page, 200);
+
+    await expect(getButton(page, 'Open photo 2')).toBeInViewport({ ratio: 1 });
+    await expect(getVisibleText(page, '2 of 3')).toBeVisible();
+  });
+
+  test('the viewer swipes on from the pressed photo', async ({ openApp }) => {
+    const page = await openAdWithThreePhotos(openApp);
+    await getButton(page, 'Open photo 2').click();
+    const viewer = page.getByRole('dialog');
+    await expect(
+      viewer.getByRole('img', { name: 'Photo 2' }).first(),
+    ).toBeInViewport({ ratio: 1 });
+
+    await swipeToNextPhoto(page, 400);
+
+    await expect(viewer.getByText('3 of 3')).toBeVisible();
+  });
 });
 
 test('a conversation about an ad shows when it is sold', async ({

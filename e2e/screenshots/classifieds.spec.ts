@@ -1,6 +1,8 @@
-import { createUser, signInDemoUser } from '../support/api';
+import { callApi, createUser, signInDemoUser } from '../support/api';
+import { createClassifiedAd } from '../support/classifieds';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 import { goOffline } from '../support/messages';
+import { captureRequestStates } from '../support/requestStates';
 import {
   captureScreen,
   failRequests,
@@ -16,6 +18,9 @@ test('browsing classifieds', async ({ openApp }) => {
   await getButton(page, /Carbon racing shoes/).click();
   await expect(getButton(page, 'Message seller')).toBeVisible();
   await captureScreen(page, 'classified-ad');
+  await getButton(page, 'Open photo 2').click();
+  await captureScreen(page, 'classified-ad-photo');
+  await getButton(page, 'Close photo').click();
   await getButton(page, 'Message seller').click();
   await expect(getButton(page, /^Send without/)).toBeVisible();
   await captureScreen(page, 'classified-message');
@@ -44,6 +49,7 @@ test('new ad', async ({ openApp }) => {
   await captureScreen(page, 'my-ads-empty');
   await getButton(page, 'Sell something').click();
   await getButton(page, 'Publish ad').click();
+  await expect(getVisibleText(page, /^Check the fields/)).toBeVisible();
   await captureScreen(page, 'classified-form-errors');
 });
 
@@ -67,4 +73,47 @@ test('classifieds offline', async ({ openApp }) => {
   await goOffline(page);
   await expect(getVisibleText(page, /offline/)).toBeVisible();
   await captureScreen(page, 'classifieds-offline');
+});
+
+test('ads with long names', async ({ openApp }) => {
+  const seller = await createUser({
+    townName: 'Örnsköldsvik',
+    displayName: 'Maximiliana Featherstonehaugh-Lindqvist',
+  });
+  await createClassifiedAd(seller, { priceCents: 0, category: 'race_entries' });
+  await createClassifiedAd(seller, {
+    title:
+      'Multisport watch with chest strap, spare wristbands and the original packaging',
+    category: 'electronics',
+    priceCents: 99_999_950,
+    currency: 'SEK',
+  });
+  const page = await openApp(seller, {
+    path: '/classifieds',
+    fakeSettings: { Location: 'denied' },
+  });
+  await expect(getVisibleText(page, /^Multisport watch/)).toBeVisible();
+  await captureScreen(page, 'classifieds-long-names');
+  await getButton(page, 'My ads').click();
+  await expect(getButton(page, /^Manage Multisport/)).toBeVisible();
+  await captureScreen(page, 'my-ads-long-names');
+  await getButton(page, /^Multisport watch/).click();
+  await expect(getButton(page, 'Mark as sold')).toBeVisible();
+  await captureScreen(page, 'classified-ad-long-names');
+  await goOffline(page);
+  await expect(getVisibleText(page, /offline/)).toBeVisible();
+  await captureScreen(page, 'classified-ad-offline');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'my-ads-offline');
+});
+
+test('ad states', async ({ openApp }) => {
+  const seller = await createUser({ townName: 'Uppsala' });
+  const adPath = `/classifieds/${(await createClassifiedAd(seller)).id}`;
+  await callApi(seller, 'DELETE', adPath);
+  const page = await openApp(seller, { path: adPath });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'classified-ad-missing');
+  await captureRequestStates(page, adPath, /^\/classifieds\//, 'classified-ad');
+  await captureRequestStates(page, '/my-ads', /^\/me\/classifieds/, 'my-ads');
 });

@@ -1,4 +1,4 @@
-import { createUser, signInDemoUser } from '../support/api';
+import { callApi, createUser, signInDemoUser } from '../support/api';
 import {
   expect,
   getButton,
@@ -49,6 +49,34 @@ test('empty feed', async ({ openApp }) => {
   const page = await openApp(await createUser(), { path: '/feed' });
   await expect(getVisibleText(page, 'Runners near you')).toBeVisible();
   await captureScreen(page, 'feed-empty');
+});
+
+test('empty feed without suggestions', async ({ openApp }) => {
+  const page = await openApp(await createUser({ townName: 'Arjeplog' }), {
+    path: '/feed',
+  });
+  await expect(getVisibleText(page, 'Fill your Feed')).toBeVisible();
+  await captureScreen(page, 'feed-empty-no-suggestions');
+});
+
+test('posts with long names', async ({ openApp }) => {
+  const user = await createUser({
+    displayName: 'Maximiliana Featherstonehaugh-Lindqvist',
+  });
+  await callApi(user, 'POST', '/posts', {
+    text: 'Results are up: https://example.com/results/2027/goteborgsvarvet/halfmarathon/women/overall',
+  });
+  const page = await openApp(user, { path: '/feed' });
+  await expect(getButton(page, 'Post options')).toBeVisible();
+  await captureScreen(page, 'feed-long-names');
+  await getButton(page, 'New post').click();
+  await page
+    .getByRole('textbox', { name: 'Your post' })
+    .fill('Icy by the lake');
+  await failRequests(page, /^\/posts$/);
+  await getButton(page, 'Post').click();
+  await expect(getVisibleText(page, /having trouble/)).toBeVisible();
+  await captureScreen(page, 'post-form-error');
 });
 
 test('feed loading', async ({ openApp }) => {

@@ -1,7 +1,10 @@
-import { createUser, signInDemoUser } from '../support/api';
+import { callApi, createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { goOffline } from '../support/messages';
+import { captureRequestStates } from '../support/requestStates';
 import {
   buildGpxFile,
+  buildLoopPoints,
   CORRUPT_TCX_FILE,
   createRoute,
   exhaustLibraryQuota,
@@ -62,6 +65,10 @@ test('route library states', async ({ openApp }) => {
   });
   await expect(getVisibleText(page, 'No routes here yet')).toBeVisible();
   await captureScreen(page, 'routes-empty');
+  await page.getByRole('searchbox').fill('unicycle');
+  await expect(getVisibleText(page, 'No routes match')).toBeVisible();
+  await captureScreen(page, 'routes-no-match');
+  await getButton(page, 'Clear search and filters').click();
   await stallRequests(page, /^\/me\/routes/);
   await page.getByRole('checkbox', { name: 'My routes' }).click();
   await captureScreen(page, 'routes-loading');
@@ -89,6 +96,12 @@ test('route import', async ({ openApp }) => {
   await importFile(page, buildGpxFile(10_000, false));
   await expect(getVisibleText(page, 'Looking up elevation…')).toBeVisible();
   await captureScreen(page, 'route-import-progress');
+  await getButton(page, 'Close').click();
+  await failRequests(page, /^\/geodata/);
+  await getButton(page, 'New route').click();
+  await importFile(page, buildGpxFile(10_000, false));
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'route-import-error');
 });
 
 test('locked route', async ({ openApp }) => {
@@ -101,4 +114,54 @@ test('locked route', async ({ openApp }) => {
   await getButton(page, 'Go unlimited').click();
   await expect(getVisibleText(page, 'Keep exploring')).toBeVisible();
   await captureScreen(page, 'route-paywall');
+});
+
+test('routes with long names', async ({ openApp }) => {
+  const owner = await createUser({
+    displayName: 'Maximiliana Featherstonehaugh-Lindqvist',
+  });
+  const user = await createUser({ townName: 'Örnsköldsvik' });
+  const points = buildLoopPoints(user.homeTown, 104_000);
+  await createRoute(user, {
+    name: 'Höga Kusten archipelago loop, the long way round without the ferry',
+    points: points.map(point => ({ ...point, elevationM: null })),
+  });
+  const route = await createRoute(owner, {
+    name: 'Skuleskogen and Slåttdalsskrevan ultramarathon course with both summits',
+    activity: 'nordic_walking',
+    points: points.map(point => ({
+      ...point,
+      elevationM: point.elevationM * 20,
+    })),
+  });
+  const page = await openApp(user, {
+    path: `/routes/${route.id}`,
+    fakeSettings: { Location: 'denied' },
+  });
+  await expect(getVisibleText(page, /opened 0\/5/)).toBeVisible();
+  await captureScreen(page, 'route-unlock');
+  await getButton(page, 'Open route').click();
+  await expect(getButton(page, 'Download GPX')).toBeVisible();
+  await page.goto('/routes');
+  await expect(getVisibleText(page, 'Unlocked')).toBeVisible();
+  await captureScreen(page, 'routes-long-names');
+  await getButton(page, /^Skuleskogen/).click();
+  await expect(getButton(page, 'Download GPX')).toBeVisible();
+  await captureScreen(page, 'route-detail-long-names');
+  await goOffline(page);
+  await expect(getVisibleText(page, /You’re offline/)).toBeVisible();
+  await captureScreen(page, 'route-detail-offline');
+});
+
+test('route detail states', async ({ openApp }) => {
+  const user = await createUser();
+  const routePath = `/routes/${(await createRoute(user)).id}`;
+  await callApi(user, 'DELETE', routePath);
+  const page = await openApp(user, { path: routePath });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'route-detail-missing');
+  await captureRequestStates(page, routePath, /^\/routes\//, 'route-detail');
+  await page.goto('/my-routes');
+  await expect(getVisibleText(page, 'You have no routes yet')).toBeVisible();
+  await captureScreen(page, 'my-routes-empty');
 });

@@ -1,8 +1,12 @@
-import type { ClassifiedAdDetail } from '../../src/api/generated';
+import type {
+  ClassifiedAdDetail,
+  ClassifiedAdInput,
+} from '../../src/api/generated';
 import { callApi, createUniqueName, type createUser } from './api';
 
 export function createClassifiedAd(
   seller: Awaited<ReturnType<typeof createUser>>,
+  overrides: Partial<ClassifiedAdInput> = {},
 ): Promise<ClassifiedAdDetail> {
   return callApi(seller, 'POST', '/classifieds', {
     title: createUniqueName('Trail shoes'),
@@ -12,5 +16,6 @@ export function createClassifiedAd(
     currency: 'EUR',
     photoIds: [],
     townId: seller.homeTown.id,
+    ...overrides,
   });
 }

@@ -20,3 +20,21 @@ export async function attachPhoto(page: Page) {
   expect((await uploadResponse).status()).toBe(201);
   await expect(page.getByLabel(/^Uploading photo/)).toHaveCount(0);
 }
+
+/** Drags a finger from right to left across the photo pager that covers y, in points from the top. */
+export async function swipeToNextPhoto(page: Page, y: number) {
+  const devTools = await page.context().newCDPSession(page);
+  const dispatchTouch = (type: 'touchStart' | 'touchMove', x: number) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x, y }],
+    });
+  await dispatchTouch('touchStart', 340);
+  for (let x = 320; x >= 40; x -= 20) {
+    await dispatchTouch('touchMove', x);
+  }
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
