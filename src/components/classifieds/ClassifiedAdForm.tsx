@@ -54,8 +54,6 @@ export function ClassifiedAdForm({
   const [price, currency] = useWatch({ control, name: ['price', 'currency'] });
   const priceCents = parsePriceCents(price);
   const markSaved = useDiscardGuard(formState.isDirty || uploads.isChanged);
-  // The invalid field can be outside the visible part of the form.
-  const hasInvalidField = Object.keys(formState.errors).length > 0;
 
   const submitForm = handleSubmit(async fields => {
     const ad = await saveAd({ ...fields, photoIds: uploads.photoIds });
@@ -69,7 +67,7 @@ export function ClassifiedAdForm({
     <FormScreen
       {...screenProps}
       isModal
-      error={hasInvalidField ? 'Check the fields marked in red.' : error}
+      error={error}
       isSubmitting={formState.isSubmitting}
       isSubmitDisabled={!uploads.isComplete}
       onSubmit={submitForm}
