@@ -4,7 +4,7 @@ export interface LocalFile {
   mimeType: string;
 }
 
-export interface PickedFile {
+export interface PickedDocument {
   uri: string;
   name: string;
   sizeBytes: number;
@@ -12,7 +12,7 @@ export interface PickedFile {
 
 export interface DocumentPicker {
   /** Offers files of every type. Resolves to null if the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(): Promise<PickedDocument | null>;
 }
 
 export interface PhotoPicker {

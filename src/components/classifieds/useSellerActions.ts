@@ -32,7 +32,7 @@ export function useSellerActions(
     );
   }
 
-  async function handleDelete(): Promise<void> {
+  async function handleDeletePress(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this ad?',
       message:
@@ -64,7 +64,7 @@ export function useSellerActions(
       label: 'Delete ad',
       icon: 'delete-outline',
       isDestructive: true,
-      onPress: handleDelete,
+      onPress: handleDeletePress,
     },
     isSavingSoldState: isLoading,
   };

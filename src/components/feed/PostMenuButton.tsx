@@ -14,7 +14,7 @@ export function PostMenuButton({ post }: PostMenuButtonProps) {
   const buildReportAction = useReportAction();
   const [deletePost] = useDeletePostMutation();
 
-  async function handleDelete(): Promise<void> {
+  async function handleDeletePress(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this post?',
       message: 'It disappears from everyone’s Feed. This can’t be undone.',
@@ -30,7 +30,7 @@ export function PostMenuButton({ post }: PostMenuButtonProps) {
     label: 'Delete post',
     icon: 'delete-outline',
     isDestructive: true,
-    onPress: handleDelete,
+    onPress: handleDeletePress,
   };
   return (
     <IconButton

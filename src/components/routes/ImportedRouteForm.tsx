@@ -5,7 +5,7 @@ import type { RouteDetail } from '../../api/generated';
 import { useSaveRouteMutation } from '../../api/routeTransfers';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMediaUpload } from '../../hooks/useMediaUpload';
-import type { PickedFile } from '../../services/files';
+import type { PickedDocument } from '../../services/files';
 import type { TrackPoint } from '../../utils/routeMetrics';
 import { FormScreen } from '../common/FormScreen';
 import { useToast } from '../common/ToastProvider';
@@ -15,7 +15,7 @@ import { TrackPreview } from './TrackPreview';
 
 interface ImportedRouteFormProps {
   title: string;
-  file: PickedFile;
+  file: PickedDocument;
   points: TrackPoint[];
   initialValues: RouteFormValues;
   onSaved: (route: RouteDetail) => void;

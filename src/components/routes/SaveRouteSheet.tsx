@@ -24,7 +24,7 @@ export function SaveRouteSheet({
   const [saveRoute, { error }] = useSaveRouteMutation();
   const [idempotencyKey] = useState(() => nanoid());
 
-  async function handleSubmit(values: RouteFormValues): Promise<void> {
+  async function submitRoute(values: RouteFormValues): Promise<void> {
     const { data: route } = await saveRoute({
       ...values,
       points,
@@ -41,7 +41,7 @@ export function SaveRouteSheet({
       {...sheetProps}
       title="Save route"
       error={error}
-      onSubmit={handleSubmit}
+      onSubmit={submitRoute}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { useServices } from '../../services';
-import type { PickedFile } from '../../services/files';
+import type { PickedDocument } from '../../services/files';
 import { useToast } from '../common/ToastProvider';
 
 /** Returns a function that opens the file picker. onPick is not called if the user cancels. */
 export function usePickTrackFile(
-  onPick: (file: PickedFile) => void,
+  onPick: (file: PickedDocument) => void,
 ): () => Promise<void> {
   const { documentPicker } = useServices();
   const showToast = useToast();

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useLookUpElevationsMutation } from '../../api/generated';
 import { useServices } from '../../services';
-import type { PickedFile } from '../../services/files';
+import type { PickedDocument } from '../../services/files';
 import { hasElevation } from '../../utils/routeMetrics';
 import { addElevations } from '../../utils/tracks/addElevations';
 import {
@@ -24,7 +24,7 @@ function waitForPaint(): Promise<void> {
 }
 
 /** Reads file, and fetches its elevation if it has none. Parsing blocks the JavaScript thread. */
-export function useTrackImport(file: PickedFile): TrackImport {
+export function useTrackImport(file: PickedDocument): TrackImport {
   const { fileSystem } = useServices();
   const [lookUpElevations] = useLookUpElevationsMutation();
   const [trackImport, setTrackImport] = useState<TrackImport>({

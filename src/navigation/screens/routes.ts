@@ -2,14 +2,14 @@ import { ImportRouteScreen } from '../../screens/routes/ImportRouteScreen';
 import { LibraryRouteScreen } from '../../screens/routes/LibraryRouteScreen';
 import { MyRoutesScreen } from '../../screens/routes/MyRoutesScreen';
 import { RoutePickerScreen } from '../../screens/routes/RoutePickerScreen';
-import type { PickedFile } from '../../services/files';
+import type { PickedDocument } from '../../services/files';
 import type { ScreenDefinitions } from '../screenDefinition';
 
 export type RouteParamList = {
   LibraryRoute: { routeId: string };
   MyRoutes: undefined;
   RoutePicker: undefined;
-  ImportRoute: { file: PickedFile; returnTo?: 'PlanRun' };
+  ImportRoute: { file: PickedDocument; returnTo?: 'PlanRun' };
 };
 
 export const routeScreens: ScreenDefinitions<RouteParamList> = {

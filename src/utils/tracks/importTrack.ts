@@ -1,4 +1,4 @@
-import type { FileSystem, PickedFile } from '../../services/files';
+import type { FileSystem, PickedDocument } from '../../services/files';
 import { computeRouteMetrics, type TrackPoint } from '../routeMetrics';
 import { parseTrackFile } from './parseTrackFile';
 import { TrackFileError } from './TrackFileError';
@@ -16,7 +16,7 @@ export interface ImportedTrack {
   points: TrackPoint[];
 }
 
-function validateFile({ name, sizeBytes }: PickedFile): void {
+function validateFile({ name, sizeBytes }: PickedDocument): void {
   if (!TRACK_EXTENSION.test(name)) {
     throw new TrackFileError(
       'unsupported_extension',
@@ -49,7 +49,7 @@ function validatePoints(points: TrackPoint[]): void {
 
 /** Reads a picked file. Its name and size are checked first. Rejects with TrackFileError. */
 export async function importTrack(
-  file: PickedFile,
+  file: PickedDocument,
   fileSystem: Pick<FileSystem, 'readBytes'>,
 ): Promise<ImportedTrack> {
   validateFile(file);

@@ -46,7 +46,7 @@ class RouteAccess(StrEnum):
     LOCKED = auto()
 
 
-class RoutePreview(ApiModel):
+class UnlocatedRoute(ApiModel):
     """The fields that do not locate a route."""
 
     name: str
@@ -56,7 +56,7 @@ class RoutePreview(ApiModel):
     outline: Annotated[str, Field(description="A polyline of (x, y) in 0..100, precision 0.")]
 
 
-class RouteSnapshot(RoutePreview):
+class RouteSnapshot(UnlocatedRoute):
     """A route's simplified geometry and figures. A run stores its own copy."""
 
     line: Annotated[str, Field(description="A polyline of (lat, lng), precision 5.")]
@@ -65,7 +65,7 @@ class RouteSnapshot(RoutePreview):
     ]
 
 
-class RouteSummary(RoutePreview):
+class RouteSummary(UnlocatedRoute):
     id: UUID
     activity: Activity
     start_town_name: str
