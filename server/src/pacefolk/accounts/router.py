@@ -3,7 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
-from pacefolk.accounts import code_sign_in, own_account, provider_sign_in, service
+from pacefolk.accounts import code_sign_in, own_account, password_sign_in, provider_sign_in
 from pacefolk.accounts.dependencies import (
     AppIdentityVerifiers,
     CurrentPrincipal,
@@ -44,7 +44,7 @@ router = APIRouter(lifespan=lifespan)
 async def sign_up(
     session: DatabaseSession, settings: AppSettings, body: SignUpInput
 ) -> SessionGrant:
-    return await service.sign_up(session, settings, body)
+    return await password_sign_in.sign_up(session, settings, body)
 
 
 @router.post("/sessions", status_code=201, tags=["sessions"])
@@ -54,7 +54,7 @@ async def sign_in(
     settings: AppSettings,
     body: SignInInput,
 ) -> SessionGrant:
-    return await service.sign_in(session, session_factory, settings, body)
+    return await password_sign_in.sign_in(session, session_factory, settings, body)
 
 
 @router.post("/codes", status_code=204, tags=["sessions"])
