@@ -68,3 +68,27 @@ export function addMessageToThread(
     dispatch(insertMessage(userId, message));
   };
 }
+
+/** Clears the cached unread count of the conversation that ends with lastMessageId. */
+export function clearUnreadCount(lastMessageId: string): AppThunk {
+  const { updateQueryData } = messagePagesApi.util;
+  return dispatch => {
+    let readCount = 0;
+    dispatch(
+      updateQueryData('conversationPages', undefined, ({ pages }) => {
+        const conversation = pages
+          .flatMap(page => page.items)
+          .find(({ lastMessage }) => lastMessage.id === lastMessageId);
+        if (conversation) {
+          readCount = conversation.unreadCount;
+          conversation.unreadCount = 0;
+        }
+      }),
+    );
+    dispatch(
+      updateQueryData('countUnreadMessages', undefined, total => {
+        total.count = Math.max(total.count - readCount, 0);
+      }),
+    );
+  };
+}

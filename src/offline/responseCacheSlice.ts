@@ -6,7 +6,7 @@ import {
 } from '../store/sessionSlice';
 
 // Raise it when a response changes shape. The cache of another version is discarded.
-export const RESPONSE_CACHE_VERSION = 1;
+const RESPONSE_CACHE_VERSION = 1;
 // In characters. Android cannot read a stored value above 2 MB.
 export const MAX_CACHE_LENGTH = 800_000;
 const MAX_RESPONSE_LENGTH = MAX_CACHE_LENGTH / 4;

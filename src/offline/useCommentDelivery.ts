@@ -1,21 +1,20 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { insertComment } from '../api/commentPages';
-import { getErrorCode, getErrorMessage } from '../api/errors';
+import { getErrorMessage } from '../api/errors';
 import { generatedApi } from '../api/generated';
 import { useToast } from '../components/common/ToastProvider';
-import { useIsOffline } from '../hooks/useIsOffline';
 import type { AppThunk } from '../store/createAppStore';
 import { useAppDispatch } from '../store/hooks';
-import { getBackoffDelayMs } from '../utils/backoff';
 import { itemRefused, itemRemoved, type QueuedComment } from './sendQueueSlice';
-import { TRANSIENT_ERROR_CODES } from './transientErrors';
+import { isTransientError } from './transientErrors';
+import { useRetriedDelivery, type DeliveryOutcome } from './useRetriedDelivery';
 import { useQueuedComments } from './useSendQueue';
 
 function sendComment({
   runId,
   clientId,
   text,
-}: QueuedComment): AppThunk<Promise<'sent' | 'refused' | 'pending'>> {
+}: QueuedComment): AppThunk<Promise<DeliveryOutcome>> {
   return async dispatch => {
     const { data, error } = await dispatch(
       generatedApi.endpoints.createComment.initiate(
@@ -28,8 +27,7 @@ function sendComment({
       dispatch(itemRemoved(clientId));
       return 'sent';
     }
-    const code = getErrorCode(error);
-    if (code === undefined || TRANSIENT_ERROR_CODES.includes(code)) {
+    if (isTransientError(error)) {
       return 'pending';
     }
     dispatch(itemRefused({ clientId, refusal: getErrorMessage(error) }));
@@ -41,31 +39,18 @@ function sendComment({
 export function useCommentDelivery(): void {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isOffline = useIsOffline();
-  const comment = useQueuedComments().find(({ refusal }) => refusal === null);
-
-  useEffect(() => {
-    if (!comment || isOffline) {
-      return undefined;
-    }
-    let isCancelled = false;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const attemptSend = async (failureCount: number): Promise<void> => {
+  const firstComment = useQueuedComments().find(
+    ({ refusal }) => refusal === null,
+  );
+  const deliverComment = useCallback(
+    async (comment: QueuedComment) => {
       const outcome = await dispatch(sendComment(comment));
       if (outcome === 'refused') {
         showToast('Your comment couldn’t be posted.', 'error');
       }
-      if (outcome === 'pending' && !isCancelled) {
-        timer = setTimeout(
-          () => attemptSend(failureCount + 1),
-          getBackoffDelayMs(failureCount),
-        );
-      }
-    };
-    attemptSend(0);
-    return () => {
-      isCancelled = true;
-      clearTimeout(timer);
-    };
-  }, [comment, dispatch, isOffline, showToast]);
+      return outcome;
+    },
+    [dispatch, showToast],
+  );
+  useRetriedDelivery(firstComment, deliverComment);
 }

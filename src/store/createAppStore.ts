@@ -7,19 +7,17 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {
-  REMEMBER_REHYDRATED,
-  rememberEnhancer,
-  rememberReducer,
-} from 'redux-remember';
+import { REMEMBER_REHYDRATED, rememberReducer } from 'redux-remember';
 import { baseApi } from '../api/baseApi';
 import { listenToSkippedRefetches } from '../api/skippedRefetches';
+import { readMarkersSlice } from '../offline/readMarkersSlice';
 import { listenToQueries } from '../offline/responseCache';
 import { responseCacheSlice } from '../offline/responseCacheSlice';
 import { sendQueueSlice } from '../offline/sendQueueSlice';
 import type { Services } from '../services';
 import { connectionSlice } from './connectionSlice';
 import { locationSlice } from './locationSlice';
+import { createPersistenceEnhancer } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { runFiltersSlice } from './runFiltersSlice';
 import { searchAreaSlice } from './searchAreaSlice';
@@ -37,6 +35,7 @@ const rootReducer = combineSlices(
   connectionSlice,
   responseCacheSlice,
   sendQueueSlice,
+  readMarkersSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -52,16 +51,6 @@ export type StartAppListening = TypedStartListening<
   AppDispatch,
   Services
 >;
-
-const PERSISTED_SLICES: (keyof RootState)[] = [
-  'preferences',
-  'searchArea',
-  'runFilters',
-  'responseCache',
-  'sendQueue',
-];
-// Raise the version, with a migration, when the shape of a persisted slice changes.
-const STORAGE_KEY_PREFIX = 'pacefolk.v1.';
 
 export function createAppStore(services: Services) {
   const listener = createListenerMiddleware<RootState, AppDispatch, Services>({
@@ -90,11 +79,7 @@ export function createAppStore(services: Services) {
         .concat(baseApi.middleware),
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(services.keyValueStorage, PERSISTED_SLICES, {
-          prefix: STORAGE_KEY_PREFIX,
-          // With a delay, closing the app could keep a refused response or lose a queued message.
-          persistThrottle: 0,
-        }),
+        createPersistenceEnhancer(services.keyValueStorage),
       ),
   });
 }

@@ -1,24 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import {
-  useMarkMessagesReadMutation,
-  type ChatMessage,
-} from '../../api/generated';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useAppSelector } from '../../store/hooks';
+import type { ChatMessage } from '../../api/generated';
+import { clearUnreadCount } from '../../api/messagePages';
+import { markerQueued } from '../../offline/readMarkersSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-/** Marks the messages from userId as read while the thread is on screen. */
+/** Marks the messages from userId as read while the thread is on screen, also offline. */
 export function useReadMarker(userId: string, messages: ChatMessage[]): void {
-  const [markMessagesRead] = useMarkMessagesReadMutation();
+  const dispatch = useAppDispatch();
   const isScreenFocused = useIsFocused();
   const isAppFocused = useAppSelector(state => state.api.config.focused);
-  const isOffline = useIsOffline();
-  const canMark = isScreenFocused && isAppFocused && !isOffline;
+  const isOnScreen = isScreenFocused && isAppFocused;
   const messageId = messages.find(({ senderId }) => senderId === userId)?.id;
 
   useEffect(() => {
-    if (canMark && messageId) {
-      markMessagesRead({ userId, readMarkerInput: { messageId } });
+    if (isOnScreen && messageId) {
+      dispatch(markerQueued({ userId, messageId }));
+      dispatch(clearUnreadCount(messageId));
     }
-  }, [canMark, markMessagesRead, messageId, userId]);
+  }, [dispatch, isOnScreen, messageId, userId]);
 }
