@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { Services } from '../services';
 import { connectionChanged } from './connectionSlice';
 import type { StartAppListening } from './createAppStore';
-import { sessionEnded, sessionRestored } from './sessionSlice';
+import { sessionEnded, sessionRestored, sessionStarted } from './sessionSlice';
 
 export const UNREVOKED_TOKEN_STORAGE_KEY = 'pacefolk.unrevokedToken';
 
@@ -22,7 +22,10 @@ async function revokeToken(
   }
 }
 
-/** Signing out does not wait for the server. This revokes the session then, or on reconnect. */
+/**
+ * Signing out does not wait for the server. This revokes the session then, or else at the next
+ * launch, reconnection or sign-in.
+ */
 export function listenToSignOut(startListening: StartAppListening): void {
   startListening({
     actionCreator: sessionEnded,
@@ -35,7 +38,7 @@ export function listenToSignOut(startListening: StartAppListening): void {
     },
   });
   startListening({
-    matcher: isAnyOf(sessionRestored, connectionChanged),
+    matcher: isAnyOf(sessionRestored, sessionStarted, connectionChanged),
     async effect(_action, { extra, getState }) {
       const token = await extra.secureStorage.getItem(
         UNREVOKED_TOKEN_STORAGE_KEY,

@@ -20,7 +20,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Mirrors the session in the keychain, and drops the server data when the session ends. */
+/** Mirrors the session in the keychain, and drops the user's data when the session ends. */
 export function listenToSession(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(sessionStarted, onboardingCompleted),
@@ -33,8 +33,12 @@ export function listenToSession(startListening: StartAppListening): void {
   startListening({
     actionCreator: sessionEnded,
     async effect(_action, { extra, dispatch }) {
-      await extra.secureStorage.removeItem(SESSION_STORAGE_KEY);
+      // First, so that a keychain error cannot leave the data to the next user.
       dispatch(baseApi.util.resetApiState());
+      await Promise.all([
+        extra.secureStorage.removeItem(SESSION_STORAGE_KEY),
+        extra.push.clearNotifications(),
+      ]);
     },
   });
 }
