@@ -7,6 +7,11 @@ import { createFakeServices } from '../support/fakeServices';
 const { countUnreadMessages } = generatedApi.endpoints;
 const invalidateCount = () =>
   generatedApi.util.invalidateTags(['conversations']);
+const refetchCount = () =>
+  countUnreadMessages.initiate(undefined, {
+    subscribe: false,
+    forceRefetch: true,
+  });
 
 /** Returns a store whose query has loaded once. Each response counts the requests so far. */
 async function loadCount() {
@@ -20,18 +25,24 @@ async function loadCount() {
   return store;
 }
 
-it('refetches a query once if it is invalidated while its request is running', async () => {
-  const store = await loadCount();
-  const selectResult = () => countUnreadMessages.select()(store.getState());
-  store.dispatch(invalidateCount());
+it.each([
+  ['invalidated', invalidateCount],
+  ['refetched', refetchCount],
+])(
+  'requests a query once more if it is %s while its request is running',
+  async (_name, createAction) => {
+    const store = await loadCount();
+    const selectResult = () => countUnreadMessages.select()(store.getState());
+    store.dispatch(createAction());
 
-  store.dispatch(invalidateCount());
-  store.dispatch(invalidateCount());
+    store.dispatch(createAction());
+    store.dispatch(createAction());
 
-  await waitFor(() =>
-    expect(selectResult()).toMatchObject({
-      status: 'fulfilled',
-      data: { count: 3 },
-    }),
-  );
-});
+    await waitFor(() =>
+      expect(selectResult()).toMatchObject({
+        status: 'fulfilled',
+        data: { count: 3 },
+      }),
+    );
+  },
+);

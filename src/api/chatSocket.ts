@@ -4,9 +4,13 @@ import type { SocketFrames } from './generated';
 const SUBPROTOCOL = 'pacefolk.v1';
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const CONNECT_TIMEOUT_MS = 15_000;
+// A server without its database accepts and then closes, which must not reset the backoff.
+const STABLE_CONNECTION_MS = 5000;
 
 /** One open connection. Each reconnection produces a new object. */
 export interface ChatConnection {
+  /** Whether the previous connection dropped or could not be opened. */
+  isAfterFailure: boolean;
   send(event: SocketFrames['client']): void;
   reconnect(): void;
 }
@@ -42,8 +46,11 @@ export class ChatSocket {
 
     socket.onopen = () => {
       clearTimeout(this.timer);
-      this.failureCount = 0;
+      this.timer = setTimeout(() => {
+        this.failureCount = 0;
+      }, STABLE_CONNECTION_MS);
       onConnectionChange({
+        isAfterFailure: this.failureCount > 0,
         send: event => socket.send(JSON.stringify(event)),
         reconnect: () => this.scheduleConnect(),
       });

@@ -6,6 +6,7 @@ export interface QueryEntry {
   originalArgs?: object;
   status: string;
   data?: unknown;
+  error?: unknown;
 }
 
 /** RTK Query types these by endpoint. Listeners handle every endpoint alike. */

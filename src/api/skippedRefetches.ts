@@ -1,5 +1,6 @@
 import { isRejected } from '@reduxjs/toolkit';
 import type { StartAppListening } from '../store/createAppStore';
+import { isAccessError } from './errors';
 import { refetchQuery, selectQueries } from './queryEntries';
 
 interface QueryThunkArgument {
@@ -9,8 +10,8 @@ interface QueryThunkArgument {
 }
 
 /**
- * RTK Query skips the refetch of an invalidated query whose request is running, although that
- * response can predate the change. This refetches the query once its request has succeeded.
+ * RTK Query skips a refetch on focus or on reconnection while the query's request is running,
+ * although that request can predate a change or be lost. This refetches once it has ended.
  */
 export function listenToSkippedRefetches(
   startListening: StartAppListening,
@@ -38,7 +39,7 @@ export function listenToSkippedRefetches(
       await condition(() => getEntry()?.status !== 'pending');
       staleCacheKeys.delete(queryCacheKey);
       const entry = getEntry();
-      if (entry?.status === 'fulfilled') {
+      if (entry && !isAccessError(entry.error)) {
         dispatch(refetchQuery(entry));
       }
     },

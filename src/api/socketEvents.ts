@@ -1,8 +1,14 @@
 import { itemRefused, itemRemoved } from '../offline/sendQueueSlice';
 import { TRANSIENT_ERROR_CODES } from '../offline/transientErrors';
 import type { AppThunk } from '../store/createAppStore';
+import type { ChatConnection } from './chatSocket';
 import { ERROR_MESSAGES } from './errorMessages';
-import { generatedApi, type ChatMessage, type SocketFrames } from './generated';
+import {
+  addTagTypes,
+  generatedApi,
+  type ChatMessage,
+  type SocketFrames,
+} from './generated';
 import { addMessageToThread } from './messagePages';
 import { messageReceived, notificationReceived } from './socketActions';
 
@@ -52,7 +58,14 @@ export function handleSocketEvent(event: SocketFrames['server']): AppThunk {
   };
 }
 
-/** Refetches what the socket would have reported while it was closed. */
-export function refetchMissedData() {
-  return invalidateTags(['conversations', 'messages', 'notifications']);
+/**
+ * Refetches what the socket would have reported before connection opened. After a failure it
+ * refetches every query in use, because their requests can have failed in the same outage.
+ */
+export function refetchMissedData(connection: ChatConnection) {
+  return invalidateTags(
+    connection.isAfterFailure
+      ? [...addTagTypes]
+      : ['conversations', 'messages', 'notifications'],
+  );
 }

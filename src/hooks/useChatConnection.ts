@@ -41,7 +41,7 @@ export function useChatConnection(): ChatConnection | null {
 
   useEffect(() => {
     if (connection) {
-      dispatch(refetchMissedData());
+      dispatch(refetchMissedData(connection));
     }
   }, [connection, dispatch]);
 
