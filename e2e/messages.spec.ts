@@ -1,3 +1,4 @@
+import { submitSignIn } from './support/accounts';
 import { callApi, createUser } from './support/api';
 import { API_URL } from './support/environment';
 import {
@@ -77,6 +78,25 @@ test('a resend after a lost acknowledgement and a restart gives one row and one 
   await expect(page.getByLabel(/^Sent at/)).toBeVisible();
   await expect(getVisibleText(page, 'Only once')).toHaveCount(1);
   expect(await listMessageTexts(recipient, sender)).toEqual(['Only once']);
+});
+
+test('a queued message is delivered after signing in to an expired session', async ({
+  openApp,
+}) => {
+  const [sender, recipient] = await Promise.all([createUser(), createUser()]);
+  const page = await openApp(sender, { path: getThreadPath(recipient) });
+  await expect(getVisibleText(page, 'Say hello')).toBeVisible();
+  await goOffline(page);
+  await expect(getVisibleText(page, /^You’re offline/)).toBeVisible();
+  await sendText(page, 'Message', 'Still on my way');
+  await callApi(sender, 'DELETE', '/sessions');
+  await goOnline(page);
+
+  await submitSignIn(page, sender);
+
+  await expect
+    .poll(() => listMessageTexts(recipient, sender))
+    .toEqual(['Still on my way']);
 });
 
 test('a message to an organiser arrives with its run and an unread badge', async ({

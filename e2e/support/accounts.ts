@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PASSWORD, type TestUser } from './api';
 import { MAIL_INBOX_URL } from './environment';
 import { expect, getButton } from './fixtures';
 
@@ -47,4 +48,10 @@ export function buildProviderOptions(email: string) {
 
 export function getPasswordField(page: Page) {
   return page.getByLabel('Password', { exact: true }).filter({ visible: true });
+}
+
+export async function submitSignIn(page: Page, user: TestUser) {
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(user.email);
+  await getPasswordField(page).fill(PASSWORD);
+  await getButton(page, 'Sign in').click();
 }

@@ -12,7 +12,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   service_unavailable:
     'Pacefolk is having trouble right now. Try again in a moment.',
 
-  email_taken: 'There’s already an account with this e-mail. Sign in instead.',
+  email_taken: 'This e-mail already has an account.',
   invalid_credentials: 'That e-mail or password isn’t right.',
   too_many_attempts: 'Too many tries. Wait 15 minutes and try again.',
   profile_required: 'Finish setting up your profile first.',

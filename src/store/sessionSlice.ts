@@ -37,8 +37,12 @@ export const sessionSlice = createSlice({
       state.endReason = action.payload;
     },
   },
+  selectors: {
+    selectIsSessionExpired: state => state.endReason === 'expired',
+  },
 });
 
+export const { selectIsSessionExpired } = sessionSlice.selectors;
 export const {
   sessionRestored,
   sessionStarted,

@@ -174,7 +174,7 @@ it('ends the session when the socket closes as unauthenticated', async () => {
 
   await socket.emitClose(4401);
 
-  expect(await screen.findByText('Create account')).toBeOnTheScreen();
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
 });
 
 it('marks an incoming message as read', async () => {

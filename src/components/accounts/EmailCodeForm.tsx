@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
-import { getErrorCode } from '../../api/errors';
 import {
   useConfirmEmailMutation,
   useRequestEmailCodeMutation,
@@ -16,7 +16,6 @@ import { codeSchema } from './credentialSchemas';
 import { Introduction } from './Introduction';
 import { ResendCodeButton } from './ResendCodeButton';
 
-const EMAIL_TAKEN_MESSAGE = 'Another account already uses this e-mail.';
 const formSchema = z.object({ code: codeSchema });
 
 interface EmailCodeFormProps {
@@ -52,9 +51,7 @@ export function EmailCodeForm({
       submitLabel="Confirm e-mail"
       onSubmit={submitForm}
       isSubmitting={isLoading}
-      error={
-        getErrorCode(error) === 'email_taken' ? EMAIL_TAKEN_MESSAGE : error
-      }
+      error={error}
     >
       <Introduction
         icon="email-open-outline"
@@ -62,12 +59,14 @@ export function EmailCodeForm({
         message={`We’ve sent a code to ${sentRequest.email}.`}
       />
       <CodeField control={control} name="code" onComplete={submitForm} />
-      <ResendCodeButton
-        requestCode={() =>
-          requestEmailCode({ emailCodeRequestInput: sentRequest })
-        }
-      />
-      <TextButton label="Use another address" onPress={onChangeAddress} />
+      <View>
+        <ResendCodeButton
+          requestCode={() =>
+            requestEmailCode({ emailCodeRequestInput: sentRequest })
+          }
+        />
+        <TextButton label="Use another address" onPress={onChangeAddress} />
+      </View>
     </FormScreen>
   );
 }

@@ -1,18 +1,16 @@
 import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const CODE_LENGTH = 6;
+const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
 
 export const emailSchema = z
   .string()
   .trim()
-  .pipe(
-    z.email({
-      pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/,
-      error: 'Enter an e-mail address like name@example.com.',
-    }),
-  );
+  .regex(z.regexes.unicodeEmail, INVALID_EMAIL_MESSAGE)
+  // The server also refuses a domain without a dot.
+  .regex(/@.+\..+/, INVALID_EMAIL_MESSAGE);
 
 export const newPasswordSchema = z
   .string()

@@ -10,7 +10,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export type SignedOutParamList = {
   Welcome: undefined;
   SignUp: undefined;
-  SignIn: undefined;
+  SignIn: { email: string } | undefined;
   RequestCode: CodeRequestInput;
   CodeSignIn: { email: string };
   ResetPassword: { email: string };

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useSignInMutation, type CodeRequestInput } from '../../api/generated';
 import {
@@ -11,25 +12,28 @@ import {
   passwordSchema,
 } from '../../components/accounts/credentialSchemas';
 import { Introduction } from '../../components/accounts/Introduction';
+import { ProviderButtons } from '../../components/accounts/ProviderButtons';
 import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Notice } from '../../components/common/Notice';
 import { TextButton } from '../../components/common/TextButton';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { sessionStarted } from '../../store/sessionSlice';
+import {
+  selectIsSessionExpired,
+  sessionStarted,
+} from '../../store/sessionSlice';
+import { layout } from '../../styles/layout';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
-  const isSessionExpired = useAppSelector(
-    state => state.session.endReason === 'expired',
-  );
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const [signIn, { error, isLoading }] = useSignInMutation();
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
   });
 
   const submitForm = handleSubmit(async signInInput => {
@@ -75,12 +79,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label="Forgot your password?"
         onPress={() => openCodeRequest('reset_password')}
       />
-      <Button
-        variant="secondary"
-        icon="email-fast-outline"
-        label="Use a code instead"
-        onPress={() => openCodeRequest('sign_in')}
-      />
+      <View style={layout.stack}>
+        <Button
+          variant="secondary"
+          icon="email-fast-outline"
+          label="Use a code instead"
+          onPress={() => openCodeRequest('sign_in')}
+        />
+        <ProviderButtons />
+      </View>
     </FormScreen>
   );
 }

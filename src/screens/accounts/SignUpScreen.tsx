@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { getErrorCode } from '../../api/errors';
 import { useSignUpMutation } from '../../api/generated';
 import {
   EmailField,
@@ -11,7 +12,9 @@ import {
   newPasswordSchema,
 } from '../../components/accounts/credentialSchemas';
 import { Introduction } from '../../components/accounts/Introduction';
+import { Button } from '../../components/common/Button';
 import { FormScreen } from '../../components/common/FormScreen';
+import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { sessionStarted } from '../../store/sessionSlice';
 
@@ -20,10 +23,10 @@ const signUpSchema = z.object({
   password: newPasswordSchema,
 });
 
-export function SignUpScreen() {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const dispatch = useAppDispatch();
   const [signUp, { error, isLoading }] = useSignUpMutation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -60,6 +63,16 @@ export function SignUpScreen() {
         label="Password"
         onSubmitEditing={() => submitForm()}
       />
+      {getErrorCode(error) === 'email_taken' && (
+        <Button
+          variant="secondary"
+          icon="login"
+          label="Sign in instead"
+          onPress={() =>
+            navigation.replace('SignIn', { email: getValues('email') })
+          }
+        />
+      )}
     </FormScreen>
   );
 }

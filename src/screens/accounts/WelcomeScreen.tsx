@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProviderButtons } from '../../components/accounts/ProviderButtons';
@@ -8,6 +9,8 @@ import { Logo } from '../../components/common/Logo';
 import { Screen } from '../../components/common/Screen';
 import { TextButton } from '../../components/common/TextButton';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsSessionExpired } from '../../store/sessionSlice';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -15,6 +18,14 @@ import { radii, spacing } from '../../styles/tokens';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+
+  useEffect(() => {
+    if (isSessionExpired) {
+      navigation.navigate('SignIn');
+    }
+  }, [isSessionExpired, navigation]);
+
   return (
     <Screen isEdgeToEdge>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -40,7 +51,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           />
           <ProviderButtons />
           <View style={[layout.tightRow, styles.signIn]}>
-            <AppText>Already a member?</AppText>
+            <AppText variant="label" style={styles.question}>
+              Already a member?
+            </AppText>
             <TextButton
               label="Sign in"
               onPress={() => navigation.navigate('SignIn')}
@@ -71,4 +84,5 @@ const useStyles = defineStyles(colors => ({
   },
   tagline: { marginTop: -spacing.xs, marginBottom: spacing.md },
   signIn: { justifyContent: 'center' },
+  question: { fontWeight: '400' },
 }));
