@@ -1,11 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildOwnAccount } from '../../support/factories/accounts';
+import { buildMessagePage } from '../../support/factories/messages';
 import { buildErrorResponse } from '../../support/fakeApi';
 import {
   fillField,
   pressButton,
   waitForRequest,
 } from '../../support/interactions';
+import { quitApp, sendText } from '../../support/offline';
 import { renderApp } from '../../support/renderApp';
 
 function renderSettings(routes = {}, accountOverrides = {}) {
@@ -49,6 +51,47 @@ it('returns to Welcome after signing out everywhere', async () => {
   await pressButton('Sign out all devices');
 
   expect(await screen.findByText('Create account')).toBeOnTheScreen();
+});
+
+it.each(['Sign out', 'Sign out everywhere'])(
+  'warns that "%s" removes an unsent message',
+  async buttonName => {
+    const { services } = renderApp({
+      path: 'messages/peer-id',
+      routes: { 'GET /conversations/peer-id/messages': buildMessagePage() },
+    });
+    await sendText('Message', 'Hello');
+    await quitApp();
+    renderApp({ path: 'settings', services });
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(/1 unsent message/)).toBeOnTheScreen();
+  },
+);
+
+it('replaces the cached e-mail in the form once the account has loaded', async () => {
+  const { services } = renderSettings(
+    {},
+    { email: 'old@example.com', isEmailConfirmed: false },
+  );
+  await screen.findByText(/old@example.com/);
+  await quitApp();
+  let resolveAccount;
+  const accountResponse = new Promise(resolve => {
+    resolveAccount = resolve;
+  });
+  renderApp({
+    path: 'settings',
+    services,
+    routes: { 'GET /me/account': () => accountResponse },
+  });
+  await pressButton(/Not confirmed/);
+  await screen.findByDisplayValue('old@example.com');
+
+  resolveAccount(buildOwnAccount());
+
+  expect(await screen.findByLabelText('New e-mail')).toHaveDisplayValue('');
 });
 
 it('sets a first password without a current one', async () => {

@@ -25,14 +25,16 @@ export function EmailAddressForm({
   const isPasswordRequired = isChange && account.hasPassword;
   const [requestEmailCode, { error, isLoading }] =
     useRequestEmailCodeMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({
         email: emailSchema,
         password: buildCurrentPasswordSchema(isPasswordRequired),
       }),
     ),
-    defaultValues: { email: isChange ? '' : account.email, password: '' },
+    // account can be a cached copy, which its refresh replaces.
+    values: { email: isChange ? '' : account.email, password: '' },
+    resetOptions: { keepDirtyValues: true },
   });
   useDiscardGuard(formState.isDirty);
 
@@ -52,7 +54,7 @@ export function EmailAddressForm({
     >
       <Introduction
         icon="email-outline"
-        title={isChange ? 'Change your e-mail' : 'Is this your e-mail?'}
+        title={isChange ? 'Change e-mail' : 'Is this your e-mail?'}
         message={
           isChange
             ? `You use ${account.email} today. We’ll send a code to the new address.`
@@ -63,6 +65,10 @@ export function EmailAddressForm({
         control={control}
         name="email"
         label={isChange ? 'New e-mail' : 'E-mail'}
+        returnKeyType={isPasswordRequired ? 'next' : 'send'}
+        onSubmitEditing={() =>
+          isPasswordRequired ? setFocus('password') : submitForm()
+        }
       />
       {isPasswordRequired && (
         <CurrentPasswordField

@@ -5,16 +5,17 @@ import {
 } from '../../api/generated';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { useSession } from '../../hooks/useSession';
-import { joinDetails } from '../../utils/text';
 import { PROVIDER_NAMES } from '../accounts/providerNames';
 import { useDialogs } from '../common/DialogProvider';
 import { ListRow } from '../common/ListRow';
 import { SettingsSection } from './SettingsSection';
+import { useSignOutWarning } from './useSignOutWarning';
 
 export function AccountSettings() {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { signOut } = useSession();
+  const signOutWarning = useSignOutWarning();
   const awaitWithFeedback = useRequestFeedback();
   const { data: account } = useGetOwnAccountQuery();
   const [signOutEverywhere] = useSignOutEverywhereMutation();
@@ -25,7 +26,7 @@ export function AccountSettings() {
   async function handleSignOutEverywherePress(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out everywhere?',
-      message: 'Every device is signed out, including this one.',
+      message: `Every device is signed out, including this one. ${signOutWarning}`,
       confirmLabel: 'Sign out all devices',
       isDestructive: true,
     });
@@ -40,11 +41,9 @@ export function AccountSettings() {
         icon="email-outline"
         title="E-mail"
         subtitle={
-          account &&
-          joinDetails(
-            account.email,
-            !account.isEmailConfirmed && 'Not confirmed',
-          )
+          account?.isEmailConfirmed === false
+            ? `${account.email}\nNot confirmed`
+            : account?.email
         }
         onPress={() => navigation.navigate('AccountEmail')}
       />

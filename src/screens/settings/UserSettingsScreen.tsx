@@ -9,6 +9,7 @@ import { AccountSettings } from '../../components/settings/AccountSettings';
 import { DiscoverabilitySwitch } from '../../components/settings/DiscoverabilitySwitch';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SettingsSection } from '../../components/settings/SettingsSection';
+import { useSignOutWarning } from '../../components/settings/useSignOutWarning';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,13 +21,13 @@ export function UserSettingsScreen({
   const { colors } = useAppTheme();
   const { confirm } = useDialogs();
   const { signOut } = useSession();
+  const signOutWarning = useSignOutWarning();
   const isOffline = useIsOffline();
 
   async function handleSignOutPress(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Sign out?',
-      message:
-        'Saved lists and any unsent messages are removed from this phone.',
+      message: signOutWarning,
       confirmLabel: 'Yes, sign out',
     });
     if (isConfirmed) {
