@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { callApi, createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 import { getThreadPath, goOffline, sendText } from '../support/messages';
@@ -16,6 +17,7 @@ test('conversations and a thread', async ({ openApp }) => {
   await captureScreen(page, 'conversations');
   await getButton(page, /^Anaïs Bernard/).click();
   await expect(getVisibleText(page, 'Perfect, see you there.')).toBeVisible();
+  await captureScreen(page, 'thread');
   await goOffline(page);
   await sendText(page, 'Message', 'In the metro, two minutes late!');
   await captureScreen(page, 'thread-offline');
@@ -46,10 +48,40 @@ test('a new thread and a refused message', async ({ openApp }) => {
   await captureScreen(page, 'thread-refused');
 });
 
+test('a thread with a long name and long texts', async ({ openApp }) => {
+  const peer = await createUser({
+    displayName: 'Alexandra-Wilhelmina Rosenqvist-Öberg',
+  });
+  const page = await openApp(await createUser(), { path: getThreadPath(peer) });
+  await sendText(
+    page,
+    'Message',
+    'The results: https://example.com/goteborgsvarvet/results/halfmarathonwomenandmen',
+  );
+  await expect(page.getByLabel(/^Sent at/)).toBeVisible();
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Left at the bridge. '.repeat(101));
+  await captureScreen(page, 'thread-long');
+  await getButton(page, 'Conversation options').click();
+  await captureScreen(page, 'thread-menu');
+});
+
+test('the thread of an unavailable runner', async ({ openApp }) => {
+  const page = await openApp(await createUser(), {
+    path: `/messages/${randomUUID()}`,
+  });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'thread-unavailable');
+});
+
 test('messages while loading and after an error', async ({ openApp }) => {
   const [user, peer] = await Promise.all([createUser(), createUser()]);
-  const page = await openApp(user);
+  const page = await openApp(user, { path: '/settings' });
   await stallRequests(page, /^\/conversations/);
+  await page.goto('/messages');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'conversations-loading');
   await page.goto(getThreadPath(peer));
   await expect(getButton(page, 'Back')).toBeVisible();
   await captureScreen(page, 'thread-loading');
@@ -57,6 +89,9 @@ test('messages while loading and after an error', async ({ openApp }) => {
   await page.goto('/messages');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'conversations-error');
+  await page.goto(getThreadPath(peer));
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'thread-error');
 });
 
 test('comments', async ({ openApp }) => {
@@ -70,4 +105,24 @@ test('comments', async ({ openApp }) => {
   await goOffline(page);
   await sendText(page, 'Add a comment', 'The north quay is closed this week.');
   await captureScreen(page, 'comments-offline');
+});
+
+test('comments while loading, after an error and without any', async ({
+  openApp,
+}) => {
+  const organiser = await createUser();
+  const commentsPath = `/runs/${(await createRun(organiser)).id}/comments`;
+  const page = await openApp(organiser, { path: '/settings' });
+  await stallRequests(page, /\/comments$/);
+  await page.goto(commentsPath);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'comments-loading');
+  await failRequests(page, /\/comments$/);
+  await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'comments-error');
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getVisibleText(page, 'No comments yet')).toBeVisible();
+  await captureScreen(page, 'comments-empty');
 });

@@ -74,7 +74,12 @@ export function ChatList<Row extends ChatRow>({
         <StaleDataBanner query={query} offlineMessage={offlineMessage} />
       )}
       {rows.length === 0 ? (
-        <ScrollView>{renderPlaceholder()}</ScrollView>
+        <ScrollView
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.placeholder}
+        >
+          {renderPlaceholder()}
+        </ScrollView>
       ) : (
         <FlatList
           ref={listRef}
@@ -101,5 +106,6 @@ export function ChatList<Row extends ChatRow>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  placeholder: { flexGrow: 1 },
   topAligned: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -8,7 +8,6 @@ import { QueuedItemStatus } from '../chat/QueuedItemStatus';
 import { AppText } from '../common/AppText';
 import { useDialogs } from '../common/DialogProvider';
 import { Icon } from '../common/Icon';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { SubjectCard, useSubject } from './subjects';
 import type { ThreadRow } from './threadRows';
 
@@ -73,22 +72,6 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps) {
         </View>
       )}
     </View>
-  );
-}
-
-export function ThreadSkeleton() {
-  const styles = useStyles();
-  return (
-    <Skeleton>
-      <SkeletonBlock width="65%" height={42} radius={radii.sheet} />
-      <View style={styles.ownRow}>
-        <SkeletonBlock width="55%" height={64} radius={radii.sheet} />
-      </View>
-      <SkeletonBlock width="45%" height={42} radius={radii.sheet} />
-      <View style={styles.ownRow}>
-        <SkeletonBlock width="70%" height={42} radius={radii.sheet} />
-      </View>
-    </Skeleton>
   );
 }
 

@@ -6,19 +6,23 @@ import { useBlockAction } from '../../hooks/useBlockAction';
 import { useReportAction } from '../../hooks/useReportAction';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
-import { sizes, spacing } from '../../styles/tokens';
+import { radii, sizes, spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { useDialogs } from '../common/DialogProvider';
 import { IconButton } from '../common/IconButton';
+import { SkeletonBlock } from '../common/Skeleton';
 import { Touchable } from '../common/Touchable';
+
+const AVATAR_SIZE = 40;
 
 interface ThreadHeaderProps {
   peer: UserSummary | undefined;
+  isLoading: boolean;
 }
 
-export function ThreadHeader({ peer }: ThreadHeaderProps) {
+export function ThreadHeader({ peer, isLoading }: ThreadHeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
@@ -47,13 +51,23 @@ export function ThreadHeader({ peer }: ThreadHeaderProps) {
         label="Back"
         onPress={navigation.goBack}
       />
+      {!peer && isLoading && (
+        <View style={[layout.row, styles.peer]}>
+          <SkeletonBlock
+            width={AVATAR_SIZE}
+            height={AVATAR_SIZE}
+            radius={radii.pill}
+          />
+          <SkeletonBlock width="45%" />
+        </View>
+      )}
       {peer && (
         <Touchable
           accessibilityHint="Opens the profile"
           onPress={() => navigation.navigate('Profile', { userId: peer.id })}
           style={[layout.row, styles.peer]}
         >
-          <Avatar user={peer} size={40} />
+          <Avatar user={peer} size={AVATAR_SIZE} />
           <View style={layout.fill}>
             <AppText variant="itemTitle" role="heading" numberOfLines={1}>
               {peer.displayName}

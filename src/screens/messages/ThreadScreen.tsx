@@ -9,10 +9,7 @@ import { Composer } from '../../components/chat/Composer';
 import { Button } from '../../components/common/Button';
 import { EmptyView } from '../../components/common/EmptyView';
 import { Screen } from '../../components/common/Screen';
-import {
-  MessageBubble,
-  ThreadSkeleton,
-} from '../../components/messages/MessageBubble';
+import { MessageBubble } from '../../components/messages/MessageBubble';
 import {
   getSubjectReference,
   SubjectCard,
@@ -20,6 +17,7 @@ import {
 } from '../../components/messages/subjects';
 import { ThreadHeader } from '../../components/messages/ThreadHeader';
 import { buildThreadRows } from '../../components/messages/threadRows';
+import { ThreadSkeleton } from '../../components/messages/ThreadSkeleton';
 import { useReadMarker } from '../../components/messages/useReadMarker';
 import type { ScreenProps } from '../../navigation/types';
 import { useEnqueue, useQueuedMessages } from '../../offline/useSendQueue';
@@ -50,7 +48,7 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
 
   return (
     <Screen>
-      <ThreadHeader peer={peer} />
+      <ThreadHeader peer={peer} isLoading={query.isFetching} />
       <ChatList
         query={query}
         rows={buildThreadRows(userId, messages, queuedMessages)}
