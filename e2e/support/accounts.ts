@@ -20,7 +20,7 @@ async function findMail(email: string, subjectPattern: RegExp) {
 }
 
 /** Waits until the inbox has a matching mail to email, and returns its text. */
-export async function waitForMail(email: string, subjectPattern: RegExp) {
+async function waitForMail(email: string, subjectPattern: RegExp) {
   await expect.poll(() => findMail(email, subjectPattern)).toBeDefined();
   return (await findMail(email, subjectPattern))!.text;
 }
