@@ -22,6 +22,11 @@ body {
   transform: translateZ(0);
 }
 
+/* A drag on a phone selects no text. In a browser, a selection would cancel the drag. */
+body {
+  user-select: none;
+}
+
 #root {
   display: flex;
   height: 100%;
@@ -77,4 +82,9 @@ body {
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }

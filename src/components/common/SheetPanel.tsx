@@ -1,5 +1,7 @@
 import {
+  useCallback,
   useEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -10,6 +12,7 @@ import {
   Pressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -20,6 +23,7 @@ import { AppText } from './AppText';
 import { FieldScrollView } from './FieldScrollView';
 
 const SLIDE_DISTANCE = 80;
+const CLOSING_DRAG_DISTANCE = 80;
 
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;
@@ -31,7 +35,7 @@ export interface SheetPanelProps extends PropsWithChildren {
   isTall?: boolean;
 }
 
-/** The scrim and the panel that Sheet and the dialogs share. */
+/** The scrim and the panel that Sheet and the dialogs share. Dragging its header down closes it. */
 export function SheetPanel({
   title,
   onClose,
@@ -44,15 +48,28 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  const dragStartYRef = useRef(0);
 
-  useEffect(() => {
-    const duration = isMotionReduced ? 0 : MOTION_DURATION_MS;
+  const slideToRest = useCallback(() => {
     Animated.timing(offset, {
       toValue: 0,
-      duration,
+      duration: isMotionReduced ? 0 : MOTION_DURATION_MS,
       useNativeDriver: true,
     }).start();
   }, [offset, isMotionReduced]);
+  useEffect(slideToRest, [slideToRest]);
+
+  function getDragDistance({ nativeEvent }: GestureResponderEvent): number {
+    return Math.max(nativeEvent.pageY - dragStartYRef.current, 0);
+  }
+
+  function handleDragEnd(event: GestureResponderEvent): void {
+    // onClose can leave the sheet open, so the panel returns in either case.
+    slideToRest();
+    if (getDragDistance(event) >= CLOSING_DRAG_DISTANCE) {
+      onClose();
+    }
+  }
 
   return (
     <KeyboardAvoidingView
@@ -80,12 +97,22 @@ export function SheetPanel({
           },
         ]}
       >
-        <View style={styles.handle} />
-        <View style={[layout.row, layout.screenPadding, styles.header]}>
-          <AppText variant="figure" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          {headerAction}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => {
+            dragStartYRef.current = nativeEvent.pageY;
+          }}
+          onResponderMove={event => offset.setValue(getDragDistance(event))}
+          onResponderRelease={handleDragEnd}
+          onResponderTerminate={slideToRest}
+        >
+          <View style={styles.handle} />
+          <View style={[layout.row, layout.screenPadding, styles.header]}>
+            <AppText variant="figure" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            {headerAction}
+          </View>
         </View>
         <FieldScrollView contentContainerStyle={styles.content}>
           {children}
