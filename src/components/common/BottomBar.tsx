@@ -9,12 +9,7 @@ export function BottomBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.bar,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
-    >
+    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
       {children}
     </View>
   );

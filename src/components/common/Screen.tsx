@@ -3,7 +3,6 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
 
 interface ScreenProps extends PropsWithChildren {
   /** Draws under the status bar, for a map or a picture. The content then applies the inset. */
@@ -14,12 +13,11 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ isEdgeToEdge = false, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The keyboard covers the bottom inset, so BottomBar keeps only its own padding above it.
-  const keyboardOffset = Math.min(spacing.md - insets.bottom, 0);
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={keyboardOffset}
+      // The keyboard covers the bottom inset, so BottomBar does not keep it above the keyboard.
+      keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
       <View style={[layout.fill, !isEdgeToEdge && { paddingTop: insets.top }]}>

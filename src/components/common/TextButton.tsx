@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../styles/colors';
-import { opacities, sizes } from '../../styles/tokens';
+import { opacities, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -37,6 +37,9 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    // The touch target extends past the label, so a short label stays flush with a row's edge.
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
     justifyContent: 'center',
   },
   disabled: { opacity: opacities.disabled },

@@ -43,7 +43,7 @@ export function TabBar({
       role="tablist"
       style={[
         styles.bar,
-        { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+        { paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.sm) },
       ]}
     >
       {state.routes.map((route, index) => {
