@@ -8,7 +8,7 @@ import {
 import type { KeyValueStorage } from '../../src/services/storage';
 import { defineFakeAction, defineFakeSetting } from './controls';
 
-const STORAGE_KEY = 'fakeBilling.purchases';
+const PURCHASES_STORAGE_KEY = 'fakeBilling.purchases';
 const SLOW_DELAY_MS = 6000;
 const STORE_PLANS: StorePlan[] = [
   { plan: 'unlimited_library', formattedPrice: '€2.99', period: 'month' },
@@ -44,12 +44,12 @@ export function createFakeBilling(
   storage: KeyValueStorage,
 ): Billing {
   defineFakeAction('Clear the store account', () =>
-    storage.removeItem(STORAGE_KEY),
+    storage.removeItem(PURCHASES_STORAGE_KEY),
   );
 
   async function getEntitlements(): Promise<StoredPurchase[]> {
     const purchases: StoredPurchase[] = JSON.parse(
-      (await storage.getItem(STORAGE_KEY)) ?? '[]',
+      (await storage.getItem(PURCHASES_STORAGE_KEY)) ?? '[]',
     );
     return purchases.filter(({ expiresAt }) => dayjs().isBefore(expiresAt));
   }
@@ -78,7 +78,7 @@ export function createFakeBilling(
       }
       const purchase = (await response.json()) as StoredPurchase;
       await storage.setItem(
-        STORAGE_KEY,
+        PURCHASES_STORAGE_KEY,
         JSON.stringify([...(await getEntitlements()), purchase]),
       );
       return purchase;

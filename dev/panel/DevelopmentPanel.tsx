@@ -7,6 +7,7 @@ import { Field } from '../../src/components/common/Field';
 import { ListRow } from '../../src/components/common/ListRow';
 import { Notice } from '../../src/components/common/Notice';
 import { SheetPanel } from '../../src/components/common/SheetPanel';
+import { useAndroidBackPress } from '../../src/hooks/useAndroidBackPress';
 import type { Services } from '../../src/services';
 import { SESSION_STORAGE_KEY } from '../../src/store/sessionStorage';
 import {
@@ -28,6 +29,7 @@ export function DevelopmentPanel({
   onRestart,
 }: DevelopmentPanelProps) {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useAndroidBackPress(onClose);
 
   async function signIn(email: string): Promise<void> {
     const response = await fetch(`${services.config.apiUrl}/sessions`, {
