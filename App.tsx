@@ -15,15 +15,20 @@ interface AppProps {
 
 export function App({ services }: AppProps) {
   const [store] = useState(() => createAppStore(services));
+  // The launch link can lead to the screen that crashed, so a restart ignores it.
+  const [hasRestarted, setHasRestarted] = useState(false);
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <SafeAreaProvider>
           <AppThemeProvider>
-            <ErrorBoundary crashReporter={services.crashReporter}>
+            <ErrorBoundary
+              crashReporter={services.crashReporter}
+              onRestart={() => setHasRestarted(true)}
+            >
               <ToastProvider>
                 <DialogProvider>
-                  <AppNavigation />
+                  <AppNavigation isLaunchLinkIgnored={hasRestarted} />
                 </DialogProvider>
               </ToastProvider>
             </ErrorBoundary>

@@ -21,14 +21,23 @@ function buildNavigationTheme({ isDark, colors }: AppTheme): Theme {
   };
 }
 
-export function AppNavigation() {
+interface AppNavigationProps {
+  isLaunchLinkIgnored: boolean;
+}
+
+export function AppNavigation({ isLaunchLinkIgnored }: AppNavigationProps) {
   const theme = useAppTheme();
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
   const { push } = useServices();
   const [isReady, setIsReady] = useState(false);
   const linking = useMemo(
-    () => createLinkingOptions(push, isReady),
-    [push, isReady],
+    () =>
+      createLinkingOptions({
+        push,
+        isNavigationReady: isReady,
+        isLaunchLinkIgnored,
+      }),
+    [push, isReady, isLaunchLinkIgnored],
   );
   useDeviceEvents();
   useIncomingNotifications();

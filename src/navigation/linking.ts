@@ -27,16 +27,23 @@ const LINK_CONFIG: LinkingOptions<RootParamList>['config'] = {
   },
 };
 
+interface LinkingContext {
+  push: Push;
+  isNavigationReady: boolean;
+  isLaunchLinkIgnored: boolean;
+}
+
 /** Returns the options that open deep links and pressed notifications. */
-export function createLinkingOptions(
-  push: Push,
-  isNavigationReady: boolean,
-): LinkingOptions<RootParamList> {
+export function createLinkingOptions({
+  push,
+  isNavigationReady,
+  isLaunchLinkIgnored,
+}: LinkingContext): LinkingOptions<RootParamList> {
   return {
     prefixes: [LINK_PREFIX],
     config: LINK_CONFIG,
     // The default drops the link after 150 ms, which a cold start can exceed.
-    getInitialURL: () => Linking.getInitialURL(),
+    getInitialURL: () => (isLaunchLinkIgnored ? null : Linking.getInitialURL()),
     subscribe(openUrl) {
       // The container would drop a link now, and push keeps a press until it has a listener.
       if (!isNavigationReady) {

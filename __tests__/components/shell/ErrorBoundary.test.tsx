@@ -1,7 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
+import { buildPage } from '../../support/fakeApi';
 import { pressButton } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
 
 const RENDER_ERROR = new Error('render failed');
 
@@ -11,7 +13,7 @@ function renderFailingScreen() {
     throw RENDER_ERROR;
   });
   render(
-    <ErrorBoundary crashReporter={crashReporter}>
+    <ErrorBoundary crashReporter={crashReporter} onRestart={() => {}}>
       <FailingScreen />
     </ErrorBoundary>,
   );
@@ -35,4 +37,17 @@ it('renders the children again after a restart', async () => {
   await pressButton('Restart Pacefolk');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+it('restarts on the first tab when the launch link leads to the failing screen', async () => {
+  renderApp({
+    path: 'me/groups',
+    routes: { 'GET /me/groups': buildPage([null]) },
+  });
+
+  await pressButton('Restart Pacefolk');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Discover' }),
+  ).toBeOnTheScreen();
 });

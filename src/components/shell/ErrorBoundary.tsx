@@ -7,6 +7,7 @@ import { ScrollContent } from '../common/ScrollContent';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   crashReporter: CrashReporter;
+  onRestart: () => void;
 }
 
 interface ErrorBoundaryState {
@@ -42,7 +43,10 @@ export class ErrorBoundary extends Component<
           >
             <Button
               label="Restart Pacefolk"
-              onPress={() => this.setState({ hasError: false })}
+              onPress={() => {
+                this.props.onRestart();
+                this.setState({ hasError: false });
+              }}
             />
           </EmptyView>
         </ScrollContent>
