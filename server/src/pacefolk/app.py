@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -15,7 +16,11 @@ from pacefolk.realtime.hub import open_event_hub
 from pacefolk.realtime.publishing import open_publishing_session_factory
 from pacefolk.request_limits import RequestLimitMiddleware
 from pacefolk.routers import ROUTERS
+from pacefolk.run_search.database import open_list_session_factory
 from pacefolk.subscriptions.receipts import ReceiptVerifier
+
+# At the default of 700, the collector runs several times in each request.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 @asynccontextmanager
@@ -23,6 +28,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings = app.state.settings
     async with (
         open_publishing_session_factory(settings) as session_factory,
+        open_list_session_factory(settings) as list_session_factory,
         open_event_hub(settings, session_factory) as event_hub,
         open_rate_limiter(settings) as rate_limiter,
     ):
@@ -30,7 +36,11 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         limit_transaction_duration(engine, settings.database_transaction_timeout_sec)
         app.state.rate_limiter = rate_limiter
         app.state.session_factory = session_factory
+        app.state.list_session_factory = list_session_factory
         app.state.event_hub = event_hub
+        # The objects of start-up never become garbage, so later collections can skip them.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
 
 

@@ -22,6 +22,8 @@ from pacefolk.towns.router import router as towns_router
 from pacefolk.users.router import router as users_router
 
 ROUTERS = [
+    # Paths are matched in this order, so the busiest router comes first.
+    run_search_router,
     accounts_router,
     classifieds_router,
     comments_router,
@@ -36,7 +38,6 @@ ROUTERS = [
     notifications_router,
     organisations_router,
     routes_router,
-    run_search_router,
     runs_router,
     safety_router,
     subscriptions_router,

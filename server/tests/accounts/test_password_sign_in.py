@@ -93,6 +93,14 @@ async def test_sign_out_revokes_the_token(client, database):
     assert get_error(await client.get("/me/profile", headers=headers)) == (401, "unauthenticated")
 
 
+async def test_token_that_expires_after_its_first_use_returns_401(client, database, time_machine):
+    headers = await create_auth_headers(database)
+    await client.get("/me/profile", headers=headers)
+    time_machine.move_to(get_current_time() + SESSION_LIFETIME + timedelta(seconds=1))
+
+    assert get_error(await client.get("/me/profile", headers=headers)) == (401, "unauthenticated")
+
+
 async def test_expired_token_returns_401(client, database, time_machine):
     headers = await create_auth_headers(database)
     time_machine.move_to(get_current_time() + SESSION_LIFETIME + timedelta(seconds=1))

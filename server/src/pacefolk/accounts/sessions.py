@@ -1,10 +1,12 @@
 """Session tokens: a signed JWT that names a revocable AccountSession row."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,6 +20,7 @@ from pacefolk.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 4096
 # Built once, because every request runs it.
 SELECT_PRINCIPAL = (
     select(Account, User)
@@ -40,10 +43,11 @@ class Principal:
 class TokenClaims:
     session_id: UUID
     account_id: UUID
+    expires_at: datetime
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 async def create_session(
@@ -62,21 +66,31 @@ async def create_session(
         "sub": str(account_id),
         "exp": account_session.expires_at,
     }
-    token = jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
     return SessionGrant(token=token, user_id=account_id, has_profile=user is not None)
 
 
-def decode_token(settings: Settings, token: str) -> TokenClaims:
+@lru_cache(TOKEN_CACHE_SIZE)
+def verify_token_signature(secret_key: SecretStr, token: str) -> TokenClaims:
+    """Cached, because the rate limiter and the handler of each request both decode its token."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(secret_key),
             algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["sid", "sub", "exp"]},
+            options={"require": ["sid", "sub", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("token is invalid or expired") from error
-    return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]))
+        raise UnauthenticatedError("token is invalid") from error
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]), expires_at)
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    claims = verify_token_signature(settings.secret_key, token)
+    if claims.expires_at <= get_current_time():
+        raise UnauthenticatedError(f"token expired at {claims.expires_at.isoformat()}")
+    return claims
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Principal:

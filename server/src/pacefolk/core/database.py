@@ -7,6 +7,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy import make_url
+from sqlalchemy.engine.interfaces import IsolationLevel
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -30,16 +31,21 @@ SERVER_SETTINGS = {
 }
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_database_engine(
+    settings: DatabaseSettings,
+    isolation_level: IsolationLevel | None = None,
+    server_settings: dict[str, str] | None = None,
+) -> AsyncEngine:
     return create_async_engine(
         make_url(str(settings.database_url)).set(drivername="postgresql+asyncpg"),
+        isolation_level=isolation_level,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=settings.database_connect_timeout_sec,
         # Parameters hold positions and users' text, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={
-            "server_settings": SERVER_SETTINGS,
+            "server_settings": SERVER_SETTINGS | (server_settings or {}),
             "timeout": settings.database_connect_timeout_sec,
         },
     )
@@ -67,9 +73,9 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 
 
-async def open_request_transaction(
-    session_factory: AppSessionFactory,
-) -> AsyncIterator[AsyncSession]:
+async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    # FastAPI resolves a sub-dependency again at each use of DatabaseSession, so this has none.
+    session_factory = await get_session_factory(connection)
     async with session_factory.begin() as session:
         yield session
 

@@ -34,6 +34,8 @@ HOURS_BY_TIME_OF_DAY = {
     TimeOfDay.EVENING: range(17, 24),
 }
 
+FilterKeys = tuple[str, ...]
+
 CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True))
 LOCAL_DATE = cast(Run.local_starts_at, Date)
 LOCAL_WEEKDAY = cast(func.date_part("isodow", Run.local_starts_at), Integer)
@@ -67,7 +69,7 @@ def get_current_period(date_preset: DatePreset) -> str:
 
 def build_filter_parameters(filters: RunFilters) -> dict[str, object]:
     """Return the value of each key of FILTER_CONDITIONS that filters turns on."""
-    values: dict[str, object] = dict(vars(filters))
+    values = filters.get_active_values()
     if filters.date_preset:
         values["current_period"] = get_current_period(filters.date_preset)
     if filters.date_preset == DatePreset.WEEKEND:
@@ -76,7 +78,7 @@ def build_filter_parameters(filters: RunFilters) -> dict[str, object]:
         values["hours"] = [
             hour for period in filters.times_of_day for hour in HOURS_BY_TIME_OF_DAY[period]
         ]
-    return {key: values[key] for key in FILTER_CONDITIONS if values.get(key) is not None}
+    return {key: values[key] for key in FILTER_CONDITIONS if key in values}
 
 
 def compute_start_bounds(filters: RunFilters, current_time: datetime) -> tuple[datetime, datetime]:
@@ -92,7 +94,7 @@ def compute_start_bounds(filters: RunFilters, current_time: datetime) -> tuple[d
     return earliest_start, latest_start + TIME_ZONE_MARGIN
 
 
-def is_matching_run(filter_keys: tuple[str, ...]) -> ColumnElement[bool]:
+def is_matching_run(filter_keys: FilterKeys) -> ColumnElement[bool]:
     """Test that a run is listed, is visible to viewer_id and passes the filters in filter_keys."""
     return and_(
         text(LISTED_RUN_PREDICATE),

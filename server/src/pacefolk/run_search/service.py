@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from dataclasses import replace
-from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -10,25 +9,17 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.pagination import PageRequest, decode_cursor, encode_cursor
-from pacefolk.core.prepared_statements import force_generic_plans
-from pacefolk.run_search.filters import MAX_FILTER_DATE, RunFilterName
-from pacefolk.run_search.queries import (
-    MAX_PROMOTED_COUNT,
-    RunQuery,
-    fetch_area_runs,
-    fetch_promoted_run_ids,
-)
+from pacefolk.run_search.filters import RunFilterName
+from pacefolk.run_search.queries import ListCursor, RunQuery, fetch_list_ids, fetch_list_rows
 from pacefolk.run_search.schemas import RunCount, RunSearchPage, SearchSuggestion
-from pacefolk.runs.summaries import load_run_summaries
+from pacefolk.run_search.statements import MAX_PROMOTED_COUNT
+from pacefolk.runs.summaries import build_run_summary
 from pacefolk.towns.search_area import RadiusKm
 
 MAX_RUN_COUNT = 99
 
-CursorTime = Annotated[AwareDatetime, Field(lt=datetime(MAX_FILTER_DATE.year, 1, 1, tzinfo=UTC))]
-# The cursor carries the ids that the first page pinned, so that later pages exclude exactly
-# those, even if a promotion starts or ends between the requests.
 CURSOR_ADAPTER = TypeAdapter(
-    tuple[CursorTime, UUID, Annotated[list[UUID], Field(max_length=MAX_PROMOTED_COUNT)]]
+    tuple[AwareDatetime, UUID, Annotated[list[UUID], Field(max_length=MAX_PROMOTED_COUNT)]]
 )
 
 
@@ -52,54 +43,47 @@ def generate_relaxations(query: RunQuery) -> Iterator[tuple[RadiusKm, list[RunFi
 async def find_suggestion(
     session: AsyncSession, query: RunQuery, promoted_ids: list[UUID]
 ) -> SearchSuggestion | None:
+    """Return the smallest change to query that finds a run besides promoted_ids."""
     for radius_km, removed_filters in generate_relaxations(query):
         relaxed_query = replace(
             query,
             area=replace(query.area, radius_km=radius_km),
             filters=query.filters.remove_filters(removed_filters),
         )
-        if matches := await fetch_area_runs(
-            session, relaxed_query, MAX_RUN_COUNT + 1, promoted_ids
-        ):
+        run_ids = await fetch_list_ids(session, relaxed_query, MAX_RUN_COUNT + 1)
+        if new_ids := set(run_ids) - set(promoted_ids):
             return SearchSuggestion(
                 radius_km=radius_km,
                 removed_filters=removed_filters,
-                run_count=build_run_count(len(matches)),
+                run_count=build_run_count(len(new_ids)),
             )
     return None
 
 
 async def list_runs(session: AsyncSession, query: RunQuery, page: PageRequest) -> RunSearchPage:
     """Return a page of the upcoming runs that match query, ordered by (starts_at, id)."""
-    await force_generic_plans(session)
-    if page.cursor is None:
-        previous_key = None
-        promoted_ids = await fetch_promoted_run_ids(session, query)
-    else:
-        previous_start, previous_id, promoted_ids = decode_cursor(page.cursor, CURSOR_ADAPTER)
-        previous_key = (previous_start, previous_id)
+    cursor = None
+    if page.cursor is not None:
+        cursor = ListCursor(*decode_cursor(page.cursor, CURSOR_ADAPTER))
+    rows = await fetch_list_rows(session, query, page.limit + 1, cursor)
+    promoted_rows = [row for row in rows if row["is_promoted"]]
+    area_rows = [row for row in rows if not row["is_promoted"]]
+    page_rows = area_rows[: page.limit]
+    promoted_ids = cursor.promoted_ids if cursor else [row["id"] for row in promoted_rows]
 
-    sort_keys = await fetch_area_runs(session, query, page.limit + 1, promoted_ids, previous_key)
-    page_keys = sort_keys[: page.limit]
-    is_first_page = page.cursor is None
-    has_next_page = len(sort_keys) > page.limit
-
-    pinned_ids = promoted_ids if is_first_page else []
-    summaries = await load_run_summaries(
-        session, query.viewer, pinned_ids + [run_id for _, run_id in page_keys], query.area.origin
-    )
-    is_empty = is_first_page and not page_keys
+    next_cursor = None
+    if len(area_rows) > page.limit:
+        last_row = page_rows[-1]
+        next_cursor = encode_cursor(ListCursor(last_row["starts_at"], last_row["id"], promoted_ids))
+    is_empty = cursor is None and not page_rows
     return RunSearchPage(
-        items=[summary for summary in summaries if summary.id not in pinned_ids],
-        promoted_items=[summary for summary in summaries if summary.id in pinned_ids],
-        next_cursor=encode_cursor([*page_keys[-1], promoted_ids]) if has_next_page else None,
+        items=[build_run_summary(row, query.area.origin) for row in page_rows],
+        promoted_items=[build_run_summary(row, query.area.origin) for row in promoted_rows],
+        next_cursor=next_cursor,
         suggestion=await find_suggestion(session, query, promoted_ids) if is_empty else None,
     )
 
 
 async def count_runs(session: AsyncSession, query: RunQuery) -> RunCount:
     """Count what list_runs returns over all pages, promoted runs included."""
-    await force_generic_plans(session)
-    promoted_ids = await fetch_promoted_run_ids(session, query)
-    matches = await fetch_area_runs(session, query, MAX_RUN_COUNT + 1, promoted_ids)
-    return build_run_count(len(promoted_ids) + len(matches))
+    return build_run_count(len(await fetch_list_ids(session, query, MAX_RUN_COUNT + 1)))

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import cache
+from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -21,12 +22,11 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point, compute_distance_m
-from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant
-from pacefolk.core.schemas import Coordinates
+from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant, fetch_cached_rows
 from pacefolk.groups.models import Group
 from pacefolk.media.schemas import Photo
 from pacefolk.organisations.models import Organisation
-from pacefolk.runs.models import Participation, Run, WaitlistEntry, compute_current_status
+from pacefolk.runs.models import Participation, Run, RunType, WaitlistEntry, compute_current_status
 from pacefolk.runs.schemas import RunHost, RunSummary, ViewerRunStatus
 from pacefolk.users.models import User
 from pacefolk.users.visibility import is_visible_user
@@ -52,6 +52,7 @@ def build_participant_preview(preview_size: int) -> ColumnElement[Any]:
 
 def build_viewer_status() -> ColumnElement[str]:
     viewer_id = VIEWER_PARAMETER.id
+    is_organiser = Run.organiser_id == viewer_id
     is_participant = exists().where(
         Participation.run_id == Run.id, Participation.user_id == viewer_id
     )
@@ -59,16 +60,17 @@ def build_viewer_status() -> ColumnElement[str]:
         WaitlistEntry.run_id == Run.id, WaitlistEntry.user_id == viewer_id
     )
     return case(
-        (Run.organiser_id == viewer_id, ViewerRunStatus.ORGANISER),
+        (is_organiser & (Run.type == RunType.GROUP_RUN), ViewerRunStatus.ORGANISER),
         (is_participant, ViewerRunStatus.PARTICIPANT),
         (is_waitlisted, ViewerRunStatus.WAITLISTED),
+        # The contact person of an event takes no place until they join it.
+        (is_organiser, ViewerRunStatus.ORGANISER),
         else_=ViewerRunStatus.NONE,
     )
 
 
-@cache
-def select_summary_rows(preview_size: int) -> Select[*tuple[Any, ...]]:
-    """Select the summary columns of the parameter run_ids, for the parameter viewer_id."""
+def select_summary_rows(preview_size: int = LIST_PREVIEW_SIZE) -> Select[*tuple[Any, ...]]:
+    """Select the columns that build_run_summary reads, for the parameter viewer_id."""
     group_name = select(Group.name).where(Group.id == Run.group_id, Group.removed_at.is_(None))
     organisation_name = select(Organisation.name).where(
         # Spares most runs the lookup, which is a sequential scan while the table is small.
@@ -102,7 +104,13 @@ def select_summary_rows(preview_size: int) -> Select[*tuple[Any, ...]]:
         (Run.capacity - Run.participant_count).label("remaining_capacity"),
         build_participant_preview(preview_size).label("participant_preview"),
         build_viewer_status().label("viewer_status"),
-    ).where(Run.id == any_(bindparam("run_ids", type_=ARRAY(Uuid))))
+    )
+
+
+@cache
+def select_summary_rows_by_id(preview_size: int) -> Select[*tuple[Any, ...]]:
+    run_ids = bindparam("run_ids", type_=ARRAY(Uuid))
+    return select_summary_rows(preview_size).where(Run.id == any_(run_ids))
 
 
 def build_host(host_id: UUID | None, name: str | None) -> RunHost | None:
@@ -111,7 +119,7 @@ def build_host(host_id: UUID | None, name: str | None) -> RunHost | None:
 
 def build_run_summary(row: dict[str, Any], origin: Point) -> RunSummary:
     """Validate the row in one call. A column fills the RunSummary field of the same name."""
-    meeting_point = Coordinates(lat=row["lat"], lng=row["lng"])
+    meeting_point = SimpleNamespace(lat=row["lat"], lng=row["lng"])
     derived_fields = {
         "status": compute_current_status(row["status"], row["starts_at"]),
         "starts_at": row["starts_at"].astimezone(ZoneInfo(row["time_zone"])),
@@ -136,11 +144,12 @@ async def load_run_summaries(
     """Return a summary for each of run_ids, in order. The ids must come from is_visible_run."""
     if not run_ids:
         return []
-    result = await session.execute(
-        select_summary_rows(preview_size), {"viewer_id": viewer.id, "run_ids": run_ids}
+    # fetch_cached_rows does not flush the request's own changes.
+    await session.flush()
+    rows = await fetch_cached_rows(
+        session,
+        select_summary_rows_by_id(preview_size),
+        {"viewer_id": viewer.id, "run_ids": run_ids},
     )
-    # Reading a column of a Row is several times slower than reading a dict.
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, values, strict=True)) for values in result.all()]
     summaries = {row["id"]: build_run_summary(row, origin) for row in rows}
     return [summaries[run_id] for run_id in run_ids if run_id in summaries]

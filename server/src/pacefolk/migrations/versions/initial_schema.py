@@ -1424,11 +1424,29 @@ def upgrade() -> None:
     op.create_index(
         "ix_runs_promoted",
         "runs",
-        ["grid_cell", "promoted_until"],
+        ["lat"],
         unique=False,
         postgresql_where=sa.text(
             "status IN ('scheduled', 'full') AND removed_at IS NULL AND promoted_until IS NOT NULL"
         ),
+        postgresql_include=[
+            "starts_at",
+            "id",
+            "promoted_until",
+            "lng",
+            "local_starts_at",
+            "level",
+            "pace_sec_per_km",
+            "distance_m",
+            "organiser_id",
+            "group_id",
+            "organisation_id",
+            "is_members_only",
+            "status",
+            "type",
+            "activity",
+            "time_zone",
+        ],
     )
     op.create_index(
         op.f("ix_runs_series_id_series_index"),
