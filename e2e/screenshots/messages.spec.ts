@@ -64,7 +64,7 @@ test('a thread with a long name and long texts', async ({ openApp }) => {
     .fill('Left at the bridge. '.repeat(101));
   await captureScreen(page, 'thread-long');
   await getButton(page, 'Conversation options').click();
-  await captureScreen(page, 'thread-menu');
+  await captureScreen(page, 'thread-long-menu');
 });
 
 test('the thread of an unavailable runner', async ({ openApp }) => {
