@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from pacefolk.core.clock import get_current_time
+from pacefolk.follows.models import Follow
 from pacefolk.groups.models import MembershipStatus
 from pacefolk.notifications.models import Notification, NotificationKind
 from pacefolk.organisations.models import OrganisationKind, OrganisationManager
@@ -135,6 +136,7 @@ async def ids(database, owner):
         database, manager=owner, kind=OrganisationKind.ASSOCIATION
     )
     await database.add(OrganisationManager(organisation_id=organisation.id, user_id=member.id))
+    await database.add(Follow(follower_id=applicant.id, organisation_id=organisation.id))
     await create_entitlement(database, owner, plan="organisation", organisation_id=organisation.id)
     notification = Notification(recipient_id=owner.id, kind=NotificationKind.CONTENT_REMOVED)
     rows = {

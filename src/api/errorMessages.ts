@@ -61,6 +61,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   not_organisation_manager: 'Only the organisation’s managers can do that.',
   last_manager: 'An organisation needs a manager. Add another one first.',
+  not_follower: 'Ask them to follow your organisation first.',
   subscription_required: 'This needs an active subscription.',
   verification_not_allowed:
     'Only an unverified association can ask for verification.',

@@ -8,7 +8,7 @@ from tests.factories.organisations import add_manager
 from tests.factories.subscriptions import create_subscription
 from tests.factories.users import create_user
 from tests.responses import get_error, get_item_ids
-from tests.runs.support import build_local_start, list_recipient_ids
+from tests.runs.support import build_local_start, get_participant_ids, list_recipient_ids
 
 
 @pytest.fixture
@@ -129,3 +129,9 @@ async def test_period_follows_the_clock(
     response = await api.request_organisation(runner, "GET", club, f"/events?period={period}")
 
     assert len(get_item_ids(response)) == expected_count
+
+
+async def test_contact_person_can_join_their_event(api, database, manager, event):
+    await api.join_run(manager, event)
+
+    assert await get_participant_ids(database, event) == {manager.id}

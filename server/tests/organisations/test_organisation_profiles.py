@@ -108,3 +108,7 @@ async def test_name_search_omits_a_removed_organisation(api, database, runner):
     response = await api.send_request(runner, "GET", "/name-search?query=Majorna")
 
     assert response.json()["organisations"] == []
+
+
+async def test_creator_follows_the_organisation(api, manager):
+    assert (await api.post_organisation(manager)).json()["isFollowed"]

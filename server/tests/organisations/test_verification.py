@@ -84,3 +84,11 @@ async def test_renaming_withdraws_the_pending_request(api, manager, association)
     await api.update_organisation(manager, association, name="Renamed")
 
     assert await get_verification(api, manager, association) is None
+
+
+async def test_new_kind_hides_the_rejection(api, database, manager, association):
+    await decide_request(database, await create_verification_request(database, association), False)
+
+    await api.update_organisation(manager, association, kind="club")
+
+    assert await get_verification(api, manager, association) is None

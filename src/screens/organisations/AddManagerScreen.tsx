@@ -40,7 +40,7 @@ export function AddManagerScreen({
     const isConfirmed = await confirm({
       title: `Make ${displayName} a manager?`,
       message:
-        'They get the same rights as you, including removing other managers and deleting the organisation.',
+        'They get the same rights as you, including removing other managers and deleting the organisation. We tell them, and they can step down.',
       confirmLabel: 'Make manager',
     });
     if (
@@ -59,14 +59,12 @@ export function AddManagerScreen({
       <ScreenHeader isModal title="Add manager" />
       <View style={[layout.screenPadding, layout.stack, styles.search]}>
         <SearchField
-          placeholder="Search runners by name"
+          placeholder="Search followers by name"
           value={text}
           onChangeText={setText}
         />
         <AppText variant="secondary">
-          {searchedText
-            ? 'Followers and discoverable runners'
-            : 'Your followers'}
+          A manager is chosen from your followers.
         </AppText>
       </View>
       <PaginatedList
@@ -90,10 +88,10 @@ export function AddManagerScreen({
             icon="account-search-outline"
             title={
               searchedText
-                ? `Nobody called “${searchedText}”`
-                : 'Search by name'
+                ? `No follower called “${searchedText}”`
+                : 'No followers to add'
             }
-            message="If you can’t find someone, ask them to follow your organisation. They then show up here."
+            message="Share your profile and ask them to follow it. They then show up here."
           />
         }
       />

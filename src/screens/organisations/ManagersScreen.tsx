@@ -116,7 +116,8 @@ export function ManagersScreen({ navigation, route }: ScreenProps<'Managers'>) {
           >
             Every manager can edit the profile, publish events and change this
             list.
-            {isOnlyManager && ' To leave, add another manager first.'}
+            {isOnlyManager &&
+              ' To leave, add another manager first, or delete the organisation from its menu.'}
           </AppText>
         }
         renderItem={renderManager}

@@ -54,6 +54,7 @@ class ErrorCode(StrEnum):
 
     NOT_ORGANISATION_MANAGER = auto()
     LAST_MANAGER = auto()
+    NOT_FOLLOWER = auto()
     SUBSCRIPTION_REQUIRED = auto()
     VERIFICATION_NOT_ALLOWED = auto()
     INVALID_PROMOTION_END = auto()

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pacefolk.core.errors import InvalidRequestError
 from pacefolk.core.geography import compute_distance_m
 from pacefolk.core.idempotency import lock_new_id
+from pacefolk.follows.service import follow_organisation
 from pacefolk.media.models import MediaKind
 from pacefolk.media.service import require_own_media
 from pacefolk.organisations.models import Organisation, OrganisationManager
@@ -54,6 +55,7 @@ async def create_organisation(
     session.add(organisation)
     await session.flush()
     session.add(OrganisationManager(organisation_id=organisation.id, user_id=viewer.id))
+    await follow_organisation(session, viewer, organisation)
     return organisation.id
 
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
@@ -28,7 +28,6 @@ from pacefolk.users.visibility import get_visible_user, select_visible_users
 CURSOR_ADAPTER = TypeAdapter(tuple[AwareDatetime, UUID])
 APPOINTMENT_KEYSET = Keyset((OrganisationManager.created_at, User.id), CURSOR_ADAPTER)
 FOLLOW_KEYSET = Keyset((Follow.created_at, Follow.id), CURSOR_ADAPTER)
-SIGN_UP_KEYSET = Keyset((User.created_at, User.id), CURSOR_ADAPTER)
 
 
 async def fetch_user_page(
@@ -47,33 +46,41 @@ async def list_managers(
     return await fetch_user_page(session, statement, APPOINTMENT_KEYSET, page)
 
 
+def select_followers(viewer: User, organisation_id: UUID) -> Select[User]:
+    return (
+        select_visible_users(viewer)
+        .join(Follow, Follow.follower_id == User.id)
+        .where(Follow.organisation_id == organisation_id)
+    )
+
+
 async def list_candidates(
     session: AsyncSession, viewer: User, organisation_id: UUID, query: str | None, page: PageRequest
 ) -> ManagerPage:
-    """Return the followers or, with a query, the followers and discoverable users so named."""
+    """Return the followers who are not managers and whose name contains query."""
     await get_managed_organisation(session, viewer, organisation_id)
     manager_ids = select(OrganisationManager.user_id).filter_by(organisation_id=organisation_id)
-    statement = select_visible_users(viewer).where(User.id.not_in(manager_ids))
-    if query is None:
-        followers = statement.join(Follow, Follow.follower_id == User.id).where(
-            Follow.organisation_id == organisation_id
-        )
-        return await fetch_user_page(session, followers, FOLLOW_KEYSET, page)
-    await force_custom_plans(session)
-    is_follower = User.id.in_(select(Follow.follower_id).filter_by(organisation_id=organisation_id))
-    statement = statement.where(
-        contains_text(User.search_name, query), or_(User.is_discoverable, is_follower)
-    )
-    return await fetch_user_page(session, statement, SIGN_UP_KEYSET, page)
+    statement = select_followers(viewer, organisation_id).where(User.id.not_in(manager_ids))
+    if query is not None:
+        await force_custom_plans(session)
+        statement = statement.where(contains_text(User.search_name, query))
+    return await fetch_user_page(session, statement, FOLLOW_KEYSET, page)
 
 
 async def add_manager(
     session: AsyncSession, viewer: User, organisation_id: UUID, user_id: UUID
 ) -> None:
+    """Add a follower. Others are refused, because a manager can be suspended for the content."""
     organisation = await lock_managed_organisation(session, viewer, organisation_id)
     user = await get_visible_user(session, viewer, user_id)
     if await is_manager(session, organisation_id, user.id):
         return
+    follower = select_followers(viewer, organisation_id).where(User.id == user.id)
+    if not await session.scalar(select(follower.exists())):
+        raise ConflictError(
+            f"user_id={user.id} does not follow organisation_id={organisation_id}",
+            ErrorCode.NOT_FOLLOWER,
+        )
     session.add(OrganisationManager(organisation_id=organisation_id, user_id=user.id))
     await create_notifications(
         session,

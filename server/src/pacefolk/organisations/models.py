@@ -100,7 +100,7 @@ class VerificationRequest(IdentityMixin, Base):
     reason: Mapped[str | None]
 
 
-# Serves the search for a new manager.
+# Serves the search among an organisation's followers.
 Index(
     "ix_users_name_search",
     User.search_name,

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
@@ -10,6 +10,10 @@ from pacefolk.core.errors import ForbiddenError
 from pacefolk.organisations.models import Organisation, OrganisationManager
 from pacefolk.organisations.visibility import get_visible_organisation
 from pacefolk.users.models import User
+
+
+def select_managed_organisation_ids(user_id: UUID) -> Select[UUID]:
+    return select(OrganisationManager.organisation_id).filter_by(user_id=user_id)
 
 
 async def is_manager(session: AsyncSession, organisation_id: UUID, user_id: UUID) -> bool:

@@ -9,7 +9,7 @@ from sqlalchemy import and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.organisations.models import Organisation, OrganisationManager
-from pacefolk.organisations.permissions import lock_organisation
+from pacefolk.organisations.permissions import lock_organisation, select_managed_organisation_ids
 from pacefolk.runs.cancellation import mark_run_cancelled
 from pacefolk.runs.locks import lock_runs
 from pacefolk.runs.models import Run
@@ -67,9 +67,7 @@ async def delete_organisation(
 async def remove_user_from_organisations(session: AsyncSession, user_id: UUID) -> None:
     """Remove user_id as a manager everywhere, deleting each organisation that has no other."""
     organisation_ids = await session.scalars(
-        select(OrganisationManager.organisation_id)
-        .filter_by(user_id=user_id)
-        .order_by(OrganisationManager.organisation_id)
+        select_managed_organisation_ids(user_id).order_by(OrganisationManager.organisation_id)
     )
     for organisation_id in organisation_ids.all():
         await lock_organisation(session, organisation_id)

@@ -29,7 +29,9 @@ from pacefolk.users.models import User
 async def find_current_request(
     session: AsyncSession, organisation: Organisation
 ) -> VerificationRequest | None:
-    """Return the latest request, unless it is an approval that has since been revoked."""
+    """Return an association's latest request, unless it is an approval that was revoked."""
+    if organisation.kind != OrganisationKind.ASSOCIATION:
+        return None
     request = await session.scalar(
         select(VerificationRequest)
         .filter_by(organisation_id=organisation.id)
