@@ -1,21 +1,42 @@
 import asyncio
 from datetime import timedelta
 
-from sqlalchemy import select
+import pytest
+from sqlalchemy import select, text
 
 from pacefolk.accounts.models import Account
 from pacefolk.core.clock import get_current_time
 from pacefolk.groups.models import Group, Membership
 from pacefolk.organisations.models import Organisation, OrganisationManager
 from pacefolk.runs.models import Run, RunStatus
+from pacefolk.runs.participation import join_run, join_waitlist
 from tests.factories.comments import create_comment
 from tests.factories.groups import create_group, create_membership
 from tests.factories.media import create_photo
-from tests.factories.organisations import create_organisation
+from tests.factories.organisations import add_manager, create_organisation
 from tests.factories.runs import create_run
 from tests.factories.users import build_auth_headers, create_account, create_user
 from tests.responses import get_error
 from tests.runs.support import get_participant_ids, list_runs
+
+LOCK_WAIT_TIMEOUT_SEC = 30
+SELECT_WAITING_BACKENDS = text(
+    "SELECT pid FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+async def commit_during_deletion(api, database, user, session):
+    """Start deleting user, and commit session once the deletion waits for one of its locks."""
+    await session.flush()
+    deletion = asyncio.create_task(api.delete_account(user))
+    async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SEC):
+        while True:
+            if await database.fetch_all(SELECT_WAITING_BACKENDS):
+                break
+            await asyncio.sleep(0.01)
+    await session.commit()
+    await deletion
 
 
 async def test_deletion_revokes_every_session(api, client, database, author):
@@ -60,6 +81,51 @@ async def test_participant_count_of_past_run_decreases(api, database, author):
     await api.delete_account(author)
 
     assert (await database.get(Run, run.id)).participant_count == 1
+
+
+async def test_concurrent_join_is_not_counted(api, database, author):
+    run = await create_run(database)
+
+    async with database.session_factory() as session:
+        await join_run(session, author, run.id)
+        await commit_during_deletion(api, database, author, session)
+
+    assert (await database.get(Run, run.id)).participant_count == 1
+
+
+async def test_capacity_of_concurrent_join_goes_to_waitlist(api, database, author, viewer):
+    run = await create_run(database, capacity=2)
+
+    async with database.session_factory() as session:
+        await join_run(session, author, run.id)
+        await join_waitlist(session, viewer, run.id)
+        await commit_during_deletion(api, database, author, session)
+
+    assert await get_participant_ids(database, run) == {run.organiser_id, viewer.id}
+
+
+async def test_report_of_retained_comment_stays_open(api, database, author, viewer, moderator):
+    comment = await create_comment(database, await create_run(database), author)
+    await api.post_report(viewer, "comment", comment)
+
+    await api.delete_account(author)
+
+    [report] = await api.list_reports(moderator)
+    assert (report["targetId"], report["author"]) == (str(comment.id), None)
+
+
+@pytest.mark.parametrize(("has_other_manager", "expected_count"), [(True, 1), (False, 0)])
+async def test_report_of_organisation_stays_only_with_the_organisation(
+    api, database, author, viewer, moderator, has_other_manager, expected_count
+):
+    organisation = await create_organisation(database, manager=author)
+    if has_other_manager:
+        await add_manager(database, organisation)
+    await api.post_report(viewer, "organisation", organisation)
+
+    await api.delete_account(author)
+
+    assert len(await api.list_reports(moderator)) == expected_count
 
 
 async def test_personal_run_is_cancelled_with_notice(api, database, author, viewer):

@@ -3,12 +3,14 @@ from sqlalchemy import delete
 
 from pacefolk.feed.models import Post
 from pacefolk.media.cleanup import delete_user_media
+from pacefolk.organisations.models import OrganisationManager
 from pacefolk.safety.models import ReportTargetType
 from pacefolk.safety.reports import MAX_REPORTS_PER_WINDOW
 from tests.factories.comments import create_comment
-from tests.factories.groups import create_group
+from tests.factories.groups import create_group, create_membership
 from tests.factories.media import create_photo
 from tests.factories.messages import create_message
+from tests.factories.organisations import create_organisation
 from tests.factories.posts import create_post
 from tests.factories.routes import create_route
 from tests.factories.runs import create_run
@@ -90,3 +92,34 @@ async def test_moderator_does_not_see_report_about_themselves(api, viewer, moder
     await api.post_report(viewer, "user", moderator)
 
     assert await api.list_reports(moderator) == []
+
+
+async def test_moderator_does_not_see_report_about_their_organisation(
+    api, database, author, viewer, moderator
+):
+    organisation = await create_organisation(database, manager=author)
+    await database.add(OrganisationManager(organisation_id=organisation.id, user_id=moderator.id))
+
+    await api.post_report(viewer, "organisation", organisation)
+
+    assert await api.list_reports(moderator) == []
+
+
+async def test_moderator_does_not_see_report_about_their_group(
+    api, database, author, viewer, moderator
+):
+    group = await create_group(database, admin=author)
+    await create_membership(database, group, moderator, is_admin=True)
+
+    await api.post_report(viewer, "group", group)
+
+    assert await api.list_reports(moderator) == []
+
+
+async def test_queue_shows_registration_url_of_race(api, database, viewer, moderator):
+    race = await create_run(database, type="race", registration_url="https://example.com/pay")
+
+    await api.post_report(viewer, "run", race)
+
+    [report] = await api.list_reports(moderator)
+    assert race.registration_url in report["contentText"]

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 from joserfc import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from dev.fake_store import FakeStore, PurchaseRequest
 from pacefolk.core.clock import get_current_time
@@ -221,6 +221,13 @@ class TestOrganisationPlan:
         response = await submit_receipt(client, headers, redeemed_receipt)
 
         assert response.status_code == 204
+        assert not await has_unlimited_access(client, headers)
+
+    async def test_removed_organisation_gives_no_access(
+        self, client, database, headers, redeemed_receipt
+    ):
+        await database.execute(update(Organisation).values(removed_at=get_current_time()))
+
         assert not await has_unlimited_access(client, headers)
 
     async def test_overview_omits_the_plan_of_a_deleted_organisation(

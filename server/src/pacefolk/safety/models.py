@@ -74,7 +74,8 @@ class Report(IdentityMixin, Base):
     reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
 
-    # A copy of the target, which later edits cannot change. It is deleted with its author.
+    # A copy of the target, which later edits cannot change. It is deleted with its author, unless
+    # the report is open and the target stays.
     author_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -14,9 +14,11 @@ from pacefolk.core.clock import get_current_time
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError, InvalidRequestError, NotFoundError
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
+from pacefolk.groups.queries import select_admin_group_ids
 from pacefolk.media.schemas import Photo
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
+from pacefolk.organisations.permissions import select_managed_organisation_ids
 from pacefolk.safety.models import Report, ReportDecision, ReportPhoto, ReportTargetType
 from pacefolk.safety.removal import remove_target
 from pacefolk.safety.schemas import ReportPage, ReportSummary
@@ -42,8 +44,12 @@ REMOVAL_DETAILS = {
 
 
 def is_reviewable_by(moderator: User) -> ColumnElement[bool]:
-    """Test that a report is about someone else: its author must not learn who reported them."""
-    return Report.author_id.is_distinct_from(moderator.id)
+    """Test that a report is not about moderator's own content, organisation or group."""
+    return and_(
+        Report.author_id.is_distinct_from(moderator.id),
+        Report.target_id.not_in(select_managed_organisation_ids(moderator.id)),
+        Report.target_id.not_in(select_admin_group_ids(moderator.id)),
+    )
 
 
 async def load_report_photos(

@@ -82,7 +82,9 @@ async def load_group(session: AsyncSession, viewer: User, group_id: UUID) -> Tar
 
 async def load_run(session: AsyncSession, viewer: User, run_id: UUID) -> TargetContent:
     run = await get_visible_run(session, viewer, run_id)
-    text = join_lines(f"{run.meeting_label}, {run.town_name}", run.description)
+    text = join_lines(
+        f"{run.meeting_label}, {run.town_name}", run.description, run.registration_url
+    )
     return TargetContent(run.organiser_id, run.title, text)
 
 

@@ -1,15 +1,11 @@
 """The moderators' queue of associations that ask for verification."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.pagination import Keyset, PageRequest, fetch_page
-from pacefolk.organisations.models import (
-    Organisation,
-    OrganisationManager,
-    VerificationRequest,
-    VerificationStatus,
-)
+from pacefolk.organisations.models import Organisation, VerificationRequest, VerificationStatus
+from pacefolk.organisations.permissions import select_managed_organisation_ids
 from pacefolk.safety.moderation import TIME_CURSOR
 from pacefolk.safety.schemas import VerificationReview, VerificationReviewPage
 from pacefolk.users.models import User
@@ -28,16 +24,12 @@ async def list_verification_requests(
     The requests of an association that moderator manages are excluded.
     """
     is_pending = VerificationRequest.status == VerificationStatus.PENDING
-    is_managed = exists().where(
-        OrganisationManager.organisation_id == Organisation.id,
-        OrganisationManager.user_id == moderator.id,
-    )
     statement = (
         select(VerificationRequest, Organisation, User)
         .join(Organisation, Organisation.id == VerificationRequest.organisation_id)
         .outerjoin(User, User.id == VerificationRequest.decided_by_id)
         .where(Organisation.removed_at.is_(None), ~is_pending if is_decided else is_pending)
-        .where(~is_managed)
+        .where(Organisation.id.not_in(select_managed_organisation_ids(moderator.id)))
     )
     keyset = DECIDED_KEYSET if is_decided else PENDING_KEYSET
     rows, next_cursor = await fetch_page(session, statement, keyset, page)

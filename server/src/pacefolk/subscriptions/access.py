@@ -7,7 +7,7 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
-from pacefolk.organisations.models import OrganisationManager
+from pacefolk.organisations.models import Organisation, OrganisationManager
 from pacefolk.subscriptions.models import Entitlement, Plan
 from pacefolk.users.models import User
 
@@ -18,9 +18,11 @@ async def has_unlimited_access(session: AsyncSession, user: User) -> bool:
     library_plans = unexpired.where(
         Entitlement.user_id == user.id, Entitlement.plan == Plan.UNLIMITED_LIBRARY
     )
-    organisation_plans = unexpired.join(
-        OrganisationManager, OrganisationManager.organisation_id == Entitlement.organisation_id
-    ).where(OrganisationManager.user_id == user.id)
+    organisation_plans = (
+        unexpired.join(Organisation, Organisation.id == Entitlement.organisation_id)
+        .join(OrganisationManager, OrganisationManager.organisation_id == Organisation.id)
+        .where(OrganisationManager.user_id == user.id, Organisation.removed_at.is_(None))
+    )
     result = await session.execute(select(or_(library_plans.exists(), organisation_plans.exists())))
     return result.scalar_one()
 
