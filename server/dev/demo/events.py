@@ -25,7 +25,7 @@ RECURRENCE = timedelta(weeks=6)
 # A Monday. An event's day_offset counts from the start of each period after it.
 FIRST_PERIOD_START = date(2026, 1, 5)
 PROMOTED_KEY = "harbour-half"
-VATTLEFJALL = MeetingPoint("Trail cabin, Angered", "Göteborg", 57.8085, 12.0580)
+VATTLEFJALL = MeetingPoint("Trail cabin, Utby", "Göteborg", 57.7360, 12.0300)
 VASAGATAN = MeetingPoint("Stride & Sole, Vasagatan", "Göteborg", 57.6986, 11.9690)
 KASEBERGA = MeetingPoint("Kåseberga harbour", "Ystad", 55.3838, 14.0635)
 

@@ -43,7 +43,7 @@ class DemoOrganisation(NamedTuple):
 # fmt: off
 DEMO_ORGANISATIONS = [DemoOrganisation(*row) for row in [
     ("majorna", Kind.CLUB, "Majorna Löparklubb", "Göteborg", ("Clubhouse, Karl Johansgatan", 57.6962, 11.9235), "road track", "elin tomas freja", 164, "#B3263E", "A neighbourhood club since 1987. Coached sessions twice a week, a relay team every summer and a place for every pace."),
-    ("vattlefjall", Kind.ASSOCIATION, "Vättlefjäll Trail Friends", "Göteborg", ("Trail cabin, Angered", 57.8085, 12.0580), "trail hiking", "elin hanna", 97, "#23663B", "Volunteers who mark and mend the forest trails. Our races pay for the boardwalks."),
+    ("vattlefjall", Kind.ASSOCIATION, "Vättlefjäll Trail Friends", "Göteborg", ("Trail cabin, Utby", 57.7360, 12.0300), "trail hiking", "elin hanna", 97, "#23663B", "Volunteers who mark and mend the forest trails. Our races pay for the boardwalks."),
     ("hisingen", Kind.ASSOCIATION, "Hisingen Runs Together", "Göteborg", ("Keillers park", 57.7145, 11.9340), "road nordic_walking", "yusuf", 31, None, "Free runs and walks for people who are new to the city, with shoes to borrow."),
     ("stride", Kind.SHOP, "Stride & Sole", "Göteborg", ("Vasagatan, by the park", 57.6986, 11.9690), "road trail", "tomas", 122, "#1F3A68", "An independent running shop with gait analysis and a treadmill to try shoes on."),
     ("outfitters", Kind.SHOP, "Delsjön Trail Outfitters", "Göteborg", ("Töpelsgatan, near Skatås", 57.6990, 12.0190), "trail hiking", "viktor", 58, "#A8500F", "Trail shoes, packs and head torches. Borrow a pair and test it in the forest next door."),
