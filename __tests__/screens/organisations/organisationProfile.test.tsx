@@ -8,6 +8,7 @@ import {
   pressButton,
   waitForRequest,
 } from '../../support/interactions';
+import { failConnection } from '../../support/offline';
 import { renderOrganisation } from '../../support/organisations';
 import { renderApp } from '../../support/renderApp';
 
@@ -69,6 +70,29 @@ it('creates an organisation in the home town by default', async () => {
     townId: 2711537,
     position: null,
   });
+});
+
+it('keeps an edit made between a lost response and the retry', async () => {
+  const { requests } = renderApp({
+    path: 'me/organisations',
+    routes: {
+      'GET /me/organisations': EMPTY_PAGE,
+      'POST /organisations': jest
+        .fn(() => buildOrganisation({ name: 'Harbor Club' }))
+        .mockImplementationOnce(failConnection),
+      'PUT /organisations/club-id': null,
+    },
+  });
+  await pressButton('Create a profile');
+  await fillField('Name', 'Harbor Club');
+  await pressButton('Create organisation');
+  await screen.findByText(/needs a connection/);
+  await fillField('Name', 'Harbour Club');
+
+  await pressButton('Create organisation');
+
+  const { body } = await waitForRequest(requests, 'PUT /organisations/club-id');
+  expect(body.name).toBe('Harbour Club');
 });
 
 it('shows an error for a position that is far from the town', async () => {

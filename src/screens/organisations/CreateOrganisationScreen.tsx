@@ -1,9 +1,13 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
-import { useCreateOrganisationMutation } from '../../api/generated';
+import {
+  useCreateOrganisationMutation,
+  useUpdateOrganisationMutation,
+  type OrganisationDetail,
+  type OrganisationInput,
+} from '../../api/generated';
 import { useToast } from '../../components/common/ToastProvider';
 import { OrganisationForm } from '../../components/organisations/OrganisationForm';
 import { ProfileFormLoader } from '../../components/users/ProfileFormLoader';
+import { useIdempotentCreation } from '../../hooks/useIdempotentCreation';
 import type { ScreenProps } from '../../navigation/types';
 
 const TITLE = 'New organisation';
@@ -12,8 +16,19 @@ export function CreateOrganisationScreen({
   navigation,
 }: ScreenProps<'CreateOrganisation'>) {
   const showToast = useToast();
-  const [createOrganisation, { error }] = useCreateOrganisationMutation();
-  const [idempotencyKey] = useState(() => nanoid());
+  const [createOrganisation, creation] = useCreateOrganisationMutation();
+  const [updateOrganisation, update] = useUpdateOrganisationMutation();
+  const saveOrganisation = useIdempotentCreation<
+    OrganisationInput,
+    OrganisationDetail
+  >({
+    create: (input, idempotencyKey) =>
+      createOrganisation({
+        organisationCreation: { ...input, idempotencyKey },
+      }),
+    update: ({ id }, organisationInput) =>
+      updateOrganisation({ organisationId: id, organisationInput }),
+  });
 
   function handleSaved(organisationId: string): void {
     showToast('Organisation created');
@@ -36,14 +51,8 @@ export function CreateOrganisationScreen({
             position: null,
             websiteUrl: '',
           }}
-          error={error}
-          saveOrganisation={async input =>
-            (
-              await createOrganisation({
-                organisationCreation: { ...input, idempotencyKey },
-              })
-            ).data?.id
-          }
+          error={creation.error ?? update.error}
+          saveOrganisation={async input => (await saveOrganisation(input))?.id}
           onSaved={handleSaved}
         />
       )}
