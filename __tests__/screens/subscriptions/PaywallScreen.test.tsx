@@ -196,6 +196,27 @@ it('preselects the plan of the organisationId param', async () => {
   expect(await screen.findByText('Subscribe for €59 a year')).toBeVisible();
 });
 
+it('offers an organisation only the plan of its kind', async () => {
+  renderPaywall({
+    overview: buildOverview({
+      managedOrganisations: [buildManagedOrganisation()],
+    }),
+    params: '?organisationId=club-1',
+  });
+
+  await screen.findByRole('radio', { name: /^Club/ });
+
+  expect(screen.getAllByRole('radio')).toHaveLength(1);
+});
+
+it('preselects no plan for an organisation that the overview lacks', async () => {
+  renderPaywall({ params: '?organisationId=club-1' });
+
+  await screen.findByRole('radio', { name: /^Club/ });
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
 it('sells no second plan to a subscribed organisation', async () => {
   const organisation = buildManagedOrganisation();
   renderPaywall({

@@ -4,6 +4,7 @@ import type { StorePlan } from '../../services/billing';
 import { layout } from '../../styles/layout';
 import { AppText } from '../common/AppText';
 import { SectionHeader } from '../common/SectionHeader';
+import { usePromotionRadius } from '../organisations/usePromotionRadius';
 import { PlanOption } from './PlanOption';
 
 interface PlanListProps {
@@ -19,7 +20,13 @@ export function PlanList({
   isDisabled,
   onSelect,
 }: PlanListProps) {
-  const isPersonal = ({ plan }: StorePlan) => plan === 'unlimited_library';
+  const promotionRadius = usePromotionRadius();
+  const personalPlans = storePlans.filter(
+    ({ plan }) => plan === 'unlimited_library',
+  );
+  const organisationPlans = storePlans.filter(
+    ({ plan }) => plan !== 'unlimited_library',
+  );
 
   function renderOption(storePlan: StorePlan) {
     return (
@@ -35,18 +42,21 @@ export function PlanList({
 
   return (
     <View role="radiogroup" aria-label="Plan" style={layout.wideStack}>
-      {storePlans.filter(isPersonal).map(renderOption)}
+      {personalPlans.map(renderOption)}
       <View style={layout.stack}>
-        <View>
-          <SectionHeader title="For organisations" />
-          <AppText variant="secondary">
-            Publish events and promote them within 100 km.
-          </AppText>
-        </View>
-        {storePlans
-          .filter(storePlan => !isPersonal(storePlan))
-          .map(renderOption)}
+        {organisationPlans.length > 1 && (
+          <View>
+            <SectionHeader title="For organisations" />
+            <AppText variant="secondary">
+              Publish events and promote them within {promotionRadius}.
+            </AppText>
+          </View>
+        )}
+        {organisationPlans.map(renderOption)}
       </View>
+      <AppText variant="secondary">
+        A plan renews until you cancel it in your phone’s app store.
+      </AppText>
     </View>
   );
 }

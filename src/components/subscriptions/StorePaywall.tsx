@@ -16,7 +16,7 @@ import { useToast } from '../common/ToastProvider';
 import { CheckoutBar } from './CheckoutBar';
 import { PaywallIntro } from './PaywallIntro';
 import { PlanList } from './PlanList';
-import { getDefaultPlan } from './planSelection';
+import { getDefaultPlan, listOfferedPlans } from './planSelection';
 import { useCheckout } from './useCheckout';
 import { useStorePlans } from './useStorePlans';
 
@@ -52,17 +52,18 @@ export function StorePaywall({
 
   function renderContent(overview: SubscriptionOverview) {
     const defaultPlan = getDefaultPlan(overview, organisationId);
-    const offeredPlans = storePlans?.filter(
-      ({ plan }) =>
-        plan !== 'unlimited_library' || !overview.quota.hasUnlimitedAccess,
-    );
+    const offeredPlans =
+      storePlans && listOfferedPlans(storePlans, overview, organisationId);
     const selectedPlan = chosenPlan === undefined ? defaultPlan : chosenPlan;
     const storePlan = offeredPlans?.find(({ plan }) => plan === selectedPlan);
 
     return (
       <>
         <ScrollContent>
-          <PaywallIntro overview={overview} />
+          <PaywallIntro
+            overview={overview}
+            isForOrganisation={organisationId !== undefined}
+          />
           {offeredPlans ? (
             <PlanList
               storePlans={offeredPlans}

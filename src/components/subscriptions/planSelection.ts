@@ -31,20 +31,43 @@ export function listEligibleOrganisations(
   );
 }
 
-/** Returns the plan to preselect, or null if organisationId is already subscribed. */
+function findOrganisationPlan(
+  { managedOrganisations }: SubscriptionOverview,
+  organisationId: string | undefined,
+): Plan | undefined {
+  const organisation = managedOrganisations.find(
+    ({ id }) => id === organisationId,
+  );
+  return organisation && PLAN_BY_ORGANISATION_KIND[organisation.kind];
+}
+
+/** Returns the one plan that fits organisationId, or else every plan that adds something. */
+export function listOfferedPlans(
+  storePlans: StorePlan[],
+  overview: SubscriptionOverview,
+  organisationId: string | undefined,
+): StorePlan[] {
+  const organisationPlan = findOrganisationPlan(overview, organisationId);
+  if (organisationPlan) {
+    return storePlans.filter(({ plan }) => plan === organisationPlan);
+  }
+  return storePlans.filter(
+    ({ plan }) =>
+      plan !== 'unlimited_library' || !overview.quota.hasUnlimitedAccess,
+  );
+}
+
+/** Returns the plan to preselect, or null if organisationId is subscribed or not in overview. */
 export function getDefaultPlan(
   overview: SubscriptionOverview,
   organisationId: string | undefined,
 ): Plan | null {
-  const organisation = overview.managedOrganisations.find(
-    ({ id }) => id === organisationId,
-  );
-  if (!organisation) {
+  if (organisationId === undefined) {
     return 'unlimited_library';
   }
-  return isSubscribed(overview, organisation.id)
+  return isSubscribed(overview, organisationId)
     ? null
-    : PLAN_BY_ORGANISATION_KIND[organisation.kind];
+    : (findOrganisationPlan(overview, organisationId) ?? null);
 }
 
 /** Returns the reason that no managed organisation is eligible for plan. */

@@ -15,6 +15,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { billing } = useServices();
   const query = useGetSubscriptionOverviewQuery();
   const { routeId, organisationId } = route.params ?? {};
+  const isForOrganisation = organisationId !== undefined;
 
   if (billing) {
     return (
@@ -35,10 +36,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         {overview => (
           <>
             <ScrollContent>
-              <PaywallIntro overview={overview} />
+              <PaywallIntro
+                overview={overview}
+                isForOrganisation={isForOrganisation}
+              />
               <Notice
                 tone="neutral"
-                message="Subscriptions aren’t available yet. Your own routes and the ones you’ve opened stay free."
+                message={
+                  isForOrganisation
+                    ? 'Subscriptions aren’t available yet. A verified association publishes free of charge.'
+                    : 'Subscriptions aren’t available yet. Your own routes and the ones you’ve opened stay free.'
+                }
               />
             </ScrollContent>
             <BottomBar>
