@@ -1,3 +1,4 @@
+import { buildReport } from '../__tests__/support/factories/safety';
 import {
   callApi,
   createUniqueName,
@@ -5,6 +6,7 @@ import {
   PASSWORD,
   signInDemoUser,
 } from './support/api';
+import { API_URL } from './support/environment';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import { createRun, joinRun } from './support/runs';
 import {
@@ -52,6 +54,34 @@ test('journey: report and moderate', async ({ openApp }) => {
   ).toBeVisible();
   const comments = await callApi(organiser, 'GET', `/runs/${run.id}/comments`);
   expect(comments.items).toEqual([]);
+});
+
+test('the report that replaces a dismissed one in its row can be decided', async ({
+  openApp,
+}) => {
+  const openReports = ['First report', 'Second report'].map(
+    (contentText, index) => buildReport({ id: `report-${index}`, contentText }),
+  );
+  const page = await openApp(await signInDemoUser('greta'), { path: '/me' });
+  // Other tests share the real queue, so its rows are not predictable.
+  await page.route(
+    url => url.href.startsWith(`${API_URL}/moderation/reports`),
+    route => {
+      if (route.request().method() === 'POST') {
+        openReports.shift();
+      }
+      return route.fulfill({
+        json: { items: openReports.slice(0, 1), nextCursor: null },
+        headers: { 'Access-Control-Allow-Origin': '*' },
+      });
+    },
+  );
+  await getButton(page, /^Moderation/).click();
+
+  await getButton(page, 'Dismiss').click();
+
+  await expect(getVisibleText(page, 'Second report')).toBeVisible();
+  await expect(getButton(page, 'Take action')).toBeEnabled();
 });
 
 test('a suspension signs the user out of the open app', async ({ openApp }) => {

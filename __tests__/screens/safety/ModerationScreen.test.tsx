@@ -88,6 +88,16 @@ it('shows who made a past decision', async () => {
   expect(await screen.findByText(/^Greta Holm · /)).toBeOnTheScreen();
 });
 
+it('opens the past decisions of the selected queue', async () => {
+  renderModeration();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Associations' }));
+
+  await pressButton('Past decisions');
+
+  await screen.findByRole('heading', { name: 'Past decisions' });
+  expect(screen.getByRole('radio', { name: 'Associations' })).toBeChecked();
+});
+
 it('requires a reason to reject an association', async () => {
   await openRejectionSheet();
 

@@ -50,7 +50,8 @@ export function ReportListItem({ report }: ReportListItemProps) {
           decidedAt={report.decidedAt}
         />
       ) : (
-        <DecisionButtons report={report} />
+        // The list recycles rows. The key resets the decision sent for the previous report.
+        <DecisionButtons key={report.id} report={report} />
       )}
     </Surface>
   );

@@ -67,7 +67,22 @@ export function VerificationDecisionSheet({
   });
 
   return (
-    <Sheet isVisible title={form.title} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={form.title}
+      onClose={onClose}
+      footer={
+        <>
+          {error && <Notice tone="error" message={getErrorMessage(error)} />}
+          <Button
+            label={form.submitLabel}
+            variant={isApproved ? 'primary' : 'destructive'}
+            isBusy={isLoading}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
       <AppText color="onSurfaceVariant">
         {request.organisation.name} {form.effect}
       </AppText>
@@ -77,13 +92,6 @@ export function VerificationDecisionSheet({
         label={form.fieldLabel}
         multiline
         maxLength={MAX_REASON_LENGTH}
-      />
-      {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
-      <Button
-        label={form.submitLabel}
-        variant={isApproved ? 'primary' : 'destructive'}
-        isBusy={isLoading}
-        onPress={submitForm}
       />
     </Sheet>
   );

@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { ListRow } from '../common/ListRow';
 import { Surface } from '../common/Surface';
+import { WebLinkRow } from '../common/WebLinkRow';
 import { OrganisationLogo } from '../organisations/OrganisationLogo';
 import { DecisionRecord } from './DecisionRecord';
 import { VerificationDecisionSheet } from './VerificationDecisionSheet';
@@ -42,7 +43,14 @@ export function VerificationListItem({ request }: VerificationListItemProps) {
         <AppText numberOfLines={3}>{organisation.description}</AppText>
       )}
       <Detail label="Registration number" value={request.registrationNumber} />
-      <Detail label="Website" value={organisation.websiteUrl} />
+      {organisation.websiteUrl && (
+        <WebLinkRow
+          icon="web"
+          title="Website"
+          actionLabel="Visit"
+          url={organisation.websiteUrl}
+        />
+      )}
       <Detail label="Moderator’s note" value={request.reason} />
       {request.decidedAt ? (
         <DecisionRecord
@@ -52,7 +60,7 @@ export function VerificationListItem({ request }: VerificationListItemProps) {
           decidedAt={request.decidedAt}
         />
       ) : (
-        <DecisionButtons request={request} />
+        <DecisionButtons key={request.id} request={request} />
       )}
     </Surface>
   );

@@ -9,6 +9,8 @@ import { QueueItemSkeleton } from './QueueItemSkeleton';
 import { ReportListItem } from './ReportListItem';
 import { VerificationListItem } from './VerificationListItem';
 
+export type QueueName = 'reports' | 'verifications';
+
 const NO_DECISIONS = {
   icon: 'history',
   title: 'No decisions yet',

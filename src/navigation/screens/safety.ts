@@ -1,4 +1,5 @@
 import type { ReportTargetType } from '../../api/generated';
+import type { QueueName } from '../../components/safety/moderationQueues';
 import { BlockedUsersScreen } from '../../screens/safety/BlockedUsersScreen';
 import { DeleteAccountScreen } from '../../screens/safety/DeleteAccountScreen';
 import { ModerationScreen } from '../../screens/safety/ModerationScreen';
@@ -8,7 +9,7 @@ import type { ScreenDefinitions } from '../screenDefinition';
 export type SafetyParamList = {
   Report: { targetType: ReportTargetType; targetId: string };
   BlockedUsers: undefined;
-  Moderation: { isDecided: boolean } | undefined;
+  Moderation: { isDecided: boolean; queueName: QueueName } | undefined;
   DeleteAccount: undefined;
 };
 

@@ -66,15 +66,15 @@ export function DeleteAccountScreen() {
           title="Delete account"
           message="This happens at once and can’t be undone."
         />
+        <Notice
+          tone="warning"
+          message="A subscription doesn’t end with your account. Cancel it in your phone’s app store first."
+        />
         <View style={layout.stack}>
           {CONSEQUENCES.map(consequence => (
             <ListRow key={consequence.title} {...consequence} />
           ))}
         </View>
-        <Notice
-          tone="warning"
-          message="A subscription doesn’t end with your account. Cancel it in your phone’s app store first."
-        />
       </ScrollContent>
       <BottomBar>
         {error ? (

@@ -7,12 +7,11 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import {
   ReportQueue,
   VerificationQueue,
+  type QueueName,
 } from '../../components/safety/moderationQueues';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
-
-type QueueName = 'reports' | 'verifications';
 
 const QUEUE_OPTIONS: { value: QueueName; label: string }[] = [
   { value: 'reports', label: 'Reports' },
@@ -24,7 +23,9 @@ export function ModerationScreen({
   route,
 }: ScreenProps<'Moderation'>) {
   const isDecided = route.params?.isDecided ?? false;
-  const [queueName, setQueueName] = useState<QueueName>('reports');
+  const [queueName, setQueueName] = useState(
+    route.params?.queueName ?? 'reports',
+  );
   return (
     <Screen>
       <ScreenHeader title={isDecided ? 'Past decisions' : 'Moderation'}>
@@ -32,7 +33,9 @@ export function ModerationScreen({
           <IconButton
             icon="history"
             label="Past decisions"
-            onPress={() => navigation.push('Moderation', { isDecided: true })}
+            onPress={() =>
+              navigation.push('Moderation', { isDecided: true, queueName })
+            }
           />
         )}
       </ScreenHeader>
