@@ -4,8 +4,15 @@ import type {
   OrganisationDetail,
   OrganisationInput,
   RunDetail,
+  VerificationDecisionInput,
 } from '../../src/api/generated';
-import { callApi, createUniqueName, findTown, type TestUser } from './api';
+import {
+  callApi,
+  createUniqueName,
+  findTown,
+  signInDemoUser,
+  type TestUser,
+} from './api';
 import { getFutureDate } from './runs';
 
 /** Creates a club in Göteborg with user as its manager. */
@@ -41,6 +48,26 @@ export function createEvent(
     localStartsAt: `${getFutureDate(10)}T10:00`,
     ...overrides,
   });
+}
+
+/** Decides the organisation's pending request as the demo moderator. */
+export async function decideVerification(
+  organisationId: string,
+  decision: VerificationDecisionInput,
+) {
+  const moderator = await signInDemoUser('greta');
+  const { items } = await callApi(
+    moderator,
+    'GET',
+    '/moderation/verifications',
+  );
+  const request = items.find(item => item.organisation.id === organisationId);
+  await callApi(
+    moderator,
+    'POST',
+    `/moderation/verifications/${request.id}/decision`,
+    decision,
+  );
 }
 
 export function searchNames(user: TestUser, query: string) {

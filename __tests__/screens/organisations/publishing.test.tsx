@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildOrganisation } from '../../support/factories/organisations';
 import { buildRunDetail } from '../../support/factories/runs';
-import { buildPage } from '../../support/fakeApi';
+import { buildErrorResponse, buildPage } from '../../support/fakeApi';
 import {
   fillField,
   pressButton,
@@ -130,4 +130,26 @@ it('promotes until the start date by default', async () => {
     'PUT /events/run-id/promotion',
   );
   expect(body).toEqual({ lastDate: '2099-03-10' });
+});
+
+it('clears a failed promotion when its sheet is reopened', async () => {
+  renderOrganisation(
+    {},
+    {
+      'GET /organisations/club-id/promotions': buildPage([
+        { ...RACE, promotedUntil: null },
+      ]),
+      'PUT /events/run-id/promotion': () =>
+        buildErrorResponse(403, 'subscription_required'),
+    },
+  );
+  await pressButton('Promote');
+  await pressButton(`Promote ${RACE.title}`);
+  await pressButton('Start promotion');
+  await screen.findByText(/needs an active subscription/);
+  await pressButton('Close');
+
+  await pressButton(`Promote ${RACE.title}`);
+
+  expect(screen.queryByText(/needs an active subscription/)).toBeNull();
 });

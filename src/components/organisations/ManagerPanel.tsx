@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

@@ -36,7 +36,7 @@ export function OrganisationActions({
   async function confirmDeletion(): Promise<void> {
     const subscriptionWarning =
       management?.subscriptionStatus === 'active'
-        ? ' Its subscription is lost too.'
+        ? ' Its subscription is lost too, and its buyer has to cancel it in their app store.'
         : '';
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,

@@ -31,10 +31,10 @@ export const OrganisationListItem = memo(function OrganisationListItem({
     >
       <OrganisationLogo organisation={organisation} size={56} />
       <View style={layout.fill}>
-        <AppText variant="itemTitle" numberOfLines={1}>
+        <AppText variant="itemTitle" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="secondary" numberOfLines={1}>
+        <AppText variant="secondary" numberOfLines={2}>
           {joinDetails(
             ORGANISATION_KINDS[kind].label,
             townName,

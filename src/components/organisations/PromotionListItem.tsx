@@ -47,11 +47,12 @@ export function PromotionListItem({ event }: PromotionListItemProps) {
           />
         </View>
       )}
-      <PromotionSheet
-        event={event}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <PromotionSheet
+          event={event}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </Surface>
   );
 }

@@ -19,21 +19,16 @@ function toWallDate(timestamp: string): string {
 
 interface PromotionSheetProps {
   event: EventPromotion;
-  isVisible: boolean;
   onClose: () => void;
 }
 
-export function PromotionSheet({
-  event,
-  isVisible,
-  onClose,
-}: PromotionSheetProps) {
+export function PromotionSheet({ event, onClose }: PromotionSheetProps) {
   const showToast = useToast();
   const [promoteEvent, promotion] = usePromoteEventMutation();
   const [endPromotion, ending] = useEndPromotionMutation();
-  const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const lastDate =
-    chosenDate ?? toWallDate(event.promotedUntil ?? event.startsAt);
+  const [lastDate, setLastDate] = useState(
+    toWallDate(event.promotedUntil ?? event.startsAt),
+  );
   const error = promotion.error ?? ending.error;
   const runId = event.id;
 
@@ -42,7 +37,6 @@ export function PromotionSheet({
     successMessage: string,
   ): Promise<void> {
     if (!(await request).error) {
-      setChosenDate(null);
       onClose();
       showToast(successMessage);
     }
@@ -50,8 +44,8 @@ export function PromotionSheet({
 
   return (
     <Sheet
+      isVisible
       title={event.title}
-      isVisible={isVisible}
       onClose={onClose}
       footer={
         <>
@@ -80,13 +74,14 @@ export function PromotionSheet({
       }
     >
       <AppText color="onSurfaceVariant">
-        The promotion runs from now. It ends at the latest at the start on{' '}
-        {formatLongDate(event.startsAt)}, or with your subscription.
+        The promotion begins now. It can last until the start on{' '}
+        {formatLongDate(event.startsAt)}, as long as your subscription is
+        active.
       </AppText>
       <DateField
         label="Promote until"
         value={lastDate}
-        onChange={setChosenDate}
+        onChange={setLastDate}
         minimumDate={new Date()}
         maximumDate={toWallDate(event.startsAt)}
       />

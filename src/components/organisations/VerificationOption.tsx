@@ -72,12 +72,13 @@ function VerificationAction({
         label={isPending ? 'Correct the number' : 'Ask for verification'}
         onPress={() => setIsSheetVisible(true)}
       />
-      <VerificationSheet
-        organisation={organisation}
-        initialNumber={verification?.registrationNumber ?? ''}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <VerificationSheet
+          organisation={organisation}
+          initialNumber={verification?.registrationNumber ?? ''}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -25,14 +25,12 @@ const verificationSchema = z.object({
 interface VerificationSheetProps {
   organisation: OrganisationReference;
   initialNumber: string;
-  isVisible: boolean;
   onClose: () => void;
 }
 
 export function VerificationSheet({
   organisation,
   initialNumber,
-  isVisible,
   onClose,
 }: VerificationSheetProps) {
   const showToast = useToast();
@@ -56,8 +54,8 @@ export function VerificationSheet({
 
   return (
     <Sheet
+      isVisible
       title="Ask for verification"
-      isVisible={isVisible}
       onClose={onClose}
       footer={
         <>

@@ -12,6 +12,7 @@ import { OrganisationActions } from '../../components/organisations/Organisation
 import { OrganisationOverview } from '../../components/organisations/OrganisationOverview';
 import { PublishBar } from '../../components/organisations/PublishBar';
 import { RunListItem } from '../../components/runList/RunListItem';
+import { RunListItemSkeleton } from '../../components/runList/RunListItemSkeleton';
 import type { ScreenProps } from '../../navigation/types';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -23,40 +24,47 @@ export function OrganisationScreen({ route }: ScreenProps<'Organisation'>) {
     organisationId,
     period: 'upcoming',
   });
-  const visibleOrganisation = getVisibleData(query);
+  const organisation = getVisibleData(query);
 
+  function refetchProfileAndEvents() {
+    query.refetch();
+    return eventsQuery.refetch();
+  }
+
+  // The list shows the offline banner, so QueryView renders only the states without data.
   return (
     <Screen>
       <ScreenHeader>
-        {visibleOrganisation && (
-          <OrganisationActions organisation={visibleOrganisation} />
-        )}
+        {organisation && <OrganisationActions organisation={organisation} />}
       </ScreenHeader>
-      <QueryView
-        query={query}
-        notFoundTitle="This organisation isn’t available"
-        skeleton={<GroupSkeleton />}
-      >
-        {organisation => (
-          <PaginatedList
-            query={eventsQuery}
-            renderItem={event => <RunListItem run={event} hasDate />}
-            header={
-              <View style={[layout.screenPadding, styles.header]}>
-                <OrganisationOverview organisation={organisation} />
-                <SectionHeader title="Races and events" />
-              </View>
-            }
-            emptyView={
-              <AppText color="onSurfaceVariant" style={layout.screenPadding}>
-                {organisation.management
-                  ? 'The races and events you publish appear here.'
-                  : 'Nothing is planned yet. Followers see new races and events in their Feed.'}
-              </AppText>
-            }
-          />
-        )}
-      </QueryView>
+      {organisation ? (
+        <PaginatedList
+          query={{ ...eventsQuery, refetch: refetchProfileAndEvents }}
+          ItemSkeleton={RunListItemSkeleton}
+          renderItem={event => <RunListItem run={event} hasDate />}
+          header={
+            <View style={[layout.screenPadding, styles.header]}>
+              <OrganisationOverview organisation={organisation} />
+              <SectionHeader title="Races and events" />
+            </View>
+          }
+          emptyView={
+            <AppText color="onSurfaceVariant" style={layout.screenPadding}>
+              {organisation.management
+                ? 'The races and events you publish appear here.'
+                : 'Nothing is planned yet. Followers see new races and events in their Feed.'}
+            </AppText>
+          }
+        />
+      ) : (
+        <QueryView
+          query={query}
+          notFoundTitle="This organisation isn’t available"
+          skeleton={<GroupSkeleton />}
+        >
+          {() => null}
+        </QueryView>
+      )}
       <PublishBar organisationId={organisationId} />
     </Screen>
   );
