@@ -1,13 +1,20 @@
-import { createUser, signInDemoUser } from '../support/api';
+import { callApi, createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
-import { createOrganisation, searchNames } from '../support/organisations';
+import {
+  createOrganisation,
+  decideVerification,
+  searchNames,
+} from '../support/organisations';
+import { captureErrorAndLoading } from '../support/requestStates';
 import { searchByName } from '../support/runSearch';
 import {
   captureScreen,
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+import { createSubscription } from '../support/subscriptions';
 
+const LONG_NAME = 'Kirunavaara–Luossavaara Långdistanslöparnas Idrottsförening';
 const CLUB_NAME = 'Majorna Löparklubb';
 const ORGANISATION_PATHS = /^\/organisations\//;
 
@@ -69,6 +76,9 @@ test('organisation promotion', async ({ openApp }) => {
   await captureWhenVisible(page, /^Promoted until/, 'promote');
   await getButton(page, /^Change promotion/).click();
   await captureWhenVisible(page, 'Stop promotion', 'promotion-sheet');
+  await getButton(page, 'Close').click();
+  await page.context().setOffline(true);
+  await captureWhenVisible(page, /offline/, 'promote-offline');
 });
 
 test('organisation without the right to publish', async ({ openApp }) => {
@@ -96,6 +106,8 @@ test('organisation creation', async ({ openApp }) => {
   await captureWhenVisible(page, 'No organisations yet', 'own-list-empty');
   await getButton(page, 'Create a profile').click();
   await captureWhenVisible(page, 'Create organisation', 'create');
+  await getButton(page, 'Create organisation').click();
+  await captureWhenVisible(page, /^Enter the name/, 'create-errors');
 });
 
 test('organisation request states', async ({ openApp }) => {
@@ -114,3 +126,97 @@ test('organisation request states', async ({ openApp }) => {
   await newUserPage.reload();
   await captureWhenVisible(newUserPage, 'Try again', 'error');
 });
+
+test('organisation that does not exist', async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, {
+    path: `/organisations/${user.grant.userId}`,
+  });
+  await captureWhenVisible(page, /isn’t available/, 'not-found');
+});
+
+test('organisation with long names', async ({ openApp }) => {
+  const user = await createUser({
+    townName: 'Kiruna',
+    displayName: 'Maria-Magdalena Sandström-Pohjanen',
+  });
+  const { id } = await createOrganisation(user, {
+    name: LONG_NAME,
+    townId: user.homeTown.id,
+    websiteUrl: 'https://langdistanslopare.kirunavaara-luossavaara.example.com',
+  });
+  await createSubscription(user, 'club', id);
+  const page = await openApp(user, { path: '/me/organisations' });
+  await captureWhenVisible(page, LONG_NAME, 'own-list-long-name');
+  await page.getByRole('button', { name: LONG_NAME }).click();
+  await captureWhenVisible(page, /appear here/, 'long-name');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete organisation').click();
+  await captureWhenVisible(page, /can’t be undone/, 'delete-confirmation');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Subscription active/).click();
+  await captureWhenVisible(page, 'Ready to publish', 'options-subscribed');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Managers').click();
+  await captureWhenVisible(page, /To leave/, 'only-manager');
+  await getButton(page, 'Add manager').click();
+  await captureWhenVisible(page, 'No followers to add', 'add-manager-empty');
+});
+
+test('organisation without events', async ({ openApp }) => {
+  const user = await createUser({ townName: 'Kiruna' });
+  const { id } = await createOrganisation(user, { townId: user.homeTown.id });
+  await createSubscription(user, 'club', id);
+  const page = await openApp(user, { path: `/organisations/${id}` });
+  await getButton(page, 'Events').click();
+  await captureWhenVisible(page, 'Nothing planned', 'events-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Promote').click();
+  await captureWhenVisible(page, 'Nothing to promote yet', 'promote-empty');
+});
+
+test('organisation with a declined verification', async ({ openApp }) => {
+  const user = await createUser({ townName: 'Kiruna' });
+  const { id } = await createOrganisation(user, {
+    kind: 'association',
+    name: 'Abisko Fell Runners',
+    townId: user.homeTown.id,
+  });
+  await callApi(user, 'PUT', `/organisations/${id}/verification-request`, {
+    registrationNumber: '897000-12',
+  });
+  await decideVerification(id, {
+    isApproved: false,
+    reason: 'The register has no association with this number.',
+  });
+  const page = await openApp(user, { path: `/organisations/${id}` });
+  await getButton(page, /^Verification declined/).click();
+  await captureWhenVisible(page, /was declined/, 'options-declined');
+});
+
+test('own organisations without data', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/me' });
+  await captureErrorAndLoading(
+    page,
+    'organisation-own-list',
+    /^\/me\/organisations$/,
+    () => getButton(page, /^My organisations/).click(),
+  );
+});
+
+for (const [buttonName, pathPattern] of [
+  ['Events', /\/events$/],
+  ['Promote', /\/promotions$/],
+  ['Managers', /\/managers$/],
+] as const) {
+  test(`organisation's ${buttonName} without data`, async ({ openApp }) => {
+    const user = await signInDemoUser('elin');
+    const [club] = (await searchNames(user, CLUB_NAME)).organisations;
+    const page = await openApp(user, { path: '/me' });
+    const name = `organisation-${buttonName.toLowerCase()}`;
+    await captureErrorAndLoading(page, name, pathPattern, async () => {
+      await page.goto(`/organisations/${club.id}`);
+      await getButton(page, buttonName).click();
+    });
+  });
+}

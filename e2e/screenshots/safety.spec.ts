@@ -1,5 +1,6 @@
 import { callApi, createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
+import { captureErrorAndLoading } from '../support/requestStates';
 import { createReport, openReportActions } from '../support/safety';
 import {
   captureScreen,
@@ -16,6 +17,9 @@ test('reporting and blocking', async ({ openApp }) => {
   await getButton(page, 'Report or block').click();
   await captureScreen(page, 'profile-menu');
   await getButton(page, 'Report profile').click();
+  await getButton(page, 'Send report').click();
+  await expect(getVisibleText(page, 'Choose a reason.')).toBeVisible();
+  await captureScreen(page, 'report-error');
   await page.getByRole('radio', { name: /Harassment/ }).click();
   await captureScreen(page, 'report');
   await getButton(page, 'Close').click();
@@ -30,6 +34,13 @@ test('reporting and blocking', async ({ openApp }) => {
   await page.reload();
   await expect(getButton(page, /^Unblock Ebba/)).toBeVisible();
   await captureScreen(page, 'blocked-users');
+});
+
+test('blocked users without data', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/settings' });
+  await captureErrorAndLoading(page, 'blocked-users', /^\/me\/blocks$/, () =>
+    getButton(page, 'Blocked users').click(),
+  );
 });
 
 test('moderation', async ({ openApp }) => {
@@ -103,4 +114,8 @@ test('account deletion', async ({ openApp }) => {
   await captureScreen(page, 'delete-account');
   await getButton(page, 'Delete my account').click();
   await captureScreen(page, 'delete-account-confirmation');
+  await page.context().setOffline(true);
+  await getButton(page, 'Yes, delete my account').click();
+  await expect(getVisibleText(page, /needs a connection/)).toBeVisible();
+  await captureScreen(page, 'delete-account-offline');
 });

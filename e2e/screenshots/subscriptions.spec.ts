@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
 import { createOrganisation } from '../support/organisations';
+import { captureErrorAndLoading } from '../support/requestStates';
 import { exhaustLibraryQuota } from '../support/routes';
 import { captureScreen, failRequests } from '../support/screenshots';
 
@@ -85,6 +86,13 @@ test('paywall without plans', async ({ openApp }) => {
   await setBillingOutcome(page, 'slow');
   await getButton(page, 'Try again').click();
   await captureScreen(page, 'paywall-plans-loading');
+});
+
+test('paywall without data', async ({ openApp }) => {
+  const page = await openApp(await createUser(), { path: '/settings' });
+  await captureErrorAndLoading(page, 'paywall', /^\/me\/subscriptions$/, () =>
+    page.goto(PAYWALL_PATH),
+  );
 });
 
 test('ad in the run list', async ({ openApp }) => {

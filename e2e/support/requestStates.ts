@@ -18,3 +18,22 @@ export async function captureRequestStates(
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, `${name}-error`);
 }
+
+/** Captures name-error and name-loading of a screen that has no path or no Back button. */
+export async function captureErrorAndLoading(
+  page: Page,
+  name: string,
+  pathPattern: RegExp,
+  openScreen: () => Promise<unknown>,
+) {
+  await failRequests(page, pathPattern);
+  await openScreen();
+  const retryButton = getButton(page, 'Try again');
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+
+  await stallRequests(page, pathPattern);
+  await retryButton.click();
+  await expect(retryButton).toBeHidden();
+  await captureScreen(page, `${name}-loading`);
+}
