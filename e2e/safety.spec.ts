@@ -10,7 +10,7 @@ import { API_URL } from './support/environment';
 import { expect, getButton, getVisibleText, test } from './support/fixtures';
 import { createRun, joinRun } from './support/runs';
 import {
-  createComment,
+  postRunComment,
   createReport,
   openReportActions,
 } from './support/safety';
@@ -19,7 +19,7 @@ test('journey: report and moderate', async ({ openApp }) => {
   const [organiser, author] = [await createUser(), await createUser()];
   const run = await createRun(organiser);
   const text = createUniqueName('Cheap watches for sale');
-  await createComment(author, run.id, text);
+  await postRunComment(author, run.id, text);
 
   const page = await openApp(organiser, { path: `/runs/${run.id}` });
   await getButton(
@@ -125,7 +125,7 @@ test('journey: delete an account', async ({ openApp }) => {
   const ownRun = await createRun(user, { title });
   await joinRun(friend, ownRun.id);
   const friendRun = await createRun(friend);
-  await createComment(user, friendRun.id, 'Count me in');
+  await postRunComment(user, friendRun.id, 'Count me in');
 
   const page = await openApp(user, { path: '/me' });
   await getButton(page, 'Settings').click();

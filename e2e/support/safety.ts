@@ -3,7 +3,7 @@ import type { ReportTargetType } from '../../src/api/generated';
 import { callApi, type TestUser } from './api';
 import { getButton } from './fixtures';
 
-export function createComment(user: TestUser, runId: string, text: string) {
+export function postRunComment(user: TestUser, runId: string, text: string) {
   return callApi(user, 'POST', `/runs/${runId}/comments`, {
     clientId: 'e2e-comment',
     text,

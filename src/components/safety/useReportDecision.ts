@@ -41,7 +41,7 @@ export function useReportDecision(
     );
   }
 
-  async function handleRemovePress(): Promise<void> {
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove this ${removedPart}?`,
       message: `${removalEffect} This can’t be undone.`,
@@ -53,7 +53,7 @@ export function useReportDecision(
     }
   }
 
-  async function handleSuspendPress(name: string): Promise<void> {
+  async function confirmSuspension(name: string): Promise<void> {
     const isConfirmed = await confirm({
       title: `Suspend ${name}?`,
       message: `They are signed out, hidden and can’t sign in. They leave their groups and runs, and their own runs are cancelled. ${removalEffect}`,
@@ -77,14 +77,14 @@ export function useReportDecision(
           description: removalEffect,
           icon: 'eye-off-outline',
           isDestructive: true,
-          onPress: handleRemovePress,
+          onPress: confirmRemoval,
         },
         author && {
           label: `Suspend ${author.displayName}`,
           description: `Also removes the ${removedPart}.`,
           icon: 'account-lock-outline',
           isDestructive: true,
-          onPress: () => handleSuspendPress(author.displayName),
+          onPress: () => confirmSuspension(author.displayName),
         },
       ]),
   };

@@ -129,13 +129,17 @@ export function ManagersScreen({ navigation, route }: ScreenProps<'Managers'>) {
           />
         }
       />
-      <BottomBar>
-        <Button
-          label="Add manager"
-          icon="plus"
-          onPress={() => navigation.navigate('AddManager', { organisationId })}
-        />
-      </BottomBar>
+      {query.currentData && (
+        <BottomBar>
+          <Button
+            label="Add manager"
+            icon="plus"
+            onPress={() =>
+              navigation.navigate('AddManager', { organisationId })
+            }
+          />
+        </BottomBar>
+      )}
     </Screen>
   );
 }
