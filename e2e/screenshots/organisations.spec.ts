@@ -5,13 +5,12 @@ import {
   decideVerification,
   searchNames,
 } from '../support/organisations';
-import { captureErrorAndLoading } from '../support/requestStates';
-import { searchByName } from '../support/runSearch';
 import {
-  captureScreen,
-  failRequests,
-  stallRequests,
-} from '../support/screenshots';
+  captureErrorAndLoading,
+  captureRequestStates,
+} from '../support/requestStates';
+import { searchByName } from '../support/runSearch';
+import { captureScreen } from '../support/screenshots';
 import { createSubscription } from '../support/subscriptions';
 
 const LONG_NAME = 'Kirunavaara–Luossavaara Långdistanslöparnas Idrottsförening';
@@ -117,14 +116,12 @@ test('organisation request states', async ({ openApp }) => {
   await captureWhenVisible(page, /offline/i, 'offline');
   await page.context().setOffline(false);
 
-  const newUserPage = await openApp(await createUser());
-  await stallRequests(newUserPage, ORGANISATION_PATHS);
-  await newUserPage.goto(page.url());
-  await expect(getButton(newUserPage, 'Back')).toBeVisible();
-  await captureScreen(newUserPage, 'organisation-loading');
-  await failRequests(newUserPage, ORGANISATION_PATHS);
-  await newUserPage.reload();
-  await captureWhenVisible(newUserPage, 'Try again', 'error');
+  await captureRequestStates(
+    await openApp(await createUser()),
+    page.url(),
+    ORGANISATION_PATHS,
+    'organisation',
+  );
 });
 
 test('organisation that does not exist', async ({ openApp }) => {
@@ -196,11 +193,11 @@ test('organisation with a declined verification', async ({ openApp }) => {
 
 test('own organisations without data', async ({ openApp }) => {
   const page = await openApp(await createUser(), { path: '/me' });
-  await captureErrorAndLoading(
+  await captureRequestStates(
     page,
-    'organisation-own-list',
+    '/me/organisations',
     /^\/me\/organisations$/,
-    () => getButton(page, /^My organisations/).click(),
+    'organisation-own-list',
   );
 });
 

@@ -1,6 +1,6 @@
 import { callApi, createUser, signInDemoUser } from '../support/api';
 import { expect, getButton, getVisibleText, test } from '../support/fixtures';
-import { captureErrorAndLoading } from '../support/requestStates';
+import { captureRequestStates } from '../support/requestStates';
 import { createReport, openReportActions } from '../support/safety';
 import {
   captureScreen,
@@ -38,8 +38,11 @@ test('reporting and blocking', async ({ openApp }) => {
 
 test('blocked users without data', async ({ openApp }) => {
   const page = await openApp(await createUser(), { path: '/settings' });
-  await captureErrorAndLoading(page, 'blocked-users', /^\/me\/blocks$/, () =>
-    getButton(page, 'Blocked users').click(),
+  await captureRequestStates(
+    page,
+    '/settings/blocked',
+    /^\/me\/blocks$/,
+    'blocked-users',
   );
 });
 

@@ -9,6 +9,8 @@ import { AppText } from '../common/AppText';
 import { OrganisationLogo } from './OrganisationLogo';
 
 const LONG_NAME_LENGTH = 18;
+// A longer heading goes below the logo, where it has the full width.
+const MAX_INLINE_NAME_LENGTH = 36;
 
 interface OrganisationIdentityProps extends PropsWithChildren {
   organisation: OrganisationReference;
@@ -24,13 +26,14 @@ export function OrganisationIdentity({
   const { name, kind, townName } = organisation;
   const headingVariant =
     name.length > LONG_NAME_LENGTH ? 'figure' : 'detailTitle';
+  const isStacked = isHeading && name.length > MAX_INLINE_NAME_LENGTH;
   return (
-    <View style={layout.wideRow}>
+    <View style={isStacked ? styles.stacked : layout.wideRow}>
       <OrganisationLogo
         organisation={organisation}
         size={isHeading ? 76 : 56}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && layout.fill]}>
         <AppText
           variant={isHeading ? headingVariant : 'itemTitle'}
           role={isHeading ? 'heading' : undefined}
@@ -46,4 +49,7 @@ export function OrganisationIdentity({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, gap: spacing.xs } });
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'flex-start', gap: spacing.md },
+  text: { gap: spacing.xs },
+});
