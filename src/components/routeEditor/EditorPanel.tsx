@@ -30,12 +30,7 @@ export function EditorPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.panel,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
-    >
+    <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
       <RouteFigures metrics={metrics} />
       <View style={styles.content}>{children}</View>
       <Button
