@@ -75,6 +75,22 @@ async def test_large_photo_is_scaled_down(client, headers, size, expected_dimens
     assert photo.size == expected_dimensions
 
 
+async def test_large_portrait_photo_is_scaled_down(client, headers):
+    photo = await upload_and_download(client, headers, build_image((3000, 4000)))
+
+    assert photo.size == (1200, 1600)
+
+
+@pytest.mark.parametrize(("image_format", "mode"), [("GIF", "P"), ("JPEG", "CMYK"), ("PNG", "RGB")])
+async def test_opaque_photo_keeps_its_colour(client, headers, image_format, mode):
+    content = BytesIO()
+    Image.new("RGB", (64, 48), "red").convert(mode).save(content, image_format)
+
+    photo = await upload_and_download(client, headers, content.getvalue())
+
+    assert photo.getpixel((0, 0)) == pytest.approx((255, 0, 0), abs=2)
+
+
 async def test_transparent_pixels_become_white(client, headers):
     content = build_image(image_format="PNG", mode="RGBA", color=(0, 0, 0, 0))
 

@@ -18,14 +18,18 @@ ORIENTATION_TAG = ExifTags.Base.Orientation
 
 def copy_upright_pixels(source: Image.Image) -> Image.Image:
     """Return source upright and on white, with no metadata except an RGB colour profile."""
-    pixels = source.convert("RGBA")
     photo = Image.new("RGB", source.size, "white")
-    photo.paste(pixels, mask=pixels)
+    if source.has_transparency_data:
+        pixels = source.convert("RGBA")
+        photo.paste(pixels, mask=pixels)
+    else:
+        photo.paste(source)
     if source.mode in {"RGB", "RGBA"}:
         photo.info["icc_profile"] = source.info.get("icc_profile")
     # exif_transpose rewrites every tag of its argument, and fails on a malformed one.
     photo.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG)
-    return ImageOps.exif_transpose(photo)
+    ImageOps.exif_transpose(photo, in_place=True)
+    return photo
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -36,7 +40,10 @@ def decode_image(content: bytes) -> Image.Image:
         raise InvalidRequestError(
             f"pixel_count={pixel_count} exceeds {MAX_PIXEL_COUNT}", ErrorCode.IMAGE_TOO_LARGE
         )
-    image.thumbnail((MAX_EDGE_PX[PhotoSize.DISPLAY],) * 2)
+    max_edge_px = MAX_EDGE_PX[PhotoSize.DISPLAY]
+    # Decodes a JPEG at the smallest of 1, 1/2, 1/4 and 1/8 of its size that covers max_edge_px.
+    image.draft(None, (max_edge_px, 1) if image.width >= image.height else (1, max_edge_px))
+    image.thumbnail((max_edge_px, max_edge_px))
     return copy_upright_pixels(image)
 
 

@@ -1,10 +1,10 @@
 """Stores uploads and checks who may use them."""
 
-import asyncio
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import UploadFile
 from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,6 +24,9 @@ from pacefolk.media.storage import get_photo_path, get_track_path, write_file
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_UPLOADS_PER_HOUR = 60
 
+# Bounds the memory that concurrent uploads take.
+rendering_limiter = CapacityLimiter(1)
+
 
 async def store_photo(
     session: AsyncSession,
@@ -34,7 +37,7 @@ async def store_photo(
     media_id: UUID | None = None,
 ) -> Media:
     """Store the image in content. media_id defaults to a random id."""
-    jpegs_by_size = await asyncio.to_thread(render_photo_sizes, content)
+    jpegs_by_size = await to_thread.run_sync(render_photo_sizes, content, limiter=rendering_limiter)
     media = Media(id=media_id or uuid4(), owner_id=owner_id, kind=MediaKind.PHOTO)
     session.add(media)
     await session.flush()
