@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildNotification } from '../../support/factories/accounts';
 import { buildPage } from '../../support/fakeApi';
+import { acceptSocket } from '../../support/fakeSocket';
 import { pressButton, waitForRequest } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
@@ -28,6 +29,23 @@ it('marks the notifications as read up to the latest one', async () => {
   const { body } = await waitForRequest(requests, 'POST /notifications/read');
 
   expect(body).toEqual({ latestNotificationId: 'latest-id' });
+});
+
+it('keeps a notification highlighted after a refetch reports it as read', async () => {
+  const listNotifications = jest.fn(() => buildPage([buildNotification()]));
+  renderApp({
+    path: 'notifications',
+    routes: { 'GET /notifications': listNotifications },
+  });
+  await screen.findByLabelText('Unread');
+  listNotifications.mockReturnValue(
+    buildPage([buildNotification({ isRead: true, title: 'Refetched' })]),
+  );
+
+  await acceptSocket();
+
+  await screen.findByText('Refetched');
+  expect(screen.getByLabelText('Unread')).toBeOnTheScreen();
 });
 
 it('opens the subject of a notification', async () => {

@@ -15,21 +15,23 @@ import { NOTIFICATION_ICONS } from './notificationIcons';
 
 interface NotificationListItemProps {
   notification: NotificationSummary;
+  isNew: boolean;
 }
 
 export function NotificationListItem({
   notification,
+  isNew,
 }: NotificationListItemProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const openPath = useLinkTo();
-  const { kind, title, body, path, actor, isRead, createdAt } = notification;
+  const { kind, title, body, path, actor, createdAt } = notification;
   const { icon, tone } = NOTIFICATION_ICONS[kind];
   const { background, foreground } = TONES[tone];
   return (
     <Surface
       onPress={path ? () => openPath(`/${path}`) : undefined}
-      style={[styles.item, isRead && styles.read]}
+      style={[styles.item, !isNew && styles.read]}
     >
       {actor ? (
         <Avatar user={actor} />
@@ -48,12 +50,12 @@ export function NotificationListItem({
         <AppText variant="secondary">{body}</AppText>
         <AppText
           variant="caption"
-          color={isRead ? 'onSurfaceVariant' : 'accentForeground'}
+          color={isNew ? 'accentForeground' : 'onSurfaceVariant'}
         >
           {formatElapsedTime(createdAt)}
         </AppText>
       </View>
-      {!isRead && <View role="img" aria-label="Unread" style={styles.dot} />}
+      {isNew && <View role="img" aria-label="Unread" style={styles.dot} />}
     </Surface>
   );
 }

@@ -17,24 +17,9 @@ import {
   NotificationListItem,
   NotificationSkeleton,
 } from '../../components/notifications/NotificationListItem';
+import { useNewNotificationIds } from '../../components/notifications/useNewNotificationIds';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles/tokens';
-
-function renderNotification(
-  notification: NotificationSummary,
-  previous: NotificationSummary | undefined,
-) {
-  return (
-    <>
-      {notification.isRead !== previous?.isRead && (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={notification.isRead ? 'Earlier' : 'New'} />
-        </View>
-      )}
-      <NotificationListItem notification={notification} />
-    </>
-  );
-}
 
 export function NotificationsScreen({
   navigation,
@@ -42,9 +27,15 @@ export function NotificationsScreen({
   const query = useNotificationPagesInfiniteQuery();
   const [markRead] = useMarkNotificationsReadMutation();
   const isFocused = useIsFocused();
-  const latestUnreadId = query.currentData?.pages
-    .flatMap(page => page.items)
-    .find(notification => !notification.isRead)?.id;
+  const unreadNotifications =
+    query.currentData?.pages
+      .flatMap(page => page.items)
+      .filter(notification => !notification.isRead) ?? [];
+  const latestUnreadId = unreadNotifications.at(0)?.id;
+  const newIds = useNewNotificationIds(
+    unreadNotifications,
+    query.fulfilledTimeStamp,
+  );
 
   useEffect(() => {
     if (isFocused && latestUnreadId) {
@@ -53,6 +44,31 @@ export function NotificationsScreen({
       });
     }
   }, [isFocused, latestUnreadId, markRead]);
+
+  function isNew({ id, isRead }: NotificationSummary): boolean {
+    return !isRead || newIds.includes(id);
+  }
+
+  function renderNotification(
+    notification: NotificationSummary,
+    previous: NotificationSummary | undefined,
+  ) {
+    const isFirstOfSection =
+      previous === undefined || isNew(previous) !== isNew(notification);
+    return (
+      <>
+        {isFirstOfSection && (
+          <View style={styles.sectionHeader}>
+            <SectionHeader title={isNew(notification) ? 'New' : 'Earlier'} />
+          </View>
+        )}
+        <NotificationListItem
+          notification={notification}
+          isNew={isNew(notification)}
+        />
+      </>
+    );
+  }
 
   return (
     <Screen>
