@@ -206,6 +206,20 @@ test('run without comments', async ({ openApp }) => {
   await captureWhenVisible(page, /^Ask a question/, 'run-comments-empty');
 });
 
+test('run detail after a removal', async ({ openApp }) => {
+  const [organiser, runner] = await Promise.all([createUser(), createUser()]);
+  const run = await createRun(organiser, { localStartsAt: DISTANT_START });
+  const path = `/runs/${run.id}`;
+  await joinRun(runner, run.id);
+  await callApi(
+    organiser,
+    'DELETE',
+    `${path}/participants/${runner.grant.userId}`,
+  );
+  const page = await openApp(runner, { path });
+  await captureWhenVisible(page, /removed you/, 'run-detail-removed');
+});
+
 test('run with long names', async ({ openApp }) => {
   const organiser = await createUser({
     displayName: 'Maximiliana Wolfeschlegelsteinhausen-Bergström',

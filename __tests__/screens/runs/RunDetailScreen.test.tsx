@@ -81,6 +81,15 @@ it('does not offer the organiser of a group run to join or leave it', async () =
   expect(screen.queryByRole('button', { name: /^(Join|Leave)/ })).toBeNull();
 });
 
+it('shows the removal instead of the join button to a removed participant', async () => {
+  renderRun({ isViewerRemoved: true });
+
+  expect(
+    await screen.findByText(/removed you from this run/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join run' })).toBeNull();
+});
+
 it('shows the waitlist position', async () => {
   renderRun({ ...FULL_RUN, viewerStatus: 'waitlisted', waitlistPosition: 2 });
 

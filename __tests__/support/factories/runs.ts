@@ -42,6 +42,7 @@ export function buildRunDetail(overrides = {}) {
     cancellationReason: null,
     waitlistCount: 0,
     waitlistPosition: null,
+    isViewerRemoved: false,
     canManage: false,
     canTakeOver: false,
     ...overrides,

@@ -17,6 +17,15 @@ async def test_removed_participant_cannot_rejoin(api, organiser, runner, operati
     assert get_error(response) == (403, "removed_from_run")
 
 
+async def test_get_run_reports_the_removal_to_the_removed_participant(api, organiser, runner):
+    run = await api.plan_run(organiser)
+    await api.join_run(runner, run)
+
+    await api.remove_participant(organiser, run, runner)
+
+    assert (await api.get_run(runner, run))["isViewerRemoved"] is True
+
+
 async def test_takeover_of_a_series_notifies_the_former_organiser_once(
     api, database, organiser, runner
 ):

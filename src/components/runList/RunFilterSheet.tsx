@@ -57,12 +57,12 @@ export function RunFilterSheet({ content, onClose }: RunFilterSheetProps) {
   });
   const runCount = countQuery.isError ? undefined : countQuery.data;
 
-  function handleReset(): void {
+  function resetDraft(): void {
     const names = content.controls.filter(control => control !== 'radius');
     setFilters(removeFilters(filters, names));
   }
 
-  function handleApply(): void {
+  function applyDraft(): void {
     dispatch(runFiltersApplied(filters));
     dispatch(radiusSelected(radiusKm));
     onClose();
@@ -73,11 +73,11 @@ export function RunFilterSheet({ content, onClose }: RunFilterSheetProps) {
       isVisible
       title={content.title}
       onClose={onClose}
-      headerAction={<TextButton label="Reset" onPress={handleReset} />}
+      headerAction={<TextButton label="Reset" onPress={resetDraft} />}
       footer={
         <Button
           label={`Show ${runCount ? formatRunCount(runCount) : 'runs'}`}
-          onPress={handleApply}
+          onPress={applyDraft}
         />
       }
     >

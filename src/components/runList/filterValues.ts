@@ -14,7 +14,7 @@ const FIELDS_BY_FILTER: Record<RunFilterName, (keyof RunFilters)[]> = {
   own_groups: ['isFromOwnGroups'],
 };
 
-export const FILTER_NAMES = Object.keys(FIELDS_BY_FILTER) as RunFilterName[];
+const FILTER_NAMES = Object.keys(FIELDS_BY_FILTER) as RunFilterName[];
 
 function isActiveValue(value: RunFilters[keyof RunFilters]): boolean {
   return Array.isArray(value) ? value.length > 0 : Boolean(value);

@@ -6,32 +6,13 @@ import { layout } from '../../styles/layout';
 import { BottomBar } from '../common/BottomBar';
 import { Button, type ButtonProps } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { ParticipationStatus, StatusLine } from './ParticipationStatus';
-import { getParticipationAction, isRunUpcoming } from './runStatus';
+import { ParticipationStatus } from './ParticipationStatus';
+import { isRunOpen, isRunUpcoming } from './runStatus';
 import { getRunNoun } from './runText';
 import { useParticipation } from './useParticipation';
 
 interface ParticipationBarProps {
   run: RunDetail;
-}
-
-/** Says that the run is full, beside a disabled join button. */
-function FullRunStatus({ run }: ParticipationBarProps) {
-  const noun = getRunNoun(run);
-  return (
-    <StatusLine
-      icon="account-multiple"
-      color="warning"
-      title={`This ${noun} is full`}
-      detail={
-        isRunUpcoming(run)
-          ? `You’d be number ${run.waitlistCount + 1}`
-          : 'The waitlist has closed'
-      }
-    >
-      <Button label={`Join ${noun}`} isCompact isDisabled onPress={() => {}} />
-    </StatusLine>
-  );
 }
 
 /** The viewer's status on the run and their primary action. */
@@ -41,11 +22,6 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
   const { control, isBusy } = useParticipation(run);
   const contactId =
     run.organiser?.id === userId ? undefined : run.organiser?.id;
-  const action = getParticipationAction(run);
-  const isRefusedAsFull =
-    run.status === 'full' &&
-    !run.canManage &&
-    (action === 'joinWaitlist' || action === null);
 
   function buildPrimaryButton(): ButtonProps | null {
     if (run.canManage) {
@@ -69,16 +45,12 @@ export function ParticipationBar({ run }: ParticipationBarProps) {
   }
 
   const primaryButton = buildPrimaryButton();
-  if (!primaryButton && !contactId && !isRefusedAsFull) {
+  if (!primaryButton && !contactId && !isRunOpen(run)) {
     return null;
   }
   return (
     <BottomBar>
-      {isRefusedAsFull ? (
-        <FullRunStatus run={run} />
-      ) : (
-        <ParticipationStatus run={run} />
-      )}
+      <ParticipationStatus run={run} />
       {primaryButton && (
         <View style={layout.row}>
           {contactId && (

@@ -27,6 +27,9 @@ export function getParticipationAction(
   if (run.viewerStatus === 'participant') {
     return 'leaveRun';
   }
+  if (run.isViewerRemoved) {
+    return null;
+  }
   if (run.status !== 'full') {
     return 'joinRun';
   }

@@ -35,7 +35,7 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>) {
   const [removeParticipant] = useRemoveParticipantMutation();
   const canRemove = run !== undefined && run.canManage && isRunOpen(run);
 
-  async function handleRemovePress(user: UserSummary): Promise<void> {
+  async function confirmParticipantRemoval(user: UserSummary): Promise<void> {
     const isConfirmed = await confirm({
       title: `Remove ${user.displayName}?`,
       message:
@@ -63,7 +63,7 @@ export function ParticipantsScreen({ route }: ScreenProps<'Participants'>) {
             <IconButton
               icon="account-remove-outline"
               label={`Remove ${user.displayName}`}
-              onPress={() => handleRemovePress(user)}
+              onPress={() => confirmParticipantRemoval(user)}
             />
           )
         }

@@ -13,6 +13,7 @@ from pacefolk.organisations.visibility import select_visible_organisations
 from pacefolk.runs.models import Participation, Run, RunSeries, WaitlistEntry
 from pacefolk.runs.permissions import can_manage_run, is_group_admin
 from pacefolk.runs.plans import load_route_snapshot
+from pacefolk.runs.roster import is_removed
 from pacefolk.runs.schemas import ParticipantPage, RunDetail
 from pacefolk.runs.summaries import load_run_summaries
 from pacefolk.runs.visibility import get_visible_run
@@ -87,6 +88,7 @@ async def get_run_detail(
         cancellation_reason=run.cancellation_reason,
         waitlist_count=waitlist_count,
         waitlist_position=waitlist_position,
+        is_viewer_removed=await is_removed(session, run, viewer.id),
         can_manage=can_manage,
         can_take_over=can_take_over,
     )

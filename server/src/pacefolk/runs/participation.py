@@ -15,6 +15,7 @@ from pacefolk.runs.roster import (
     add_participants,
     delete_waitlist_entries,
     is_participant,
+    is_removed,
     withdraw_users,
 )
 from pacefolk.runs.visibility import lock_visible_run
@@ -43,7 +44,7 @@ def require_not_organiser(run: Run, user_id: UUID) -> None:
 
 
 async def require_not_removed(session: AsyncSession, run: Run, user_id: UUID) -> None:
-    if await session.get(RunRemoval, (run.id, user_id)) is not None:
+    if await is_removed(session, run, user_id):
         raise ForbiddenError(
             f"user_id={user_id} was removed from run_id={run.id}", ErrorCode.REMOVED_FROM_RUN
         )

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
-from pacefolk.runs.models import Participation, Run, RunStatus, WaitlistEntry
+from pacefolk.runs.models import Participation, Run, RunRemoval, RunStatus, WaitlistEntry
 
 
 def set_participant_count(run: Run, participant_count: int) -> None:
@@ -19,6 +19,10 @@ def set_participant_count(run: Run, participant_count: int) -> None:
 
 async def is_participant(session: AsyncSession, run: Run, user_id: UUID) -> bool:
     return await session.get(Participation, (run.id, user_id)) is not None
+
+
+async def is_removed(session: AsyncSession, run: Run, user_id: UUID) -> bool:
+    return await session.get(RunRemoval, (run.id, user_id)) is not None
 
 
 async def list_roster_user_ids(session: AsyncSession, run: Run) -> list[UUID]:

@@ -86,6 +86,8 @@ class RunDetail(RunSummary):
     waitlist_count: int
     waitlist_position: int | None
     """The viewer's position, starting at 1."""
+    is_viewer_removed: bool
+    """A manager removed the viewer, who cannot join this run again."""
     can_manage: bool
     can_take_over: bool
 
