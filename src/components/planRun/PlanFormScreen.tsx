@@ -32,7 +32,6 @@ export function PlanFormScreen({
   leadingFields,
   trailingFields,
   isSubmitting,
-  error,
   children,
   ...screenProps
 }: PlanFormScreenProps) {
@@ -48,14 +47,12 @@ export function PlanFormScreen({
       { keepDefaultValues: true },
     );
   });
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   return (
     <FormScreen
       {...screenProps}
       isModal
       isSubmitting={isSubmitting || isRouteLoading}
-      error={hasFieldErrors ? 'Check the marked fields above.' : error}
     >
       {leadingFields}
       <FormTextField

@@ -7,9 +7,9 @@ import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
 import { interleaveAds } from '../ads/interleaveAds';
 import { FloatingButton } from '../common/FloatingButton';
+import { LinkBanner } from '../common/LinkBanner';
 import { PaginatedList } from '../common/PaginatedList';
 import { EmptyRunList } from './EmptyRunList';
-import { MyRunsLink } from './MyRunsLink';
 import { renderRunByDay } from './renderRunByDay';
 import { RunListItem } from './RunListItem';
 import { RunListItemSkeleton } from './RunListItemSkeleton';
@@ -34,7 +34,12 @@ export const FilteredRunList = memo(function FilteredRunList() {
         ItemSkeleton={RunListItemSkeleton}
         header={
           <View style={styles.header}>
-            <MyRunsLink />
+            <LinkBanner
+              icon="calendar-check-outline"
+              title="My runs"
+              detail="Upcoming and past"
+              onPress={() => navigation.navigate('MyRuns')}
+            />
             {firstPage?.promotedItems.map(run => (
               <RunListItem key={run.id} run={run} hasDate isPromoted />
             ))}

@@ -3,9 +3,9 @@ import { ACTIVITY_OPTIONS } from '../../config/activities';
 import { LEVEL_OPTIONS } from '../../config/levels';
 import type { RunFilters } from '../../store/runFiltersSlice';
 import { parseWallTime } from '../../utils/dates';
+import { formatSelection } from '../../utils/selection';
 import { formatCount } from '../../utils/text';
 import { formatMinutesAndSeconds, type UnitFormat } from '../../utils/units';
-import type { Option } from '../common/ChipGroup';
 import {
   DATE_PRESET_OPTIONS,
   RUN_TYPE_OPTIONS,
@@ -13,7 +13,6 @@ import {
   WEEKDAY_OPTIONS,
 } from './filterOptions';
 
-const MAX_LISTED_OPTION_COUNT = 2;
 const PACE_PRECISION_SEC = 5;
 
 export const FILTER_TITLES: Record<RunFilterName, string> = {
@@ -28,19 +27,6 @@ export const FILTER_TITLES: Record<RunFilterName, string> = {
   remaining_capacity: 'Has places left',
   own_groups: 'My groups',
 };
-
-/** "Road", "Road, Trail" or "Road +2" */
-function formatSelection<Value>(
-  options: Option<Value>[],
-  values: Value[] | null | undefined,
-): string {
-  const labels = options
-    .filter(option => values?.includes(option.value))
-    .map(option => option.label);
-  return labels.length > MAX_LISTED_OPTION_COUNT
-    ? `${labels[0]} +${labels.length - 1}`
-    : labels.join(', ');
-}
 
 function formatDates({ datePreset, fromDate, toDate }: RunFilters): string {
   const [from, to] = [fromDate, toDate].map(

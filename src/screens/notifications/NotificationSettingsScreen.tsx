@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import {
   generatedApi,
   useGetNotificationPreferencesQuery,
@@ -9,11 +10,18 @@ import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
+import {
+  RowSkeleton,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components/common/Skeleton';
+import { Surface } from '../../components/common/Surface';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { NOTIFICATION_ICONS } from '../../components/notifications/notificationIcons';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { useAppDispatch } from '../../store/hooks';
+import { layout } from '../../styles/layout';
 
 interface OptionalKind {
   kind: NotificationKind;
@@ -68,6 +76,23 @@ const SECTIONS: Record<string, OptionalKind[]> = {
   ],
 };
 
+function SettingsSkeleton() {
+  return (
+    <Skeleton>
+      {Object.entries(SECTIONS).map(([sectionTitle, optionalKinds]) => (
+        <Fragment key={sectionTitle}>
+          <SkeletonBlock width="35%" height={18} />
+          <Surface style={layout.wideStack}>
+            {optionalKinds.map(({ kind }) => (
+              <RowSkeleton key={kind} />
+            ))}
+          </Surface>
+        </Fragment>
+      ))}
+    </Skeleton>
+  );
+}
+
 export function NotificationSettingsScreen() {
   const dispatch = useAppDispatch();
   const query = useGetNotificationPreferencesQuery();
@@ -101,7 +126,7 @@ export function NotificationSettingsScreen() {
   return (
     <Screen>
       <ScreenHeader title="Notification settings" />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SettingsSkeleton />}>
         {({ disabledKinds }) => (
           <ScrollContent>
             {Object.entries(SECTIONS).map(([sectionTitle, optionalKinds]) => (
