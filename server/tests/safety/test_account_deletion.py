@@ -10,6 +10,7 @@ from pacefolk.groups.models import Group, Membership
 from pacefolk.organisations.models import Organisation, OrganisationManager
 from pacefolk.runs.models import Run, RunStatus
 from pacefolk.runs.participation import join_run, join_waitlist
+from pacefolk.safety.account_deletion import delete_account
 from tests.factories.comments import create_comment
 from tests.factories.groups import create_group, create_membership
 from tests.factories.media import create_photo
@@ -26,17 +27,17 @@ SELECT_WAITING_BACKENDS = text(
 )
 
 
-async def commit_during_deletion(api, database, user, session):
-    """Start deleting user, and commit session once the deletion waits for one of its locks."""
+async def commit_during_request(database, session, request):
+    """Start request, commit session once request waits for one of its locks, return the result."""
     await session.flush()
-    deletion = asyncio.create_task(api.delete_account(user))
+    task = asyncio.create_task(request)
     async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SEC):
         while True:
             if await database.fetch_all(SELECT_WAITING_BACKENDS):
                 break
             await asyncio.sleep(0.01)
     await session.commit()
-    await deletion
+    return await task
 
 
 async def test_deletion_revokes_every_session(api, client, database, author):
@@ -88,7 +89,7 @@ async def test_concurrent_join_is_not_counted(api, database, author):
 
     async with database.session_factory() as session:
         await join_run(session, author, run.id)
-        await commit_during_deletion(api, database, author, session)
+        await commit_during_request(database, session, api.delete_account(author))
 
     assert (await database.get(Run, run.id)).participant_count == 1
 
@@ -99,7 +100,7 @@ async def test_capacity_of_concurrent_join_goes_to_waitlist(api, database, autho
     async with database.session_factory() as session:
         await join_run(session, author, run.id)
         await join_waitlist(session, viewer, run.id)
-        await commit_during_deletion(api, database, author, session)
+        await commit_during_request(database, session, api.delete_account(author))
 
     assert await get_participant_ids(database, run) == {run.organiser_id, viewer.id}
 
@@ -195,3 +196,22 @@ async def test_organisation_with_other_manager_keeps_logo(api, database, author,
     await api.delete_account(author)
 
     assert (await api.client.get(organisation.logo.url)).status_code == 200
+
+
+async def test_write_by_user_being_deleted_is_refused(client, database, author, viewer):
+    headers = await build_auth_headers(database, author)
+
+    async with database.session_factory() as session:
+        await delete_account(session, database.settings.media_directory, author.id)
+        request = client.put(f"/users/{viewer.id}/follow", headers=headers)
+        response = await commit_during_request(database, session, request)
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_write_about_user_being_deleted_is_refused(api, database, author, viewer):
+    async with database.session_factory() as session:
+        await delete_account(session, database.settings.media_directory, author.id)
+        response = await commit_during_request(database, session, api.block_user(viewer, author))
+
+    assert get_error(response) == (404, "not_found")

@@ -3,10 +3,11 @@
 import logging
 from http import HTTPStatus
 
+from asyncpg import ForeignKeyViolationError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.exc import IntegrityError, SQLAlchemyError
 from starlette.exceptions import HTTPException
 
 from pacefolk.core.database_timeouts import is_transient_error
@@ -104,6 +105,15 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_routing_error(_: Request, error: HTTPException) -> JSONResponse:
         code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(error.status_code, code, error.detail)
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(_: Request, error: IntegrityError) -> JSONResponse:
+        """Answer 404 if another transaction deleted a referenced row after the request read it."""
+        cause = error.driver_exception
+        if not isinstance(cause, ForeignKeyViolationError):
+            raise error
+        logger.warning("A referenced row does not exist: constraint_name=%s", cause.constraint_name)
+        return build_error_response(404, ErrorCode.NOT_FOUND, "a referenced row does not exist")
 
     @app.exception_handler(OSError)
     @app.exception_handler(SQLAlchemyError)
