@@ -6,10 +6,10 @@ from sqlalchemy import select
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.realtime.hub import CloseCode
-from pacefolk.runs.models import RunSeries
+from pacefolk.runs.models import RunSeries, RunType
 from pacefolk.safety.models import ReportTargetType
 from tests.factories.groups import create_group, create_membership
-from tests.factories.organisations import create_organisation
+from tests.factories.organisations import add_manager, create_organisation
 from tests.factories.posts import create_post
 from tests.factories.runs import create_run
 from tests.factories.users import build_auth_headers, create_user
@@ -181,6 +181,34 @@ async def test_suspended_user_is_not_promoted(api, database, author, viewer, sus
     await api.leave_run(viewer, run)
 
     assert await get_participant_ids(database, run) == {run.organiser_id}
+
+
+async def test_suspension_passes_event_to_another_manager(
+    api, database, author, viewer, suspend_author
+):
+    organisation = await create_organisation(database, manager=author)
+    successor = await add_manager(database, organisation)
+    event = await create_run(
+        database, organiser=author, type=RunType.RACE, organisation_id=organisation.id
+    )
+
+    await suspend_author()
+
+    assert (await api.get_run(viewer, event))["organiser"]["id"] == str(successor.id)
+
+
+async def test_event_of_suspended_only_manager_has_no_contact(
+    api, database, author, viewer, suspend_author
+):
+    organisation = await create_organisation(database, manager=author)
+    event = await create_run(
+        database, organiser=author, type=RunType.RACE, organisation_id=organisation.id
+    )
+
+    await suspend_author()
+
+    detail = await api.get_run(viewer, event)
+    assert (detail["status"], detail["organiser"]) == ("scheduled", None)
 
 
 async def test_suspension_hands_over_admin_role(api, database, author, viewer, suspend_author):

@@ -32,6 +32,14 @@ async def find_successor_id(
     )
 
 
+async def reassign_events(
+    session: AsyncSession, organisation_id: UUID, user_id: UUID, successor_id: UUID
+) -> None:
+    is_own_event = and_(Run.organisation_id == organisation_id, Run.organiser_id == user_id)
+    for event in await lock_runs(session, is_own_event):
+        event.organiser_id = successor_id
+
+
 async def replace_manager(
     session: AsyncSession, organisation_id: UUID, user_id: UUID, successor_id: UUID
 ) -> None:
@@ -39,9 +47,7 @@ async def replace_manager(
     await session.execute(
         delete(OrganisationManager).filter_by(organisation_id=organisation_id, user_id=user_id)
     )
-    is_own_event = and_(Run.organisation_id == organisation_id, Run.organiser_id == user_id)
-    for event in await lock_runs(session, is_own_event):
-        event.organiser_id = successor_id
+    await reassign_events(session, organisation_id, user_id, successor_id)
 
 
 async def cancel_upcoming_events(
@@ -64,13 +70,25 @@ async def delete_organisation(
     await session.execute(delete(Organisation).filter_by(id=organisation_id))
 
 
+async def lock_organisations_of_manager(session: AsyncSession, user_id: UUID) -> list[UUID]:
+    """Lock the organisations that user_id manages, in id order, and return their ids."""
+    statement = select_managed_organisation_ids(user_id)
+    organisation_ids = sorted(await session.scalars(statement))
+    for organisation_id in organisation_ids:
+        await lock_organisation(session, organisation_id)
+    return organisation_ids
+
+
+async def reassign_events_of_manager(session: AsyncSession, user_id: UUID) -> None:
+    """Pass the events of user_id to another manager, in each organisation that has one."""
+    for organisation_id in await lock_organisations_of_manager(session, user_id):
+        if successor_id := await find_successor_id(session, organisation_id, user_id):
+            await reassign_events(session, organisation_id, user_id, successor_id)
+
+
 async def remove_user_from_organisations(session: AsyncSession, user_id: UUID) -> None:
     """Remove user_id as a manager everywhere, deleting each organisation that has no other."""
-    organisation_ids = await session.scalars(
-        select_managed_organisation_ids(user_id).order_by(OrganisationManager.organisation_id)
-    )
-    for organisation_id in organisation_ids.all():
-        await lock_organisation(session, organisation_id)
+    for organisation_id in await lock_organisations_of_manager(session, user_id):
         successor_id = await find_successor_id(session, organisation_id, user_id)
         if successor_id is None:
             await delete_organisation(session, organisation_id, user_id)

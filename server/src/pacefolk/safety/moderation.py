@@ -19,6 +19,7 @@ from pacefolk.media.schemas import Photo
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.organisations.permissions import select_managed_organisation_ids
+from pacefolk.organisations.succession import reassign_events_of_manager
 from pacefolk.safety.models import Report, ReportDecision, ReportPhoto, ReportTargetType
 from pacefolk.safety.removal import remove_target
 from pacefolk.safety.schemas import ReportPage, ReportSummary
@@ -115,6 +116,7 @@ async def suspend_user(session: AsyncSession, user_id: UUID) -> None:
         update(User).where(User.id == user_id).values(suspended_at=get_current_time())
     )
     await revoke_all_sessions(session, user_id)
+    await reassign_events_of_manager(session, user_id)
     await withdraw_user(session, user_id)
 
 
