@@ -35,6 +35,9 @@ const browserNetworkStatus: NetworkStatus = {
 };
 
 const apiUrl = `http://127.0.0.1:${import.meta.env.API_PORT}`;
+// Opening the preview with ?billing=none shows the paywall of a release build.
+const hasBilling =
+  new URLSearchParams(location.search).get('billing') !== 'none';
 
 export const browserServices: Services = {
   config: { apiUrl },
@@ -58,7 +61,7 @@ export const browserServices: Services = {
   }),
   socialSignIn: createFakeSocialSignIn(apiUrl),
   crashReporter: { reportError: error => console.error(error) },
-  billing: createFakeBilling(apiUrl, browserStorage),
+  billing: hasBilling ? createFakeBilling(apiUrl, browserStorage) : null,
   AdSlot: FakeAdSlot,
   MapView: LeafletMapView,
   DateTimePicker: BrowserDateTimePicker,

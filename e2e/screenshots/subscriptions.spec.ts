@@ -88,6 +88,24 @@ test('paywall without plans', async ({ openApp }) => {
   await captureScreen(page, 'paywall-plans-loading');
 });
 
+test('paywall without billing', async ({ openApp }) => {
+  const user = await createUser();
+  await exhaustLibraryQuota(user, await createUser());
+  const page = await openApp(user, { path: `${PAYWALL_PATH}?billing=none` });
+  await expect(getVisibleText(page, /aren’t available yet/)).toBeVisible();
+  await captureScreen(page, 'paywall-no-billing');
+});
+
+test('paywall for an organisation without billing', async ({ openApp }) => {
+  const user = await createUser();
+  const { id } = await createOrganisation(user);
+  const page = await openApp(user, {
+    path: `${PAYWALL_PATH}?organisationId=${id}&billing=none`,
+  });
+  await expect(getVisibleText(page, /aren’t available yet/)).toBeVisible();
+  await captureScreen(page, 'paywall-organisation-no-billing');
+});
+
 test('paywall without data', async ({ openApp }) => {
   const page = await openApp(await createUser(), { path: '/settings' });
   await captureErrorAndLoading(page, 'paywall', /^\/me\/subscriptions$/, () =>
