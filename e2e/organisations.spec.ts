@@ -140,3 +140,36 @@ test('a manager subscribes from Publishing options and can then publish', async 
 
   await expect(getVisibleText(page, 'Ready to publish')).toBeVisible();
 });
+
+test('the creator of an organisation is its first follower', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), { path: '/me/organisations' });
+
+  await getButton(page, 'Create a profile').click();
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill(createUniqueName('Harbour Club'));
+  await getButton(page, 'Create organisation').click();
+
+  await expect(getButton(page, /^Following/)).toBeVisible();
+  await expect(getButton(page, '1 follower')).toBeVisible();
+});
+
+test('a manager joins and leaves their own event', async ({ openApp }) => {
+  const manager = await createUser();
+  const club = await createOrganisation(manager);
+  await createSubscription(manager, 'club', club.id);
+  const event = await createEvent(manager, club.id);
+  const page = await openApp(manager, { path: `/runs/${event.id}` });
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Join race').click();
+  await expect(getVisibleText(page, '1 going')).toBeVisible();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Leave race').click();
+  await expect(getVisibleText(page, 'Leave this race?')).toBeVisible();
+  await getButton(page, 'Leave race').click();
+
+  await expect(getVisibleText(page, 'You’ve left the race')).toBeVisible();
+});
