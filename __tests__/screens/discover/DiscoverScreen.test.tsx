@@ -127,6 +127,7 @@ it('updates the card of a pin after the user has joined its group', async () => 
       'GET /groups/group-id/runs': EMPTY_PAGE,
       'PUT /groups/group-id/membership': () => {
         group = { ...group, viewerStatus: 'member' };
+        return { isPending: false };
       },
     },
   });

@@ -38,7 +38,7 @@ it.each([
 it('sends the answer with the request', async () => {
   const { requests } = renderGroup(
     { joinQuestion: 'Why us?' },
-    { routes: { [JOIN_ROUTE]: null } },
+    { routes: { [JOIN_ROUTE]: { isPending: true } } },
   );
 
   await sendAnswer('Hills');
@@ -66,13 +66,27 @@ it('keeps the answer when the request fails', async () => {
 });
 
 it('joins a group without approval with one press', async () => {
-  renderGroup({ requiresApproval: false }, { routes: { [JOIN_ROUTE]: null } });
+  renderGroup(
+    { requiresApproval: false },
+    { routes: { [JOIN_ROUTE]: { isPending: false } } },
+  );
 
   await pressButtons('Join group');
 
   expect(
     await screen.findByText('Welcome to Skatås Trail Crew'),
   ).toBeOnTheScreen();
+});
+
+it('confirms a request when approval was turned on after loading', async () => {
+  renderGroup(
+    { requiresApproval: false },
+    { routes: { [JOIN_ROUTE]: { isPending: true } } },
+  );
+
+  await pressButtons('Join group');
+
+  expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
 
 it('withdraws a request after a confirmation', async () => {

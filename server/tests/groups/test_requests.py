@@ -26,6 +26,17 @@ async def test_join_group_admits_at_once_without_approval(api, admin, non_member
     assert await api.get_viewer_status(non_member) == "member"
 
 
+@pytest.mark.parametrize("requires_approval", [True, False])
+async def test_join_group_returns_whether_the_request_is_pending(
+    api, admin, non_member, requires_approval
+):
+    await api.update_group(admin, requiresApproval=requires_approval)
+
+    response = await api.join_group(non_member)
+
+    assert response.json() == {"isPending": requires_approval}
+
+
 async def test_join_group_keeps_the_status_of_an_admin(api, admin):
     await api.join_group(admin)
 

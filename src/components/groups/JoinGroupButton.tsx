@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useJoinGroupMutation, type GroupDetail } from '../../api/generated';
-import { useRequestFeedback } from '../../hooks/useRequestFeedback';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -18,30 +17,29 @@ interface JoinGroupButtonProps {
 /** Joins an open group at once, or opens the request sheet. Closing the sheet keeps the answer. */
 export function JoinGroupButton({ group }: JoinGroupButtonProps) {
   const [joinGroup, { isLoading, error }] = useJoinGroupMutation();
-  const awaitWithFeedback = useRequestFeedback();
   const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [answer, setAnswer] = useState('');
-  const sendRequest = () =>
-    joinGroup({ groupId: group.id, membershipInput: { answer } });
 
-  async function handleSend(): Promise<void> {
-    const result = await sendRequest();
-    if (!result.error) {
+  async function handleJoin(): Promise<void> {
+    const result = await joinGroup({
+      groupId: group.id,
+      membershipInput: { answer },
+    });
+    if (result.data) {
       setIsSheetVisible(false);
-      showToast('Request sent');
+      // group.requiresApproval can be out of date.
+      showToast(
+        result.data.isPending ? 'Request sent' : `Welcome to ${group.name}`,
+      );
+    } else if (!isSheetVisible) {
+      showToast(getErrorMessage(result.error), 'error');
     }
   }
 
   if (!group.requiresApproval) {
     return (
-      <Button
-        label="Join group"
-        isBusy={isLoading}
-        onPress={() =>
-          awaitWithFeedback(sendRequest(), `Welcome to ${group.name}`)
-        }
-      />
+      <Button label="Join group" isBusy={isLoading} onPress={handleJoin} />
     );
   }
   return (
@@ -57,7 +55,7 @@ export function JoinGroupButton({ group }: JoinGroupButtonProps) {
             <Button
               label="Send request"
               isBusy={isLoading}
-              onPress={handleSend}
+              onPress={handleJoin}
             />
           </>
         }

@@ -8,10 +8,12 @@ from pacefolk.core.database import DatabaseSession
 from pacefolk.core.pagination import Pagination
 from pacefolk.core.schemas import SearchText
 from pacefolk.groups import members, requests
+from pacefolk.groups.models import MembershipStatus
 from pacefolk.groups.schemas import (
     DecisionInput,
     DecisionResult,
     GroupMemberPage,
+    JoinResult,
     MembershipInput,
     MembershipRequestPage,
     MuteInput,
@@ -20,11 +22,12 @@ from pacefolk.groups.schemas import (
 router = APIRouter(prefix="/groups/{group_id}")
 
 
-@router.put("/membership", status_code=204, tags=["runs"])
+@router.put("/membership", tags=["runs"])
 async def join_group(
     session: DatabaseSession, viewer: Viewer, group_id: UUID, body: MembershipInput
-) -> None:
-    await requests.join_group(session, viewer, group_id, body.answer)
+) -> JoinResult:
+    status = await requests.join_group(session, viewer, group_id, body.answer)
+    return JoinResult(is_pending=status == MembershipStatus.PENDING)
 
 
 @router.delete("/membership", status_code=204, tags=["runs"])

@@ -83,13 +83,15 @@ async def notify_admins(session: AsyncSession, group: Group, requester: User) ->
     )
 
 
-async def join_group(session: AsyncSession, viewer: User, group_id: UUID, answer: str) -> None:
+async def join_group(
+    session: AsyncSession, viewer: User, group_id: UUID, answer: str
+) -> MembershipStatus:
     """Add viewer as a member, or as pending if the group requires approval. Idempotent."""
     group = await lock_visible_group(session, viewer, group_id)
     if previous_membership := await find_membership(session, group, viewer.id):
         require_no_restriction(group, previous_membership)
         if previous_membership.status != MembershipStatus.REJECTED:
-            return
+            return previous_membership.status
         # The new request gets a new id, so a decision sent for the old one cannot apply to it.
         await session.delete(previous_membership)
         await session.flush()
@@ -98,6 +100,7 @@ async def join_group(session: AsyncSession, viewer: User, group_id: UUID, answer
     session.add(Membership(group_id=group.id, user_id=viewer.id, status=status, answer=answer))
     if group.requires_approval:
         await notify_admins(session, group, viewer)
+    return status
 
 
 async def list_requests(

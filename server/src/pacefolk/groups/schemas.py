@@ -93,6 +93,11 @@ class MembershipInput(ApiModel):
     answer: Annotated[str, Field(max_length=500), NORMALIZED_TEXT] = ""
 
 
+class JoinResult(ApiModel):
+    is_pending: bool
+    """Whether the viewer waits for an admin's approval."""
+
+
 class MuteInput(ApiModel):
     is_muted: bool
 
