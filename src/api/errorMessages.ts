@@ -60,6 +60,8 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   recipient_unavailable: 'You can’t message this runner.',
 
   not_organisation_manager: 'Only the organisation’s managers can do that.',
+  kind_not_in_plan:
+    'Your subscription doesn’t cover that kind of organisation. You can change the kind once it has ended.',
   last_manager: 'An organisation needs a manager. Add another one first.',
   not_follower: 'Ask them to follow your organisation first.',
   subscription_required: 'This needs an active subscription.',

@@ -1,8 +1,10 @@
 import pytest
 
 from pacefolk.core.clock import get_current_time
+from pacefolk.subscriptions.models import Plan
 from tests.factories.media import create_photo
 from tests.factories.organisations import add_manager, create_organisation
+from tests.factories.subscriptions import create_subscription
 from tests.factories.towns import GOTHENBURG, build_point_north
 from tests.responses import get_error, get_item_ids
 
@@ -112,3 +114,30 @@ async def test_name_search_omits_a_removed_organisation(api, database, runner):
 
 async def test_creator_follows_the_organisation(api, manager):
     assert (await api.post_organisation(manager)).json()["isFollowed"]
+
+
+async def test_active_plan_prevents_a_kind_with_another_plan(api, database, runner):
+    club = await create_organisation(database, manager=runner)
+    await create_subscription(database, club)
+
+    response = await api.update_organisation(runner, club, kind="organiser")
+
+    assert get_error(response) == (409, "kind_not_in_plan")
+
+
+async def test_active_plan_allows_a_kind_with_the_same_plan(api, database, runner):
+    shop = await create_organisation(database, manager=runner, kind="shop")
+    await create_subscription(database, shop, plan=Plan.ORGANISATION)
+
+    await api.update_organisation(runner, shop, kind="organiser")
+
+    assert (await api.get_organisation(runner, shop))["kind"] == "organiser"
+
+
+async def test_expired_plan_allows_any_kind(api, database, runner):
+    club = await create_organisation(database, manager=runner)
+    await create_subscription(database, club, expires_at=get_current_time())
+
+    await api.update_organisation(runner, club, kind="organiser")
+
+    assert (await api.get_organisation(runner, club))["kind"] == "organiser"

@@ -54,6 +54,7 @@ class ErrorCode(StrEnum):
 
     NOT_ORGANISATION_MANAGER = auto()
     LAST_MANAGER = auto()
+    KIND_NOT_IN_PLAN = auto()
     NOT_FOLLOWER = auto()
     SUBSCRIPTION_REQUIRED = auto()
     VERIFICATION_NOT_ALLOWED = auto()

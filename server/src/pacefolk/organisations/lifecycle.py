@@ -5,7 +5,8 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pacefolk.core.errors import InvalidRequestError
+from pacefolk.core.error_codes import ErrorCode
+from pacefolk.core.errors import ConflictError, InvalidRequestError
 from pacefolk.core.geography import compute_distance_m
 from pacefolk.core.idempotency import lock_new_id
 from pacefolk.follows.service import follow_organisation
@@ -16,6 +17,7 @@ from pacefolk.organisations.permissions import lock_managed_organisation
 from pacefolk.organisations.schemas import OrganisationCreation, OrganisationInput
 from pacefolk.organisations.succession import delete_organisation
 from pacefolk.organisations.verification import revoke_verification
+from pacefolk.subscriptions.access import has_plan_for_another_kind
 from pacefolk.towns.service import get_town
 from pacefolk.users.models import User
 
@@ -63,10 +65,16 @@ async def update_organisation(
     session: AsyncSession, viewer: User, organisation_id: UUID, body: OrganisationInput
 ) -> None:
     organisation = await lock_managed_organisation(session, viewer, organisation_id)
+    is_kind_changed = body.kind != organisation.kind
+    if is_kind_changed and await has_plan_for_another_kind(session, organisation_id, body.kind):
+        raise ConflictError(
+            f"the active plan of organisation_id={organisation_id} does not cover kind={body.kind}",
+            ErrorCode.KIND_NOT_IN_PLAN,
+        )
     # The current logo may be another manager's upload.
     if body.logo_id is not None and body.logo_id != organisation.logo_id:
         await require_own_media(session, viewer.id, body.logo_id, MediaKind.PHOTO)
-    if (body.name, body.kind) != (organisation.name, organisation.kind):
+    if is_kind_changed or body.name != organisation.name:
         await revoke_verification(session, organisation)
     for name, value in (await build_organisation_values(session, body)).items():
         setattr(organisation, name, value)

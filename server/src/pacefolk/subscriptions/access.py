@@ -3,13 +3,21 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
-from pacefolk.organisations.models import Organisation, OrganisationManager
+from pacefolk.organisations.models import Organisation, OrganisationKind, OrganisationManager
 from pacefolk.subscriptions.models import Entitlement, Plan
 from pacefolk.users.models import User
+
+PLAN_BY_ORGANISATION_KIND = {
+    OrganisationKind.CLUB: Plan.CLUB,
+    OrganisationKind.COACH: Plan.COACH,
+    OrganisationKind.SHOP: Plan.ORGANISATION,
+    OrganisationKind.ORGANISER: Plan.ORGANISATION,
+    OrganisationKind.ASSOCIATION: Plan.ORGANISATION,
+}
 
 
 async def has_unlimited_access(session: AsyncSession, user: User) -> bool:
@@ -35,3 +43,15 @@ async def get_subscription_expiry(session: AsyncSession, organisation_id: UUID) 
         )
     )
     return expires_at
+
+
+async def has_plan_for_another_kind(
+    session: AsyncSession, organisation_id: UUID, kind: OrganisationKind
+) -> bool:
+    """Return whether the organisation has an unexpired plan that does not cover kind."""
+    has_plan = exists().where(
+        Entitlement.organisation_id == organisation_id,
+        Entitlement.expires_at > get_current_time(),
+        Entitlement.plan != PLAN_BY_ORGANISATION_KIND[kind],
+    )
+    return (await session.execute(select(has_plan))).scalar_one()

@@ -6,18 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import ConflictError, ForbiddenError, InvalidRequestError
-from pacefolk.organisations.models import Organisation, OrganisationKind, OrganisationManager
+from pacefolk.organisations.models import Organisation, OrganisationManager
+from pacefolk.subscriptions.access import PLAN_BY_ORGANISATION_KIND
 from pacefolk.subscriptions.models import Entitlement, Plan
 from pacefolk.subscriptions.receipts import ReceiptVerifier, VerifiedPurchase
 from pacefolk.users.models import User
-
-PLAN_BY_ORGANISATION_KIND = {
-    OrganisationKind.CLUB: Plan.CLUB,
-    OrganisationKind.COACH: Plan.COACH,
-    OrganisationKind.SHOP: Plan.ORGANISATION,
-    OrganisationKind.ORGANISER: Plan.ORGANISATION,
-    OrganisationKind.ASSOCIATION: Plan.ORGANISATION,
-}
 
 
 async def check_organisation(session: AsyncSession, purchase: VerifiedPurchase) -> None:
