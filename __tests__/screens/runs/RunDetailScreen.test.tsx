@@ -29,9 +29,25 @@ it('estimates the duration from the length and the pace', async () => {
 });
 
 it('shows the weekday of a series', async () => {
-  renderRun({ startsAt: '2099-03-10T18:30:00+01:00', seriesWeekday: 2 });
+  renderRun({
+    startsAt: '2099-03-10T18:30:00+01:00',
+    seriesWeekday: 2,
+    isSeriesActive: true,
+  });
 
   expect(await screen.findByText('Every Tuesday')).toBeOnTheScreen();
+});
+
+it('hides the weekday of an ended series', async () => {
+  renderRun({
+    startsAt: '2099-03-10T18:30:00+01:00',
+    seriesWeekday: 2,
+    isSeriesActive: false,
+  });
+
+  await screen.findByRole('button', { name: 'Join run' });
+
+  expect(screen.queryByText('Every Tuesday')).toBeNull();
 });
 
 it('opens the interactive map from the route', async () => {

@@ -39,6 +39,7 @@ export function buildRunDetail(overrides = {}) {
     registrationUrl: null,
     route: null,
     seriesWeekday: null,
+    isSeriesActive: false,
     cancellationReason: null,
     waitlistCount: 0,
     waitlistPosition: null,

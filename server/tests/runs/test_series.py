@@ -27,6 +27,16 @@ async def test_get_run_returns_the_weekday_of_the_series(api, runner, runs):
     assert (await api.get_run(runner, runs[3]))["seriesWeekday"] == 2
 
 
+async def test_new_series_is_active(api, runner, runs):
+    assert (await api.get_run(runner, runs[0]))["isSeriesActive"] is True
+
+
+async def test_ended_series_is_inactive_for_its_remaining_runs(api, organiser, runs):
+    await api.update_run(organiser, runs[3], isWeekly=False, scope=FOLLOWING)
+
+    assert (await api.get_run(organiser, runs[0]))["isSeriesActive"] is False
+
+
 async def test_weekly_run_keeps_its_wall_time_across_both_clock_changes(
     api, database, runner, runs, advance_weeks
 ):

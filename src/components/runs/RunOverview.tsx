@@ -79,7 +79,7 @@ export function RunOverview({ run }: RunOverviewProps) {
         )}
         <Badge {...ACTIVITIES[run.activity]} />
         <Badge label={getLevelLabel(run.level)} />
-        {run.seriesWeekday !== null && (
+        {run.isSeriesActive && (
           <Badge icon="repeat" label={formatRepetition(run)} />
         )}
         {run.isMembersOnly && <Badge icon="lock" label="Members only" />}

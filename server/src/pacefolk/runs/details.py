@@ -27,13 +27,8 @@ JOIN_TIME_KEYSET = Keyset(
 )
 
 
-async def load_series_weekday(session: AsyncSession, run: Run) -> int | None:
-    if run.series_id is None:
-        return None
-    next_local_starts_at = await session.scalar(
-        select(RunSeries.next_local_starts_at).where(RunSeries.id == run.series_id)
-    )
-    return next_local_starts_at.isoweekday() % 7 if next_local_starts_at else None
+def get_series_weekday(series: RunSeries) -> int:
+    return series.next_local_starts_at.isoweekday() % 7
 
 
 async def load_host_organisation(session: AsyncSession, run: Run) -> OrganisationReference | None:
@@ -65,6 +60,7 @@ async def get_run_detail(
 ) -> RunDetail:
     run = await get_visible_run(session, viewer, run_id)
     [summary] = await load_run_summaries(session, viewer, [run.id], origin, DETAIL_PREVIEW_SIZE)
+    series = await session.get(RunSeries, run.series_id) if run.series_id else None
     organiser = await session.scalar(
         select_visible_users(viewer).where(User.id == run.organiser_id)
     )
@@ -84,7 +80,8 @@ async def get_run_detail(
         host_organisation=await load_host_organisation(session, run),
         registration_url=run.registration_url,
         route=await load_route_snapshot(session, run.id),
-        series_weekday=await load_series_weekday(session, run),
+        series_weekday=get_series_weekday(series) if series else None,
+        is_series_active=series is not None and series.ended_at is None,
         cancellation_reason=run.cancellation_reason,
         waitlist_count=waitlist_count,
         waitlist_position=waitlist_position,

@@ -82,6 +82,8 @@ class RunDetail(RunSummary):
     route: RouteSnapshot | None
     series_weekday: int | None
     """The weekday of the run's series, with Sunday as 0. Null for a run that does not repeat."""
+    is_series_active: bool
+    """False once the series has ended, although its remaining runs keep series_weekday."""
     cancellation_reason: str | None
     waitlist_count: int
     waitlist_position: int | None
