@@ -24,6 +24,16 @@ export function isConnectionError(error: unknown): boolean {
   );
 }
 
+/** Returns whether the server answered with a 4xx status, so the request changed nothing. */
+export function isClientError(error: unknown): boolean {
+  return (
+    isQueryError(error) &&
+    typeof error.status === 'number' &&
+    error.status >= 400 &&
+    error.status < 500
+  );
+}
+
 /** Returns whether the server refuses the resource to this user, so no cached copy may show. */
 export function isAccessError(error: unknown): boolean {
   return isQueryError(error) && (error.status === 403 || error.status === 404);

@@ -1,8 +1,12 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
+import { isClientError } from '../api/errors';
 
 interface CreationRequests<Input, Resource> {
-  create(input: Input, idempotencyKey: string): Promise<{ data?: Resource }>;
+  create(
+    input: Input,
+    idempotencyKey: string,
+  ): Promise<{ data?: Resource; error?: unknown }>;
   update(resource: Resource, input: Input): Promise<{ error?: unknown }>;
 }
 
@@ -17,12 +21,15 @@ export function useIdempotentCreation<Input, Resource>({
   input: Input,
 ) => Promise<Resource | undefined> {
   const [idempotencyKey] = useState(() => nanoid());
-  const [sentInputs] = useState(() => new Set<string>());
+  const [possiblyStoredInputs] = useState(() => new Set<string>());
 
   return async input => {
-    sentInputs.add(JSON.stringify(input));
-    const { data: resource } = await create(input, idempotencyKey);
-    if (resource === undefined || sentInputs.size === 1) {
+    const creation = await create(input, idempotencyKey);
+    if (!isClientError(creation.error)) {
+      possiblyStoredInputs.add(JSON.stringify(input));
+    }
+    const resource = creation.data;
+    if (resource === undefined || possiblyStoredInputs.size === 1) {
       return resource;
     }
     // If an earlier request lost only its response, resource has that request's values.

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ERROR_MESSAGES } from '../../../src/api/errorMessages';
 import { buildClassifiedAd } from '../../support/factories/classifieds';
 import {
   buildMessage,
@@ -158,6 +159,24 @@ it('stores the edits made after a lost response', async () => {
   expect(
     (await waitForRequest(requests, 'PUT /classifieds/ad-id')).body.priceCents,
   ).toBe(4000);
+});
+
+it('sends no update when a refused ad is corrected', async () => {
+  const { requests } = renderOwnAds({
+    'POST /classifieds': jest
+      .fn(() => buildClassifiedAd())
+      .mockReturnValueOnce(buildErrorResponse(429, 'rate_limited')),
+    'GET /classifieds/ad-id': buildClassifiedAd(),
+    'PUT /classifieds/ad-id': buildClassifiedAd(),
+  });
+  await submitNewAd('50');
+  await screen.findByText(ERROR_MESSAGES.rate_limited);
+
+  await fillField('Price', '40');
+  await pressButton('Publish ad');
+
+  await waitForRequest(requests, 'GET /classifieds/ad-id');
+  expect(requests.map(request => request.method)).not.toContain('PUT');
 });
 
 it('starts an edit from the refreshed ad, not from the cached one', async () => {
