@@ -107,6 +107,13 @@ describe('Android', () => {
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
   });
 
+  it('prompts although storage fails', async () => {
+    mockPermissions({ grantedOnRequest: [ACCESS_COARSE_LOCATION] });
+    const storage = createFakeStorage();
+    storage.setItem = () => Promise.reject(new Error('Disk is full'));
+    expect(await createLocation(storage).requestPermission()).toBe(true);
+  });
+
   it('reports a refused request', async () => {
     mockPermissions({});
     expect(await createLocation().requestPermission()).toBe(false);

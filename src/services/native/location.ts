@@ -77,7 +77,8 @@ export function createNativeLocation(
   });
   return {
     async requestPermission() {
-      await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      // A storage failure must not prevent the system's prompt.
+      await storage.setItem(PERMISSION_REQUESTED_KEY, 'true').catch(() => {});
       return Platform.OS === 'android'
         ? requestAndroidPermission()
         : requestIosPermission();
