@@ -12,3 +12,16 @@ test('a refused submit scrolls to the first error', async ({ openApp }) => {
 
   await expect(getVisibleText(page, 'Choose a category.')).toBeInViewport();
 });
+
+test('a refused submit does not focus a text field below the first error', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), { path: '/classifieds' });
+  await getButton(page, 'Sell something').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Running vest');
+
+  await getButton(page, 'Publish ad').click();
+
+  await expect(page.getByRole('alert').first()).toBeInViewport();
+  await expect(page.getByRole('textbox', { name: 'Price' })).not.toBeFocused();
+});

@@ -50,6 +50,7 @@ export function ClassifiedAdForm({
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(classifiedAdFormSchema),
     defaultValues,
+    shouldFocusError: false,
   });
   const [price, currency] = useWatch({ control, name: ['price', 'currency'] });
   const priceCents = parsePriceCents(price);

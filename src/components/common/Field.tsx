@@ -12,6 +12,12 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface FieldLayoutProps extends FieldProps, PropsWithChildren {
+  isFocused?: boolean;
+  /** For a tall control, below which the error would be off a small screen. */
+  isErrorAbove?: boolean;
+}
+
 /** The label above a control, and its error or hint below. */
 export function Field({
   label,
@@ -19,23 +25,26 @@ export function Field({
   error,
   style,
   isFocused = false,
+  isErrorAbove = false,
   children,
-}: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
+}: FieldLayoutProps) {
   const viewRef = useFieldRegistration({
     isInvalid: Boolean(error),
     isFocused,
   });
+  const errorText = error ? (
+    <AppText role="alert" variant="secondary" color="error">
+      {error}
+    </AppText>
+  ) : null;
   return (
     <View ref={viewRef} style={[styles.field, style]}>
       <AppText variant="secondaryStrong" color="onSurfaceVariant">
         {label}
       </AppText>
+      {isErrorAbove && errorText}
       {children}
-      {error ? (
-        <AppText role="alert" variant="secondary" color="error">
-          {error}
-        </AppText>
-      ) : null}
+      {!isErrorAbove && errorText}
       {hint && !error ? <AppText variant="secondary">{hint}</AppText> : null}
     </View>
   );

@@ -71,7 +71,10 @@ export function computeScrollDistance(
 }
 
 export interface FieldScrollViewProps extends ScrollViewProps {
-  /** Each increase scrolls to the first invalid field. */
+  /**
+   * Each increase scrolls to the first invalid field. If that can be a picker or chips, the form
+   * needs shouldFocusError: false, or the keyboard opens for a later text field and scrolls there.
+   */
   submitCount?: number;
   ref?: Ref<ScrollView>;
 }

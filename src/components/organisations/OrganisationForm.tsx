@@ -52,11 +52,11 @@ export function OrganisationForm({
   const { control, handleSubmit, formState, watch } = useForm({
     resolver: zodResolver(organisationFormSchema),
     defaultValues,
+    shouldFocusError: false,
   });
   const uploads = usePhotoUploads(logo ? [logo] : []);
   const markSaved = useDiscardGuard(formState.isDirty || uploads.isChanged);
   const town = watch('town');
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   const submitForm = handleSubmit(async input => {
     const logoId = uploads.photoIds[0] ?? null;
@@ -73,7 +73,7 @@ export function OrganisationForm({
       isModal
       isSubmitting={formState.isSubmitting}
       isSubmitDisabled={!uploads.isComplete}
-      error={hasFieldErrors ? 'Check the marked fields above.' : error}
+      error={error}
       onSubmit={submitForm}
     >
       <Controller

@@ -58,6 +58,7 @@ export function EventForm({
   const form = useForm({
     resolver: zodResolver(createEventFormSchema(units, participantCount)),
     defaultValues: initialValues,
+    shouldFocusError: false,
   });
   const markSaved = useDiscardGuard(form.formState.isDirty);
   const type = form.watch('type');

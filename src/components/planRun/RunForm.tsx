@@ -34,6 +34,7 @@ export function RunForm({ initialValues, editedRun, routeId }: RunFormProps) {
   const form = useForm({
     resolver: zodResolver(createRunFormSchema(units, participantCount)),
     defaultValues: initialValues,
+    shouldFocusError: false,
   });
   const { control, formState } = form;
   const markSaved = useDiscardGuard(formState.isDirty);

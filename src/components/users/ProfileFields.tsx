@@ -1,6 +1,5 @@
 import { Controller, type Control } from 'react-hook-form';
 import type { ProfileInput } from '../../api/generated';
-import { AppText } from '../common/AppText';
 import { Field } from '../common/Field';
 import { FormActivitiesField } from '../common/FormActivityFields';
 import { FormTextField } from '../common/FormTextField';
@@ -49,13 +48,7 @@ export function RunningFields({ control }: ProfileFieldsProps) {
         control={control}
         name="level"
         render={({ field, fieldState }) => (
-          <Field label="Level">
-            {/* Below the five options, the error would be off a small screen. */}
-            {fieldState.error && (
-              <AppText role="alert" variant="secondary" color="error">
-                {fieldState.error.message}
-              </AppText>
-            )}
+          <Field label="Level" error={fieldState.error?.message} isErrorAbove>
             <LevelPicker value={field.value} onChange={field.onChange} />
           </Field>
         )}

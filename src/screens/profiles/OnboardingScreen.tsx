@@ -109,7 +109,7 @@ export function OnboardingScreen() {
           />
         </View>
       </View>
-      <ScrollContent key={step}>
+      <ScrollContent key={step} submitCount={formState.submitCount}>
         {step === 'identity' && (
           <>
             <Introduction
