@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/layout';
@@ -13,11 +14,13 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ isEdgeToEdge = false, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On a tab, the tab bar holds the bottom inset and the content has none.
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the bottom inset, so BottomBar does not keep it above the keyboard.
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={styles.screen}
     >
       <View style={[layout.fill, !isEdgeToEdge && { paddingTop: insets.top }]}>
