@@ -104,7 +104,7 @@ it('filters by the distance that a screen reader sets', async () => {
   );
 });
 
-it('does not call the library empty while filters are being cleared', async () => {
+it('hides the empty state while filters are being cleared', async () => {
   renderLibrary(buildRoute(), {
     'GET /routes': ({ params }) =>
       params.has('activities') ? EMPTY_PAGE : buildPage([buildRoute()]),
@@ -142,4 +142,25 @@ it('shares a private route from its menu', async () => {
   expect(filterRequests(requests, 'PATCH /routes/route-id')[0].body).toEqual({
     isShared: true,
   });
+});
+
+it('keeps a typed route name when the edit sheet is dismissed', async () => {
+  renderApp({
+    path: 'my-routes',
+    routes: { 'GET /me/routes': buildPage([buildRoute({ access: 'own' })]) },
+  });
+  await pressButton('Options for Two bridges loop');
+  await pressButton('Rename or edit');
+  fireEvent.changeText(
+    await screen.findByLabelText('Route name'),
+    'Harbour loop',
+  );
+
+  await pressButton('Close');
+  await pressButton('Options for Two bridges loop');
+  await pressButton('Rename or edit');
+
+  expect(await screen.findByLabelText('Route name')).toHaveDisplayValue(
+    'Harbour loop',
+  );
 });

@@ -98,16 +98,16 @@ export function RouteMenuButton({ route, onDeleted }: RouteMenuButtonProps) {
         label={`Options for ${name}`}
         onPress={handleMenuPress}
       />
-      {isEditing && (
-        <RouteFormSheet
-          isVisible
-          title="Edit route"
-          initialValues={{ name, activity, isShared }}
-          error={update.error}
-          onSubmit={handleEditSubmit}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {/* Closing the sheet keeps the input, until the saved values change. */}
+      <RouteFormSheet
+        key={JSON.stringify([name, activity, isShared])}
+        isVisible={isEditing}
+        title="Edit route"
+        initialValues={{ name, activity, isShared }}
+        error={update.error}
+        onSubmit={handleEditSubmit}
+        onClose={() => setIsEditing(false)}
+      />
     </>
   );
 }
