@@ -25,7 +25,7 @@ export interface UnitFormat {
   formatElevation(elevationM: number): string;
   /** "25 km" or "16 mi" */
   formatRadius(radiusKm: number): string;
-  /** "1.2 km away" or "14 km away" */
+  /** "<0.1 km away", "1.2 km away" or "14 km away" */
   formatDistanceAway(distanceM: number): string;
 }
 
@@ -72,7 +72,9 @@ export function createUnitFormat(unitSystem: UnitSystem): UnitFormat {
       `${Math.round((radiusKm * 1000) / metresPerLengthUnit)} ${lengthUnit}`,
     formatDistanceAway(distanceM) {
       const length = distanceM / metresPerLengthUnit;
-      return `${length.toFixed(length < 9.95 ? 1 : 0)} ${lengthUnit} away`;
+      const value =
+        length < 0.05 ? '<0.1' : length.toFixed(length < 9.95 ? 1 : 0);
+      return `${value} ${lengthUnit} away`;
     },
   };
 }

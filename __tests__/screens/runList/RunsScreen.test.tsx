@@ -96,6 +96,7 @@ describe('list', () => {
       /Race · Solvik IF/,
     ],
     [{ distanceFromOriginM: 300_000 }, /Göteborg· 300 km away/],
+    [{ distanceFromOriginM: 0 }, /<0\.1 km away/],
   ])('describes a run with %j', async (overrides, expectedText) => {
     renderRunList(buildRunSearchPage([buildRunSummary(overrides)]));
 
