@@ -8,7 +8,7 @@ import {
   type OpenApp,
 } from './support/fixtures';
 import { getThreadPath, listMessageTexts, sendText } from './support/messages';
-import { attachPhoto, swipeToNextPhoto } from './support/photos';
+import { attachPhoto, swipeToNextPhoto, uploadPhoto } from './support/photos';
 
 // Outside the demo's area, so that these ads stay out of its screenshots.
 const SELLER = { townName: 'Uppsala' };
@@ -62,8 +62,14 @@ test.describe('the photos of an ad', () => {
   test.use({ hasTouch: true });
 
   async function openAdWithThreePhotos(openApp: OpenApp) {
-    const page = await openApp(await createUser(), { path: '/classifieds' });
-    await getButton(page, /Carbon racing shoes/).click();
+    const seller = await createUser(SELLER);
+    const photos = await Promise.all([1, 2, 3].map(() => uploadPhoto(seller)));
+    const ad = await createClassifiedAd(seller, {
+      photoIds: photos.map(photo => photo.id),
+    });
+    const page = await openApp(await createUser(SELLER), {
+      path: `/classifieds/${ad.id}`,
+    });
     await expect(getVisibleText(page, '1 of 3')).toBeVisible();
     return page;
   }
@@ -77,7 +83,9 @@ test.describe('the photos of an ad', () => {
     await expect(getVisibleText(page, '2 of 3')).toBeVisible();
   });
 
-  test('the viewer swipes on from the pressed photo', async ({ openApp }) => {
+  test('the viewer opens at the pressed photo, and a swipe shows the next', async ({
+    openApp,
+  }) => {
     const page = await openAdWithThreePhotos(openApp);
     await getButton(page, 'Open photo 2').click();
     const viewer = page.getByRole('dialog');

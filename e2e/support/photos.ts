@@ -1,5 +1,31 @@
 import type { Page } from '@playwright/test';
+import type { UploadedMedia } from '../../src/api/generated';
+import type { TestUser } from './api';
+import { API_URL } from './environment';
 import { expect, getButton } from './fixtures';
+
+// 4 by 3 pixels of one colour.
+const PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAQAAAADCAIAAAA7ljmRAAAAFElEQVR42mNkaGhggAEmBiSAwgEAJRwBBjhe40EAAAAASUVORK5CYII=';
+
+/** Uploads a photo through the API. Throws on a refusal. */
+export async function uploadPhoto(user: TestUser): Promise<UploadedMedia> {
+  const body = new FormData();
+  body.append('kind', 'photo');
+  body.append(
+    'file',
+    new File([Buffer.from(PNG_BASE64, 'base64')], 'photo.png'),
+  );
+  const response = await fetch(`${API_URL}/media`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${user.grant.token}` },
+    body,
+  });
+  if (!response.ok) {
+    throw new Error(`POST /media returned ${response.status}`);
+  }
+  return response.json();
+}
 
 /** Adds the fake camera's picture to the PhotoField on screen, without waiting for the upload. */
 export async function takePhoto(page: Page) {
