@@ -4,6 +4,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { input: 12, card: 16, sheet: 20, pill: 999 };
 export const sizes = { touchTarget: 44, button: 52, input: 48 };
 export const opacities = { pressed: 0.65, disabled: 0.45 };
+/** The limit of the system's text size. */
+export const MAX_FONT_SCALE = 1.6;
 export const MOTION_DURATION_MS = 200;
 
 const HEADING_FONT = 'Comfortaa-Bold';

@@ -1,8 +1,13 @@
 import { useState, type PropsWithChildren } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { defineStyles, useAppTheme } from '../../styles/theme';
-import { sizes, spacing, typography } from '../../styles/tokens';
+import {
+  MAX_FONT_SCALE,
+  sizes,
+  spacing,
+  typography,
+} from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
@@ -30,6 +35,10 @@ export function Composer({
 }: ComposerProps) {
   const styles = useStyles();
   const { colors, isDark } = useAppTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // A multiline field keeps its grown height when code clears its text.
+  const emptyHeight =
+    sizes.touchTarget + (fontScale - 1) * typography.body.lineHeight;
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   // The server counts code points. TextInput's maxLength would cut pasted text silently.
@@ -53,9 +62,10 @@ export function Composer({
           placeholderTextColor={colors.onSurfaceVariant}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoFocus={autoFocus}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={draft}
           onChangeText={setDraft}
-          style={[styles.input, draft === '' && styles.emptyInput]}
+          style={[styles.input, draft === '' && { height: emptyHeight }]}
         />
         <IconButton
           icon="arrow-up"
@@ -98,6 +108,4 @@ const useStyles = defineStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  // A multiline field keeps its grown height when code clears its text.
-  emptyInput: { height: sizes.touchTarget },
 }));

@@ -1,9 +1,11 @@
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { useAppTheme } from '../../styles/theme';
-import { typography, type TextVariant } from '../../styles/tokens';
-
-const MAX_FONT_SCALE = 1.6;
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../styles/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -39,6 +39,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         returnKeyType="search"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.3}
         {...inputProps}
         style={inputStyles.text}
       />

@@ -14,7 +14,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
   return (
     <View style={layout.row}>
       <View style={styles.titles}>
-        <AppText variant="section" role="heading">
+        <AppText variant="section" role="heading" style={layout.shrink}>
           {title}
         </AppText>
         {detail ? <AppText variant="secondary">{detail}</AppText> : null}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -7,6 +7,8 @@ import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
 
 const SEGMENT_HIT_SLOP = { top: 3, bottom: 3 };
+// Below this width, five enlarged labels would be truncated.
+const MIN_WIDTH_FOR_LARGE_LABELS = 360;
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -22,6 +24,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_LABELS;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -43,7 +46,7 @@ export function SegmentedControl<Value>({
               variant="secondaryStrong"
               color={isSelected ? 'accentForeground' : 'onSurfaceVariant'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
             >
               {option.label}
             </AppText>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useAppTheme } from '../../styles/theme';
+import { MAX_FONT_SCALE } from '../../styles/tokens';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 
@@ -44,6 +45,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.onSurfaceVariant}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

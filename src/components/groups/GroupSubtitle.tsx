@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import type { GroupSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
 import { getLevelLabel } from '../../config/levels';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 
@@ -14,7 +14,7 @@ interface GroupSubtitleProps {
 
 /** "Trail · Strong · Göteborg · 148 members". On a narrow screen, the count has its own line. */
 export function GroupSubtitle({ group }: GroupSubtitleProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const details = joinDetails(
     ACTIVITIES[group.activity].label,
     getLevelLabel(group.level),
@@ -26,7 +26,7 @@ export function GroupSubtitle({ group }: GroupSubtitleProps) {
   );
   return (
     <AppText variant="secondary">
-      {width / fontScale < MIN_WIDTH_FOR_ONE_LINE
+      {textWidth < MIN_WIDTH_FOR_ONE_LINE
         ? `${details}\n${members}`
         : joinDetails(details, members)}
     </AppText>

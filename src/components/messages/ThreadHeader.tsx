@@ -93,6 +93,7 @@ const useStyles = defineStyles(colors => ({
   peer: { flex: 1, minHeight: sizes.touchTarget },
   header: {
     minHeight: 56,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
     borderBottomWidth: 1,

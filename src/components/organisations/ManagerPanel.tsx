@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { OrganisationManagement } from '../../api/generated';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Divider } from '../common/Divider';
@@ -16,6 +17,7 @@ const ACTIONS = [
   { label: 'Promote', icon: 'bullhorn-outline', screenName: 'Promote' },
   { label: 'Managers', icon: 'account-key-outline', screenName: 'Managers' },
 ] as const;
+const MIN_WIDTH_FOR_ONE_ROW = 300;
 
 interface ManagerPanelProps {
   organisationId: string;
@@ -27,6 +29,7 @@ export function ManagerPanel({
   management,
 }: ManagerPanelProps) {
   const navigation = useNavigation();
+  const actionWidth = useTextWidth() < MIN_WIDTH_FOR_ONE_ROW ? '50%' : '25%';
   return (
     <Surface style={styles.panel}>
       <View style={styles.actions}>
@@ -34,7 +37,7 @@ export function ManagerPanel({
           <Touchable
             key={label}
             aria-label={label}
-            style={styles.action}
+            style={[styles.action, { minWidth: actionWidth }]}
             onPress={() => navigation.navigate(screenName, { organisationId })}
           >
             <Icon name={icon} color="accentForeground" />
@@ -58,7 +61,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
-    minWidth: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

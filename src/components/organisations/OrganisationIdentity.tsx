@@ -6,9 +6,9 @@ import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
+import { NameHeading } from '../users/NameHeading';
 import { OrganisationLogo } from './OrganisationLogo';
 
-const LONG_NAME_LENGTH = 18;
 // A longer heading goes below the logo, where it has the full width.
 const MAX_INLINE_NAME_LENGTH = 36;
 
@@ -24,8 +24,6 @@ export function OrganisationIdentity({
   children,
 }: OrganisationIdentityProps) {
   const { name, kind, townName } = organisation;
-  const headingVariant =
-    name.length > LONG_NAME_LENGTH ? 'figure' : 'detailTitle';
   const isStacked = isHeading && name.length > MAX_INLINE_NAME_LENGTH;
   return (
     <View style={isStacked ? styles.stacked : layout.wideRow}>
@@ -34,12 +32,11 @@ export function OrganisationIdentity({
         size={isHeading ? 76 : 56}
       />
       <View style={[styles.text, !isStacked && layout.fill]}>
-        <AppText
-          variant={isHeading ? headingVariant : 'itemTitle'}
-          role={isHeading ? 'heading' : undefined}
-        >
-          {name}
-        </AppText>
+        {isHeading ? (
+          <NameHeading name={name} />
+        ) : (
+          <AppText variant="itemTitle">{name}</AppText>
+        )}
         <AppText variant="secondary">
           {joinDetails(ORGANISATION_KINDS[kind].label, townName)}
         </AppText>

@@ -1,12 +1,8 @@
 import { memo } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { RouteSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
 import { useAppTheme } from '../../styles/theme';
@@ -38,10 +34,9 @@ const RouteCardContent = memo(function RouteCardContent({
 }: RouteCardContentProps) {
   const units = useUnitFormat();
   const { colors } = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const isOwn = route.access === 'own';
-  const isBadgeBesideTitle =
-    !isOwn && width / fontScale >= MIN_WIDTH_FOR_TITLE_BADGE;
+  const isBadgeBesideTitle = !isOwn && textWidth >= MIN_WIDTH_FOR_TITLE_BADGE;
   return (
     <>
       <RouteOutline outline={route.outline} size={OUTLINE_SIZE} />

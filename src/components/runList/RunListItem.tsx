@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RunSummary } from '../../api/generated';
 import { ACTIVITIES } from '../../config/activities';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { useUnitFormat } from '../../hooks/useUnitFormat';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/tokens';
@@ -67,8 +68,8 @@ export const RunListItem = memo(function RunListItem({
 }: RunListItemProps) {
   const navigation = useNavigation();
   const isCancelled = run.status === 'cancelled';
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_DETAILS_BESIDE_TILE;
+  const textWidth = useTextWidth();
+  const isNarrow = textWidth < MIN_WIDTH_FOR_DETAILS_BESIDE_TILE;
   const tileSize = isNarrow ? NARROW_TILE_SIZE : TILE_SIZE;
 
   return (

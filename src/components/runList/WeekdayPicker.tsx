@@ -36,6 +36,7 @@ export function WeekdayPicker({ values, onChange }: WeekdayPickerProps) {
                 color={isSelected ? 'accentForeground' : 'onSurface'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
               >
                 {label}
               </AppText>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { AppText } from '../common/AppText';
 
 const MAX_LARGE_NAME_LENGTH = 20;
@@ -8,11 +8,12 @@ interface NameHeadingProps {
   name: string;
 }
 
-/** The name beside a profile's or a group's picture. It is smaller where it would wrap. */
+/** The name beside the picture of a profile, group or organisation. It is smaller where it would wrap. */
 export function NameHeading({ name }: NameHeadingProps) {
-  const { width } = useWindowDimensions();
+  const textWidth = useTextWidth();
   const isLarge =
-    name.length <= MAX_LARGE_NAME_LENGTH && width >= MIN_WIDTH_FOR_LARGE_NAME;
+    name.length <= MAX_LARGE_NAME_LENGTH &&
+    textWidth >= MIN_WIDTH_FOR_LARGE_NAME;
   return (
     <AppText variant={isLarge ? 'detailTitle' : 'figure'} role="heading">
       {name}

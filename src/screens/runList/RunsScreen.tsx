@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
@@ -13,6 +13,7 @@ import {
   type FilterSheetContent,
 } from '../../components/runList/RunFilterSheet';
 import { TabHeader } from '../../components/shell/TabHeader';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { useAppSelector } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import { defineStyles } from '../../styles/theme';
@@ -29,8 +30,8 @@ export function RunsScreen() {
   const activeFilterCount = useAppSelector(
     state => listActiveFilters(state.runFilters).length,
   );
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
+  const textWidth = useTextWidth();
+  const isNarrow = textWidth < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   const isSearching = searchText.trim() !== '';
 
   return (
