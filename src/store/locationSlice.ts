@@ -4,7 +4,7 @@ import type { PositionResult } from '../services/location';
 
 /** Held in memory only: the position is never persisted. */
 export interface LocationState {
-  status: PositionResult['status'] | 'unknown';
+  status: PositionResult['status'];
   position: Coordinates | null;
 }
 

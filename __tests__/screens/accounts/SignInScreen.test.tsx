@@ -79,7 +79,7 @@ describe('after a 401', () => {
   });
 });
 
-it('takes over an e-mail that sign-up refused as taken', async () => {
+it('prefills the e-mail that sign-up refused as taken', async () => {
   renderApp({
     grant: null,
     routes: { 'POST /accounts': () => buildErrorResponse(409, 'email_taken') },

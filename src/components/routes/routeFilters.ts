@@ -1,5 +1,6 @@
 import type { Activity, ListOwnRoutesApiArg } from '../../api/generated';
-import { ACTIVITIES } from '../../config/activities';
+import { ACTIVITY_OPTIONS } from '../../config/activities';
+import { formatSelection } from '../../utils/selection';
 import {
   METRES_PER_FOOT,
   METRES_PER_MILE,
@@ -75,14 +76,6 @@ export function formatRange(
     : `${stops[minIndex]}–${stops[maxIndex]} ${unit}`;
 }
 
-function formatActivities([first, ...others]: Activity[]): string | null {
-  if (first === undefined) {
-    return null;
-  }
-  const { label } = ACTIVITIES[first];
-  return others.length === 0 ? label : `${label} +${others.length}`;
-}
-
 /** Returns each filter's value as text, or null where it is not set. */
 export function formatFilters(
   filters: RouteFilters,
@@ -90,7 +83,7 @@ export function formatFilters(
 ): Record<RouteFilterName, string | null> {
   const scales = RANGE_SCALES[unitSystem];
   return {
-    activities: formatActivities(filters.activities),
+    activities: formatSelection(ACTIVITY_OPTIONS, filters.activities) || null,
     distance: formatRange(filters.distance, scales.distance),
     gain: formatRange(filters.gain, scales.gain),
   };

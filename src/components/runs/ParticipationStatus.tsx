@@ -35,7 +35,7 @@ interface ParticipationStatusProps {
   run: RunDetail;
 }
 
-/** The viewer's place or waitlist position, or why they cannot join. */
+/** The viewer's participation or waitlist position, or why they cannot join. */
 export function ParticipationStatus({ run }: ParticipationStatusProps) {
   const action = getParticipationAction(run);
   const noun = getRunNoun(run);

@@ -17,7 +17,7 @@ export type ParticipationAction =
 export function getParticipationAction(
   run: RunDetail,
 ): ParticipationAction | null {
-  // The organiser of a group run holds a place and cannot leave.
+  // The organiser of a group run is a participant and cannot leave.
   if (
     !isRunOpen(run) ||
     (run.type === 'group_run' && run.viewerStatus === 'organiser')

@@ -66,7 +66,7 @@ export function useParticipation(run: RunDetail): Participation {
       label: 'Join waitlist',
       icon: 'timer-sand',
       isLeaving: false,
-      // No toast: the server admits the viewer at once if a place has just become free.
+      // No toast: the server admits the viewer at once if capacity has just become free.
       onPress: () => awaitWithFeedback(joinWaitlist({ runId })),
     },
     leaveRun: {

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useConversationPagesInfiniteQuery } from '../../api/messagePages';
-import { Button } from '../../components/common/Button';
 import { EmptyView } from '../../components/common/EmptyView';
 import { PaginatedList } from '../../components/common/PaginatedList';
 import { Screen } from '../../components/common/Screen';
 import { RowSkeleton } from '../../components/common/Skeleton';
+import { OpenDiscoverButton } from '../../components/discover/OpenDiscoverButton';
 import { ConversationListItem } from '../../components/messages/ConversationListItem';
 import { TabHeader } from '../../components/shell/TabHeader';
 import { useQueuedMessages } from '../../offline/useSendQueue';
 import { layout } from '../../styles/layout';
 
 export function ConversationsScreen() {
-  const navigation = useNavigation();
   const query = useConversationPagesInfiniteQuery();
   const queuedPeersById = new Map(
     useQueuedMessages().map(({ recipient }) => [recipient.id, recipient]),
@@ -52,12 +50,7 @@ export function ConversationsScreen() {
               title="No messages yet"
               message="Ask an organiser about a run, or say hello to a runner near you."
             >
-              <Button
-                label="Find runners"
-                onPress={() =>
-                  navigation.navigate('Tabs', { screen: 'Discover' })
-                }
-              />
+              <OpenDiscoverButton label="Find runners" segment="runners" />
             </EmptyView>
           )
         }
