@@ -58,7 +58,7 @@ SELF_SCOPED_OPERATIONS = {
 
 TOWN = {"townId": GOTHENBURG["id"]}
 GROUP_BODY = TOWN | {"name": "Renamed", "activity": "road", "level": 1, "requiresApproval": True}
-ORGANISATION_BODY = TOWN | {"kind": "club", "name": "Renamed", "activities": ["road"]}
+ORGANISATION_BODY = TOWN | {"kind": "association", "name": "Renamed", "activities": ["road"]}
 AD_BODY = TOWN | {
     "title": "Renamed",
     "category": "shoes",
