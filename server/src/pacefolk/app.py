@@ -1,6 +1,5 @@
 """The ASGI application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -19,9 +18,6 @@ from pacefolk.routers import ROUTERS
 from pacefolk.run_search.database import open_list_session_factory
 from pacefolk.subscriptions.receipts import ReceiptVerifier
 
-# At the default of 700, the collector runs several times in each request.
-GC_ALLOCATION_THRESHOLD = 10_000
-
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -38,9 +34,6 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
         app.state.session_factory = session_factory
         app.state.list_session_factory = list_session_factory
         app.state.event_hub = event_hub
-        # The objects of start-up never become garbage, so later collections can skip them.
-        gc.freeze()
-        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield
 
 

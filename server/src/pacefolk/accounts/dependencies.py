@@ -31,7 +31,7 @@ CurrentPrincipal = Annotated[Principal, Depends(get_principal)]
 async def get_detached_principal(
     session_factory: AppSessionFactory, settings: AppSettings, credentials: BearerCredentials
 ) -> Principal:
-    """Authenticate in a separate transaction, for handlers that call record_attempt first."""
+    """Authenticate in a separate transaction, for handlers that open their own."""
     async with session_factory() as session:
         return await get_principal(session, settings, credentials)
 

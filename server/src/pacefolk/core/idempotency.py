@@ -1,4 +1,8 @@
-"""Makes a creation request safe to retry: its key determines the id of the new row."""
+"""Makes a creation request safe to retry: its key determines the id of the new row.
+
+A retry returns that row, and the app then updates it if the form has changed. Posts and routes
+have no update operation for all their values, so their retries store the new values.
+"""
 
 from typing import Annotated
 from uuid import UUID, uuid4, uuid5

@@ -24,7 +24,7 @@ def build_constant(value: int) -> ColumnElement[int]:
     return literal_column(f"{value:d}", Integer)
 
 
-async def fetch_cached_rows(
+async def fetch_row_dicts(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
 ) -> list[dict[str, Any]]:
     """Execute a statement that selects no entities, without the ORM's cost or its autoflush."""

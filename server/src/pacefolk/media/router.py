@@ -5,8 +5,8 @@ import aiofiles.os
 from fastapi import APIRouter, Form, UploadFile
 from fastapi.responses import FileResponse
 
-from pacefolk.accounts.dependencies import CurrentPrincipal
-from pacefolk.core.database import DatabaseSession
+from pacefolk.accounts.dependencies import CurrentPrincipal, DetachedPrincipal
+from pacefolk.core.database import AppSessionFactory, DatabaseSession
 from pacefolk.core.dependencies import AppSettings
 from pacefolk.core.errors import NotFoundError
 from pacefolk.media import service
@@ -22,15 +22,15 @@ router = APIRouter(prefix="/media")
 
 @router.post("", status_code=201)
 async def upload_media(
-    session: DatabaseSession,
+    session_factory: AppSessionFactory,
     settings: AppSettings,
-    principal: CurrentPrincipal,
+    principal: DetachedPrincipal,
     kind: Annotated[MediaKind, Form()],
     file: UploadFile,
 ) -> UploadedMedia:
     """Store a photo or a GPX or TCX file. It needs no profile, because onboarding uploads one."""
     media = await service.store_upload(
-        session, settings.media_directory, principal.account.id, kind, file
+        session_factory, settings.media_directory, principal.account.id, kind, file
     )
     return UploadedMedia.from_media(media)
 

@@ -10,6 +10,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
+from pacefolk.core.database import SessionFactory
 from pacefolk.core.error_codes import ErrorCode
 from pacefolk.core.errors import (
     InvalidRequestError,
@@ -69,15 +70,23 @@ async def require_upload_allowance(session: AsyncSession, owner_id: UUID) -> Non
 
 
 async def store_upload(
-    session: AsyncSession, media_directory: Path, owner_id: UUID, kind: MediaKind, file: UploadFile
+    session_factory: SessionFactory,
+    media_directory: Path,
+    owner_id: UUID,
+    kind: MediaKind,
+    file: UploadFile,
 ) -> Media:
-    await require_upload_allowance(session, owner_id)
+    """Store file in its own transaction, so that it holds no connection while it is queued."""
+    async with session_factory() as session:
+        await require_upload_allowance(session, owner_id)
     content = await file.read(MAX_UPLOAD_BYTES + 1)
     if len(content) > MAX_UPLOAD_BYTES:
         raise PayloadTooLargeError(f"file size={file.size} exceeds {MAX_UPLOAD_BYTES} bytes")
-    if kind is MediaKind.PHOTO:
-        return await store_photo(session, media_directory, owner_id, content)
-    return await store_track(session, media_directory, owner_id, content)
+    # The session checks out a connection at its first statement, which follows the rendering.
+    async with session_factory.begin() as session:
+        if kind is MediaKind.PHOTO:
+            return await store_photo(session, media_directory, owner_id, content)
+        return await store_track(session, media_directory, owner_id, content)
 
 
 def select_own_media_id(owner_id: UUID, media_id: UUID, kind: MediaKind) -> Select[UUID]:

@@ -2,8 +2,9 @@
 
 import asyncio
 import re
+from itertools import repeat
 from uuid import UUID
-from xml.etree.ElementTree import Element, SubElement, tostring
+from xml.sax.saxutils import escape
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,17 +16,20 @@ GPX_NAMESPACE = "http://www.topografix.com/GPX/1/1"
 NON_XML_CHARACTER = re.compile(r"[\x00-\x1f\ufffe\uffff]")
 
 
+def format_track_point(lat: float, lng: float, elevation_m: float | None) -> str:
+    elevation = "" if elevation_m is None else f"<ele>{elevation_m:.2f}</ele>"
+    return f'<trkpt lat="{lat:.7f}" lon="{lng:.7f}">{elevation}</trkpt>'
+
+
 def build_gpx(name: str, track: RouteTrack) -> bytes:
-    root = Element("gpx", xmlns=GPX_NAMESPACE, version="1.1", creator="Pacefolk")
-    track_element = SubElement(root, "trk")
-    SubElement(track_element, "name").text = NON_XML_CHARACTER.sub(" ", name)
-    segment = SubElement(track_element, "trkseg")
-    for index, (lat, lng) in enumerate(zip(track.lats, track.lngs, strict=True)):
-        point = SubElement(segment, "trkpt", lat=f"{lat:.7f}", lon=f"{lng:.7f}")
-        if track.elevations_m is not None:
-            SubElement(point, "ele").text = f"{track.elevations_m[index]:.2f}"
-    document: bytes = tostring(root, encoding="utf-8", xml_declaration=True)
-    return document
+    elevations_m = track.elevations_m or repeat(None)
+    points = "".join(map(format_track_point, track.lats, track.lngs, elevations_m))
+    escaped_name = escape(NON_XML_CHARACTER.sub(" ", name))
+    return (
+        '<?xml version="1.0" encoding="UTF-8"?>\n'
+        f'<gpx xmlns="{GPX_NAMESPACE}" version="1.1" creator="Pacefolk">'
+        f"<trk><name>{escaped_name}</name><trkseg>{points}</trkseg></trk></gpx>"
+    ).encode()
 
 
 async def export_gpx(session: AsyncSession, viewer: User, route_id: UUID) -> bytes:

@@ -59,6 +59,8 @@ async def create_route(
 ) -> Route:
     """Create a route. A repeated idempotency_key replaces that route's values and points."""
     route_id = route_id or await lock_new_id(session, owner.id, body.idempotency_key)
+    if await session.get(Route, route_id) is not None:
+        await lock_own_route(session, owner, route_id)
     if body.original_file_id is not None:
         await require_own_media(session, owner.id, body.original_file_id, MediaKind.TRACK)
     route = await asyncio.to_thread(build_measured_route, body.points)

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.geography import EARTH_RADIUS_M, Point
-from pacefolk.core.prepared_statements import fetch_cached_rows
+from pacefolk.core.prepared_statements import fetch_row_dicts
 from pacefolk.run_search.conditions import build_filter_parameters, compute_start_bounds
 from pacefolk.run_search.filters import RunFilters
 from pacefolk.run_search.grid import build_circle_parameters, compute_cell, compute_covering_cells
@@ -82,7 +82,7 @@ async def fetch_list_rows(
 ) -> list[dict[str, Any]]:
     """Return the first limit matches after cursor and, if it is None, the promoted runs."""
     filter_parameters = build_filter_parameters(query.filters)
-    return await fetch_cached_rows(
+    return await fetch_row_dicts(
         session,
         select_list_rows(tuple(filter_parameters), limit, cursor is None),
         build_list_parameters(query, cursor) | filter_parameters,
@@ -92,7 +92,7 @@ async def fetch_list_rows(
 async def fetch_list_ids(session: AsyncSession, query: RunQuery, limit: int) -> list[UUID]:
     """Return the ids of the first limit matches and of the promoted runs."""
     filter_parameters = build_filter_parameters(query.filters)
-    rows = await fetch_cached_rows(
+    rows = await fetch_row_dicts(
         session,
         select_list_ids(tuple(filter_parameters), limit, is_first_page=True),
         build_list_parameters(query, cursor=None) | filter_parameters,

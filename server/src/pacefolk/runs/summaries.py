@@ -22,7 +22,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.geography import Point, compute_distance_m
-from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant, fetch_cached_rows
+from pacefolk.core.prepared_statements import VIEWER_PARAMETER, build_constant, fetch_row_dicts
 from pacefolk.groups.models import Group
 from pacefolk.media.schemas import Photo
 from pacefolk.organisations.models import Organisation
@@ -63,7 +63,7 @@ def build_viewer_status() -> ColumnElement[str]:
         (is_organiser & (Run.type == RunType.GROUP_RUN), ViewerRunStatus.ORGANISER),
         (is_participant, ViewerRunStatus.PARTICIPANT),
         (is_waitlisted, ViewerRunStatus.WAITLISTED),
-        # The contact person of an event takes no place until they join it.
+        # An event's organiser is not a participant until they join it.
         (is_organiser, ViewerRunStatus.ORGANISER),
         else_=ViewerRunStatus.NONE,
     )
@@ -144,9 +144,9 @@ async def load_run_summaries(
     """Return a summary for each of run_ids, in order. The ids must come from is_visible_run."""
     if not run_ids:
         return []
-    # fetch_cached_rows does not flush the request's own changes.
+    # fetch_row_dicts does not flush the request's own changes.
     await session.flush()
-    rows = await fetch_cached_rows(
+    rows = await fetch_row_dicts(
         session,
         select_summary_rows_by_id(preview_size),
         {"viewer_id": viewer.id, "run_ids": run_ids},
