@@ -5,6 +5,7 @@ import pytest
 
 from pacefolk.runs.models import RunStatus
 from pacefolk.runs.tasks import extend_run_series
+from tests.run_search.requests import get_ids, send_search
 from tests.runs.support import list_runs
 
 FOLLOWING = "this_and_following"
@@ -21,6 +22,12 @@ async def test_weekly_run_creates_eight_weeks_of_runs(runs):
     assert [run.local_starts_at - runs[0].local_starts_at for run in runs] == [
         timedelta(weeks=week_count) for week_count in range(8)
     ]
+
+
+async def test_name_search_lists_a_series_once_as_its_next_run(client, database, runs):
+    response = await send_search(client, database, "/name-search", query=runs[0].title)
+
+    assert get_ids(response, "groupRuns") == [str(runs[0].id)]
 
 
 async def test_get_run_returns_the_weekday_of_the_series(api, runner, runs):

@@ -2,12 +2,14 @@
 
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, Select, select, text
+from sqlalchemy import ColumnElement, Select, Uuid, any_, func, literal, select, text
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pacefolk.core.clock import get_current_time
 from pacefolk.core.geography import Point, build_distance_m, is_within_radius
 from pacefolk.core.prepared_statements import force_custom_plans
+from pacefolk.core.subqueries import is_in_array
 from pacefolk.core.text_search import (
     MIN_TYPO_QUERY_LENGTH,
     build_name_rank,
@@ -42,6 +44,7 @@ async def search_runs(
 ) -> list[RunSummary]:
     """Return the upcoming runs named like query: closest match, then nearby, then soonest.
 
+    A weekly series appears once, as its next run.
     A word like "run" matches most rows, so only a bounded number of candidates is ranked.
     """
     searchable_ids = (
@@ -69,9 +72,18 @@ async def search_runs(
     if not candidate_ids:
         return []
 
+    # One array parameter is much cheaper to compile and prepare than hundreds of IN parameters.
+    is_candidate = Run.id == any_(literal(candidate_ids, ARRAY(Uuid)))
+    series_key = func.coalesce(Run.series_id, Run.id)
+    first_occurrence_ids = (
+        select(Run.id)
+        .where(is_candidate)
+        .ext(distinct_on(series_key))
+        .order_by(series_key, Run.starts_at)
+    )
     run_ids = await session.scalars(
         select(Run.id)
-        .where(Run.id.in_(candidate_ids))
+        .where(is_in_array(Run.id, first_occurrence_ids.correlate(None)))
         .order_by(
             build_name_rank(Run.search_name, query).desc(),
             is_within_radius(Run.location, origin, NEARBY_RADIUS_M).desc(),
