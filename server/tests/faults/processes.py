@@ -11,10 +11,10 @@ from signal import SIGKILL
 
 import httpx
 
+from tests.polling import WAIT_TIMEOUT_SEC, wait_until
+
 HOST = "127.0.0.1"
 PACEFOLK_PATH = Path(sys.executable).with_name("pacefolk")
-WAIT_TIMEOUT_SEC = 90
-POLL_INTERVAL_SEC = 0.1
 
 
 def find_free_port():
@@ -25,14 +25,6 @@ def find_free_port():
 def is_listening(port):
     with socket.socket() as connection:
         return connection.connect_ex((HOST, port)) == 0
-
-
-async def wait_until(condition):
-    async with asyncio.timeout(WAIT_TIMEOUT_SEC):
-        while True:
-            if condition():
-                return
-            await asyncio.sleep(POLL_INTERVAL_SEC)
 
 
 class ChildProcess:

@@ -9,8 +9,9 @@ import pytest
 from pacefolk.core.clock import get_current_time
 from tests.factories.runs import create_run
 from tests.factories.users import build_auth_headers, create_account, create_user
-from tests.faults.processes import HOST, wait_until
+from tests.faults.processes import HOST
 from tests.mail.test_delivery import FakeSmtpHandler
+from tests.polling import wait_until
 
 PARTICIPANT_EMAIL = "maja@example.com"
 MAX_DURATION_SEC = 3

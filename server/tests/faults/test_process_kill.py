@@ -9,8 +9,8 @@ from websockets.exceptions import ConnectionClosed
 from pacefolk.messages.models import Message
 from tests.factories.messages import build_send_event
 from tests.factories.users import build_auth_headers, create_user
-from tests.faults.processes import wait_until
 from tests.messages.sockets import connect_with_token, send_frame
+from tests.polling import wait_until
 
 SOCKET_COUNT = 1000
 SENDER_COUNT = 100

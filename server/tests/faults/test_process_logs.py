@@ -9,8 +9,9 @@ from tests.factories.credentials import read_latest_code
 from tests.factories.messages import build_send_event
 from tests.factories.runs import create_run
 from tests.factories.users import create_account, create_auth_headers, create_user
-from tests.faults.processes import HOST, wait_until
+from tests.faults.processes import HOST
 from tests.messages.sockets import send_frame
+from tests.polling import wait_until
 
 PRIVATE_TEXT = "private-words"
 LATITUDE = "57.71234"

@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 from uuid import uuid4
 
@@ -5,7 +6,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from pacefolk.media.models import Media, MediaKind
-from pacefolk.media.service import MAX_UPLOAD_BYTES, MAX_UPLOADS_PER_HOUR
+from pacefolk.media.service import MAX_UPLOAD_BYTES, MAX_UPLOADS_PER_HOUR, rendering_limiter
 from tests.factories.media import build_image, upload_file
 from tests.factories.users import (
     build_auth_headers,
@@ -13,6 +14,7 @@ from tests.factories.users import (
     create_auth_headers,
     create_user,
 )
+from tests.polling import wait_until
 from tests.responses import get_error
 
 
@@ -169,3 +171,13 @@ async def test_unknown_photo_returns_404(client):
     response = await client.get(f"/media/photos/{uuid4()}/display")
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_queued_upload_holds_no_database_connection(app, client, headers):
+    async with rendering_limiter:
+        upload = asyncio.create_task(upload_file(client, headers, build_image()))
+        await wait_until(lambda: rendering_limiter.statistics().tasks_waiting == 1)
+        connection_count = app.state.session_factory.kw["bind"].pool.checkedout()
+    await upload
+
+    assert connection_count == 0

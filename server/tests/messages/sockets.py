@@ -11,16 +11,9 @@ from websockets.asyncio.client import connect
 from pacefolk.app import create_app
 from pacefolk.messages.socket import SUBPROTOCOL
 from tests.factories.users import build_auth_headers
+from tests.polling import wait_until
 
 TIMEOUT_SEC = 30
-
-
-async def wait_until(condition):
-    async with asyncio.timeout(TIMEOUT_SEC):
-        while True:
-            if condition():
-                return
-            await asyncio.sleep(0.01)
 
 
 @asynccontextmanager

@@ -14,8 +14,8 @@ from tests.messages.sockets import (
     receive_event,
     send_frame,
     serve_app,
-    wait_until,
 )
+from tests.polling import wait_until
 
 
 async def copy_stream(reader, writer):

@@ -24,8 +24,8 @@ from tests.messages.sockets import (
     receive_event,
     send_frame,
     serve_app,
-    wait_until,
 )
+from tests.polling import wait_until
 
 
 @pytest.fixture(scope="module")

@@ -2,7 +2,9 @@ import random
 
 import polyline
 import pytest
+from sqlalchemy import update
 
+from pacefolk.core.clock import get_current_time
 from pacefolk.media.models import Media, MediaKind
 from pacefolk.routes.geometry import MAX_LINE_POINT_COUNT
 from pacefolk.routes.models import Route
@@ -117,6 +119,16 @@ async def test_repeated_creation_stores_the_latest_values(client, database):
     assert (route["name"], route["isShared"], route["distanceM"]) == ("Longer", False, 8000)
 
 
+async def test_repeated_creation_of_a_removed_route_returns_404(client, database):
+    headers = await create_auth_headers(database)
+    await post_route(client, headers, idempotencyKey="same-key")
+    await database.execute(update(Route).values(removed_at=get_current_time()))
+
+    response = await post_route(client, headers, idempotencyKey="same-key", name="Changed")
+
+    assert get_error(response) == (404, "not_found")
+
+
 async def test_repeated_creation_replaces_the_exported_points(client, database):
     headers = await create_auth_headers(database)
     await post_route(client, headers, idempotencyKey="same-key")
@@ -129,16 +141,16 @@ async def test_repeated_creation_replaces_the_exported_points(client, database):
     assert gpx.text.count("<trkpt") == 3
 
 
-@pytest.mark.parametrize("update", [{"name": "Renamed"}, {"isShared": False}])
-async def test_update_changes_only_the_given_field(client, database, update):
+@pytest.mark.parametrize("changes", [{"name": "Renamed"}, {"isShared": False}])
+async def test_update_changes_only_the_given_field(client, database, changes):
     owner = await create_user(database)
     route = await create_route(database, owner=owner)
     headers = await build_auth_headers(database, owner)
     original = (await client.get(f"/routes/{route.id}", headers=headers)).json()
 
-    await client.patch(f"/routes/{route.id}", json=update, headers=headers)
+    await client.patch(f"/routes/{route.id}", json=changes, headers=headers)
 
-    assert (await client.get(f"/routes/{route.id}", headers=headers)).json() == original | update
+    assert (await client.get(f"/routes/{route.id}", headers=headers)).json() == original | changes
 
 
 async def test_owner_deletes_a_route(client, database):

@@ -13,7 +13,8 @@ from tests.factories.organisations import add_manager, create_organisation
 from tests.factories.posts import create_post
 from tests.factories.runs import create_run
 from tests.factories.users import build_auth_headers, create_user
-from tests.messages.sockets import connect_user, receive_close_code, serve_app, wait_until
+from tests.messages.sockets import connect_user, receive_close_code, serve_app
+from tests.polling import wait_until
 from tests.responses import get_error
 from tests.runs.support import get_participant_ids
 from tests.safety.support import create_target

@@ -32,7 +32,7 @@ async def mark_run_cancelled(
     )
 
 
-async def stop_repetition(session: AsyncSession, viewer: User, locked: LockedRun) -> None:
+async def stop_series(session: AsyncSession, viewer: User, locked: LockedRun) -> None:
     """End the series, cancel the occurrences after locked.run and make it a single run."""
     if locked.series is None:
         return

@@ -13,7 +13,7 @@ from pacefolk.groups.models import Membership, MembershipStatus
 from pacefolk.notifications.models import NotificationKind
 from pacefolk.notifications.service import create_notifications
 from pacefolk.notifications.texts import format_meeting_point
-from pacefolk.runs.cancellation import stop_repetition
+from pacefolk.runs.cancellation import stop_series
 from pacefolk.runs.creation import announce_group_run
 from pacefolk.runs.locks import LockedRun, lock_run_with_series
 from pacefolk.runs.models import Run, RunType
@@ -121,7 +121,7 @@ async def update_run(session: AsyncSession, viewer: User, run_id: UUID, body: Ru
         return body.local_starts_at + (series_index - run.series_index) * SERIES_INTERVAL
 
     if body.is_weekly is False:
-        await stop_repetition(session, viewer, locked)
+        await stop_series(session, viewer, locked)
     has_new_group = body.group_id not in (None, run.group_id)
     if (body.group_id, body.is_members_only) != (run.group_id, run.is_members_only):
         await change_audience(session, viewer, locked, body)
