@@ -58,9 +58,8 @@ body {
 .map-caption {
   position: absolute;
   inset-inline: 0;
-  padding: 8px;
+  padding: 8px 16px;
   font: 12px sans-serif;
-  text-align: center;
   pointer-events: none;
 }
 

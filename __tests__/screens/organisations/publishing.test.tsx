@@ -35,6 +35,15 @@ it('explains both options when the organisation cannot publish', async () => {
   }
 });
 
+it('offers a subscribed club no change of kind', async () => {
+  renderOrganisation();
+
+  await pressButton(/Subscription active/);
+
+  await screen.findByRole('heading', { name: 'Yearly subscription' });
+  expect(screen.queryByRole('button', { name: 'Change kind' })).toBeNull();
+});
+
 it('requests verification with the registration number', async () => {
   const { requests } = renderOrganisation({
     kind: 'association',

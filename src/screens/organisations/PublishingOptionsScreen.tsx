@@ -37,10 +37,14 @@ export function PublishingOptionsScreen({
                 organisationId={organisationId}
                 management={management}
               />
-              <VerificationOption
-                organisation={organisation}
-                verification={management.verification}
-              />
+              {/* An active plan can prevent the change of kind that verification needs. */}
+              {(organisation.kind === 'association' ||
+                management.subscriptionStatus !== 'active') && (
+                <VerificationOption
+                  organisation={organisation}
+                  verification={management.verification}
+                />
+              )}
             </ScrollContent>
             {management.canPublish && (
               <PublishBar organisationId={organisationId} />
