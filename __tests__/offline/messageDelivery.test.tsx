@@ -1,6 +1,6 @@
 import { ACK_TIMEOUT_MS } from '../../src/offline/useMessageDelivery';
 import { buildMessagePage, PEER } from '../support/factories/messages';
-import { acceptSocket } from '../support/fakeSocket';
+import { acceptSocket, FakeSocket } from '../support/fakeSocket';
 import { advanceTime, sendText } from '../support/offline';
 import { renderApp } from '../support/renderApp';
 
@@ -25,4 +25,17 @@ it('resends the first message before the second after service_unavailable', asyn
 
   const nextSocket = await acceptSocket();
   expect(nextSocket.sentEvents.map(event => event.text)).toEqual(['First']);
+});
+
+it('sends nothing on a closing socket', async () => {
+  renderApp({
+    path: `messages/${PEER.id}`,
+    routes: { [`GET /conversations/${PEER.id}/messages`]: buildMessagePage() },
+  });
+  const socket = await acceptSocket();
+  socket.readyState = FakeSocket.CLOSING;
+
+  await sendText('Message', 'First');
+
+  expect(socket.sentEvents).toEqual([]);
 });

@@ -2,7 +2,10 @@ import { act, waitFor } from '@testing-library/react-native';
 
 /** Stands in for the global WebSocket. It stays connecting until a test opens it. */
 export class FakeSocket {
+  static OPEN = 1;
+  static CLOSING = 2;
   static instances = [];
+  readyState = 0;
   sentEvents = [];
   isClosed = false;
 
@@ -41,6 +44,7 @@ export async function acceptSocket() {
     expect(FakeSocket.instances.at(-1)?.isClosed).toBe(false),
   );
   const socket = FakeSocket.instances.at(-1);
+  socket.readyState = FakeSocket.OPEN;
   await act(async () => socket.onopen());
   return socket;
 }

@@ -51,7 +51,12 @@ export class ChatSocket {
       }, STABLE_CONNECTION_MS);
       onConnectionChange({
         isAfterFailure: this.failureCount > 0,
-        send: event => socket.send(JSON.stringify(event)),
+        send: event => {
+          // A socket starts closing before onclose replaces this connection.
+          if (socket.readyState === WebSocket.OPEN) {
+            socket.send(JSON.stringify(event));
+          }
+        },
         reconnect: () => this.scheduleConnect(),
       });
     };
